@@ -1,0 +1,47 @@
+import path from 'node:path';
+import { z } from 'zod';
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const environmentSchema = z.object({
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  DATA_DIRECTORY: z.string().min(1).default('data'),
+  TIME_ZONE: z.string().refine(isTimeZone, 'Expected an IANA time zone such as Asia/Kolkata').default('Asia/Kolkata'),
+  TRUST_PROXY: z.string().min(1).default('loopback'),
+  LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+
+export interface Config {
+  host: string;
+  port: number;
+  dataDirectory: string;
+  databasePath: string;
+  photoDirectory: string;
+  timeZone: string;
+  trustProxy: string;
+  logLevel: string;
+}
+
+export function loadConfig(environment: Record<string, string | undefined>): Config {
+  const result = environmentSchema.safeParse(environment);
+  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  const dataDirectory = path.resolve(result.data.DATA_DIRECTORY);
+  return {
+    host: result.data.HOST,
+    port: result.data.PORT,
+    dataDirectory,
+    databasePath: path.join(dataDirectory, 'kshetra.db'),
+    photoDirectory: path.join(dataDirectory, 'photos'),
+    timeZone: result.data.TIME_ZONE,
+    trustProxy: result.data.TRUST_PROXY,
+    logLevel: result.data.LOG_LEVEL,
+  };
+}

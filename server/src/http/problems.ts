@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+/** Every error code of the API, with its HTTP status. Clients translate the code. */
+export const PROBLEM_STATUSES = {
+  MALFORMED_REQUEST: 400,
+  UNAUTHENTICATED: 401,
+  INVALID_CREDENTIALS: 401,
+  TEMPORARY_PASSWORD_EXPIRED: 401,
+  FORBIDDEN: 403,
+  PASSWORD_CHANGE_REQUIRED: 403,
+  NOT_FOUND: 404,
+  PROFILE_NOT_FOUND: 404,
+  CLIENT_ID_CONFLICT: 409,
+  INVALID_STATE: 409,
+  PAYLOAD_TOO_LARGE: 413,
+  VALIDATION_FAILED: 422,
+  TOO_MANY_REQUESTS: 429,
+  INTERNAL_ERROR: 500,
+  STORAGE_UNAVAILABLE: 503,
+
+  PHOTO_LIMIT_REACHED: 409,
+  PHOTO_UNREADABLE: 422,
+
+  REOPEN_PERIOD_ENDED: 409,
+  NO_CONFIDENTIAL_HANDLER: 422,
+
+  LAST_ADMIN: 409,
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEM_STATUSES;
+
+const fieldErrorSchema = z
+  .object({
+    field: z.string(),
+    code: z.enum([
+      'REQUIRED',
+      'INVALID',
+      'TOO_SHORT',
+      'TOO_LONG',
+      'TOO_SMALL',
+      'TOO_LARGE',
+      'ALREADY_EXISTS',
+      'INCORRECT',
+      'UNCHANGED',
+    ]),
+    limit: z.number().optional(),
+  })
+  .meta({ id: 'FieldError' });
+
+export const problemSchema = z
+  .object({
+    type: z.string(),
+    title: z.string(),
+    status: z.int(),
+    detail: z.string(),
+    code: z.enum(Object.keys(PROBLEM_STATUSES) as ProblemCode[]).meta({ id: 'ProblemCode' }),
+    errors: z.array(fieldErrorSchema).optional(),
+    parameters: z
+      .record(z.string(), z.union([z.string(), z.number()]))
+      .optional()
+      .meta({ description: 'Values that the message for `code` refers to.' }),
+  })
+  .meta({ id: 'Problem' });
+
+export type FieldError = z.output<typeof fieldErrorSchema>;
+export type Problem = z.output<typeof problemSchema>;
+
+export class ProblemError extends Error {
+  constructor(
+    readonly code: ProblemCode,
+    detail: string,
+    readonly extensions: Pick<Problem, 'errors' | 'parameters'> = {},
+  ) {
+    super(detail);
+  }
+}
+
+export function createFieldProblem(field: string, code: FieldError['code'], detail: string): ProblemError {
+  return new ProblemError('VALIDATION_FAILED', detail, { errors: [{ field, code }] });
+}
+
+/** Returns `record`, or throws NOT_FOUND naming the entity and its id. */
+export function requireRecord<Entity>(record: Entity | undefined, entityName: string, id: string): Entity {
+  if (record === undefined) throw new ProblemError('NOT_FOUND', `${entityName} ${id} does not exist.`);
+  return record;
+}

@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+export const liveEventSchema = z
+  .object({
+    type: z.enum(['notification.created', 'grievance.updated']),
+    id: z.string(),
+    status: z.string(),
+  })
+  .meta({ id: 'LiveEvent', description: 'A message on the `/live` WebSocket.' });
+
+export type LiveEvent = z.output<typeof liveEventSchema>;

@@ -1,0 +1,15 @@
+/** Grievances are absent on purpose: an administrator must learn nothing about them from the audit log. */
+export const AUDIT_ACTIONS = [
+  'auth.signedIn',
+  'auth.signInFailed',
+  'auth.passwordChanged',
+  'auth.passwordReset',
+  'auth.accountCreated',
+
+  'office.created',
+  'office.updated',
+  'user.created',
+  'user.updated',
+] as const;
+
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];

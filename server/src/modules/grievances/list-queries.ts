@@ -1,0 +1,100 @@
+import type { RequestContext } from '../../context.ts';
+import { toPage, toPageParameters, type Page } from '../../database/paging.ts';
+import { canUseTrigramIndex, joinConditions, toSearchPhrase } from '../../database/sql.ts';
+import { GRIEVANCE_DUE_DAYS } from '../../domain/grievances.ts';
+import { normalizeDigits } from '../../domain/text.ts';
+import { addDuration, DAY_MS } from '../../domain/time.ts';
+import { hasPermission } from '../auth/permissions.ts';
+import { SUMMARY_COLUMNS, type GrievanceSummaryRow } from './queries.ts';
+import type { GrievanceFilter, GrievanceQuery, GrievanceStatus } from './schemas.ts';
+
+/**
+ * The SQL form of `canViewGrievance`. The conditions are disjoint and each has its own index, so a UNION ALL of them
+ * reads only the rows of one page, where an OR would sort the whole office.
+ */
+function getScopeConditions({ user }: RequestContext, view: GrievanceFilter['view']): string[] {
+  const isHandler = hasPermission(user, 'grievances.handle');
+  if (view === 'mine' || !isHandler) return ['raised_by = @userId'];
+  if (user.hasStatewideScope) return [view === 'assigned' ? 'assigned_to = @userId' : 'TRUE'];
+  if (view === 'assigned') return ['assigned_to = @userId AND is_confidential = 0'];
+  return [
+    'office_id = @userOfficeId AND is_confidential = 0',
+    'assigned_to = @userId AND is_confidential = 0 AND office_id <> @userOfficeId',
+    'raised_by = @userId AND (is_confidential = 1 OR office_id <> @userOfficeId)',
+  ];
+}
+
+function getStatusCondition(status: GrievanceFilter['status']): string | undefined {
+  if (status === 'Open') return 'is_open = 1';
+  if (status === 'Overdue') return 'is_open = 1 AND created_at < @overdueBefore';
+  if (status === 'Unassigned') return "is_open = 1 AND status IN ('Submitted', 'Reopened') AND raised_by <> @userId";
+  return status && 'status = @status';
+}
+
+function getSearchCondition(search: string): string {
+  return canUseTrigramIndex(search)
+    ? 'sequence IN (SELECT rowid FROM grievance_search WHERE grievance_search MATCH @searchQuery)'
+    : '(instr(lower(subject), lower(@search)) OR instr(ref_no, upper(@search)))';
+}
+
+/** Returns a compound SELECT of `columns` from the grievances that match `filter` in the caller's scope. */
+export function buildGrievanceSelection(
+  context: RequestContext,
+  columns: string,
+  filter: GrievanceFilter,
+  extraCondition?: string,
+): { sql: string; parameters: object } {
+  const { search = '' } = filter;
+  const conditions = joinConditions([
+    getStatusCondition(filter.status),
+    filter.officeId && 'office_id = @officeId',
+    filter.category && 'category = @category',
+    search && getSearchCondition(search),
+    extraCondition,
+  ]);
+  return {
+    sql: getScopeConditions(context, filter.view)
+      .map((scopeCondition) => `SELECT ${columns} FROM grievances WHERE ${scopeCondition} AND ${conditions}`)
+      .join(' UNION ALL '),
+    parameters: {
+      ...filter,
+      userId: context.user.id,
+      userOfficeId: context.user.officeId,
+      overdueBefore: addDuration(context.now, -GRIEVANCE_DUE_DAYS * DAY_MS),
+      searchQuery: `${toSearchPhrase(search)} OR ${toSearchPhrase(normalizeDigits(search))}`,
+    },
+  };
+}
+
+export function selectGrievancePage(
+  context: RequestContext,
+  query: GrievanceQuery,
+  direction: 'ASC' | 'DESC' = 'DESC',
+): Page<GrievanceSummaryRow> {
+  const cursorCondition = query.cursor && '(created_at, sequence) < (@cursorValue, @cursorSequence)';
+  const { sql, parameters } = buildGrievanceSelection(context, 'sequence, created_at', query, cursorCondition);
+  const rows = context.database.listRows<GrievanceSummaryRow & { sequence: number }>(
+    `SELECT sequence, ${SUMMARY_COLUMNS}
+     FROM (${sql} ORDER BY created_at ${direction}, sequence ${direction} LIMIT @rowLimit) AS page
+     CROSS JOIN grievances USING (sequence)
+     ORDER BY page.created_at ${direction}, sequence ${direction}`,
+    { ...parameters, ...toPageParameters(query) },
+  );
+  return toPage(rows, query, (row) => row.createdAt);
+}
+
+export function countGrievances(context: RequestContext, filter: GrievanceFilter): number {
+  const { sql, parameters } = buildGrievanceSelection(context, '1', filter);
+  return context.database.getRow<{ count: number }>(`SELECT count(*) AS count FROM (${sql})`, parameters).count;
+}
+
+export function countOpenGrievancesByStatus(
+  context: RequestContext,
+  filter: GrievanceFilter,
+): { status: GrievanceStatus; count: number; overdueCount: number }[] {
+  const { sql, parameters } = buildGrievanceSelection(context, 'status, created_at', { ...filter, status: 'Open' });
+  return context.database.listRows(
+    `SELECT status, count(*) AS count, sum(created_at < @overdueBefore) AS overdueCount FROM (${sql}) GROUP BY status`,
+    parameters,
+  );
+}

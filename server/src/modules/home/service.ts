@@ -1,0 +1,11 @@
+import type { RequestContext } from '../../context.ts';
+import { hasPermission } from '../auth/permissions.ts';
+import { getGrievanceOverview } from '../grievances/list-service.ts';
+import type { HomeSummary } from './schemas.ts';
+
+export function getHomeSummary(context: RequestContext): HomeSummary {
+  const { user } = context;
+  return {
+    grievances: hasPermission(user, 'grievances.raise') ? getGrievanceOverview(context) : null,
+  };
+}

@@ -1,0 +1,18 @@
+/** The Home tiles that count unread notifications. */
+export const NOTIFICATION_MODULES = ['grievances', 'leave', 'approvals', 'fleet', 'inspections', 'etp'] as const;
+
+export type NotificationModule = (typeof NOTIFICATION_MODULES)[number];
+
+export const MODULE_BY_NOTIFICATION_TYPE = {
+  grievanceSubmitted: 'grievances',
+  grievanceAssigned: 'grievances',
+  grievanceAssignedToYou: 'grievances',
+  grievanceStarted: 'grievances',
+  grievanceResolved: 'grievances',
+  grievanceReopened: 'grievances',
+  grievanceClosed: 'grievances',
+  grievanceCommented: 'grievances',
+  grievanceOverdue: 'grievances',
+} as const satisfies Record<string, NotificationModule>;
+
+export type NotificationType = keyof typeof MODULE_BY_NOTIFICATION_TYPE;

@@ -1,0 +1,34 @@
+import type { OperationContext } from '../../context.ts';
+import { createFieldProblem } from '../../http/problems.ts';
+import { assertActiveOffice } from '../offices/service.ts';
+import { findActiveOfficial } from './official-queries.ts';
+import { findActiveVehicle, isActiveCheckpost } from './queries.ts';
+import type { User, UserFields } from './schemas.ts';
+
+/** Checks the links that differ from `currentUser`, so that a link to a since deactivated record blocks no edit. */
+export function assertValidLinks(
+  context: OperationContext,
+  userId: string,
+  fields: UserFields,
+  currentUser?: User,
+): void {
+  const { database } = context;
+  const { officeId, checkpostId, vehicleId, approverId } = fields;
+  if (officeId !== currentUser?.officeId) assertActiveOffice(context, officeId);
+
+  if (checkpostId && checkpostId !== currentUser?.checkpostId && !isActiveCheckpost(database, checkpostId)) {
+    throw createFieldProblem('checkpostId', 'INVALID', `checkpostId ${checkpostId} is not an active checkpost.`);
+  }
+  if (vehicleId && vehicleId !== currentUser?.vehicleId) {
+    const vehicle = findActiveVehicle(database, vehicleId);
+    if (!vehicle) throw createFieldProblem('vehicleId', 'INVALID', `vehicleId ${vehicleId} is not an active vehicle.`);
+    if (vehicle.driverId) throw createFieldProblem('vehicleId', 'ALREADY_EXISTS', `Vehicle ${vehicleId} has a driver.`);
+  }
+  if (
+    approverId &&
+    approverId !== currentUser?.approverId &&
+    (approverId === userId || !findActiveOfficial(database, approverId))
+  ) {
+    throw createFieldProblem('approverId', 'INVALID', `approverId ${approverId} must be another active official.`);
+  }
+}

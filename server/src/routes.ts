@@ -1,0 +1,20 @@
+import type { Route } from './http/route.ts';
+import { authRoutes } from './modules/auth/routes.ts';
+import { grievanceRoutes } from './modules/grievances/routes.ts';
+import { homeRoutes } from './modules/home/routes.ts';
+import { notificationRoutes } from './modules/notifications/routes.ts';
+import { officeRoutes } from './modules/offices/routes.ts';
+import { photoRoutes } from './modules/photos/routes.ts';
+import { createSystemRoutes } from './modules/system/routes.ts';
+import { userRoutes } from './modules/users/routes.ts';
+
+export const routes: Route[] = [
+  ...createSystemRoutes(() => routes),
+  ...authRoutes,
+  ...homeRoutes,
+  ...notificationRoutes,
+  ...photoRoutes,
+  ...grievanceRoutes,
+  ...officeRoutes,
+  ...userRoutes,
+];

@@ -1,0 +1,40 @@
+import { mkdirSync } from 'node:fs';
+import { pino, type Logger } from 'pino';
+import type { Config } from './config.ts';
+import type { Clock, Services } from './context.ts';
+import { Database } from './database/database.ts';
+import { applyMigrations } from './database/migrations.ts';
+import { LiveHub } from './live/hub.ts';
+import { createAccessTokens, loadSigningKey } from './modules/auth/access-tokens.ts';
+import { createPasswordThrottle } from './modules/auth/throttle.ts';
+
+export interface ServiceOptions {
+  config: Config;
+  clock?: Clock;
+  logger?: Logger;
+}
+
+/** Creates the data directory if needed, opens the database and applies pending migrations. */
+export function openServices({
+  config,
+  clock = Date.now,
+  logger = pino({ level: config.logLevel }),
+}: ServiceOptions): Services {
+  mkdirSync(config.photoDirectory, { recursive: true, mode: 0o700 });
+  const database = new Database(config.databasePath);
+  applyMigrations(database);
+  return {
+    config,
+    database,
+    clock,
+    logger,
+    accessTokens: createAccessTokens(loadSigningKey(config.dataDirectory)),
+    passwordThrottle: createPasswordThrottle(),
+    live: new LiveHub(),
+  };
+}
+
+export async function closeServices(services: Services): Promise<void> {
+  services.passwordThrottle.stop();
+  services.database.close();
+}
