@@ -1,0 +1,45 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_COLOR = '#014F8F';
+const CAMERA_PURPOSE = 'Kshetra uses the camera to photograph what you report and to scan transit passes.';
+
+const config: ExpoConfig = {
+  name: 'Kshetra',
+  slug: 'kshetra',
+  scheme: 'kshetra',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  android: {
+    package: 'org.kshetra.app',
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECORD_AUDIO'],
+  },
+  ios: { bundleIdentifier: 'org.kshetra.app', config: { usesNonExemptEncryption: false } },
+  web: { output: 'single' },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_PURPOSE,
+        photosPermission: 'Kshetra attaches the photos that you choose to your reports.',
+        microphonePermission: false,
+      },
+    ],
+    'expo-localization',
+  ],
+  extra: {
+    apiUrl: process.env.KSHETRA_API_URL,
+    organisationName: {
+      en: process.env.KSHETRA_ORGANISATION_NAME ?? 'Directorate of Geology and Mining',
+      hi: process.env.KSHETRA_ORGANISATION_NAME_HI ?? 'भौमिकी तथा खनिकर्म संचालनालय',
+    },
+  },
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export { GrievanceDetailScreen as default } from '@/features/grievances/screens/GrievanceDetailScreen';

@@ -1,0 +1,1 @@
+export { GrievanceListScreen as default } from '@/features/grievances/screens/GrievanceListScreen';

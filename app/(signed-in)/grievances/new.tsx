@@ -1,0 +1,1 @@
+export { NewGrievanceScreen as default } from '@/features/grievances/screens/NewGrievanceScreen';

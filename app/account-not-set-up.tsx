@@ -1,0 +1,1 @@
+export { AccountNotSetUpScreen as default } from '@/features/auth/AccountNotSetUpScreen';

@@ -1,0 +1,5 @@
+import { grievancesModule } from '@/features/grievances/module';
+import type { AppModule } from '@/features/modules/types';
+
+/** Home shows the tiles in this order. */
+export const MODULES: AppModule[] = [grievancesModule];

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import CheckboxCircleLine from 'react-native-remix-icon/src/icons/CheckboxCircleLine';
+import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { i18n } from '@/i18n';
+import { translateError } from '@/i18n/errorMessages';
+import type { ApiError } from '@/services/api/errors';
+import { borderWidth, layout, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
+import { createStyleHook } from '@/theme/ThemeContext';
+import { IconBadge } from '../display/IconBadge';
+import type { Appearance } from '../display/StatusChip';
+import { Text } from '../display/Text';
+import { Touchable } from '../forms/Touchable';
+
+interface ToastContent extends Partial<Appearance> {
+  message: string;
+  durationMs?: number;
+  onPress?(): void;
+}
+
+export function showToast({ durationMs = 4000, ...content }: ToastContent): void {
+  AccessibilityInfo.announceForAccessibility(content.message);
+  Toast.show({ type: 'message', visibilityTime: durationMs, props: content });
+}
+
+export function showErrorToast(error: ApiError): void {
+  showToast({ tone: 'danger', icon: ErrorWarningLine, message: translateError(i18n.t, error), durationMs: 6000 });
+}
+
+function ToastCard({ message, icon = CheckboxCircleLine, tone = 'success', onPress }: ToastContent): ReactNode {
+  function dismissToast(): void {
+    Toast.hide();
+    onPress?.();
+  }
+  return (
+    <Touchable onPress={dismissToast} style={useStyles().card}>
+      <IconBadge icon={icon} tone={tone} size="tile" isSolid />
+      <Text weight="medium" isFlexible>
+        {message}
+      </Text>
+    </Touchable>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  message: ({ props, isVisible }) => isVisible && <ToastCard {...props} />,
+  // The library renders this type before the first toast.
+  success: () => null,
+};
+
+export function ToastHost(): ReactNode {
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.xs} />;
+}
+
+const useStyles = createStyleHook((colors) => ({
+  card: {
+    // The leading margin leaves the header's back button reachable.
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_TARGET,
+    marginLeft: MIN_TOUCH_TARGET + spacing.xs,
+    marginRight: layout.screenPadding / 2,
+    padding: spacing.sm,
+    borderWidth: borderWidth.default,
+    borderRadius: radius.control,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: `0 4px 16px ${colors.scrim}`,
+  },
+}));

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { borderWidth, controlHeight, layout, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
+import { createStyleHook } from '@/theme/ThemeContext';
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+import type { Option } from './NativePicker';
+import { Touchable } from './Touchable';
+
+const TARGET_PADDING = (MIN_TOUCH_TARGET - controlHeight.filterChip) / 2;
+
+interface FilterChipsProps<Value extends string> {
+  label: string;
+  options: (Option<Value> & { count?: number })[];
+  value: Value | undefined;
+  onChange(value: Value): void;
+}
+
+/** A single choice that scrolls sideways to the edges of the screen. */
+export function FilterChips<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: FilterChipsProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          const color = isSelected ? 'onPrimary' : 'textSecondary';
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.target}
+            >
+              <View style={[styles.chip, isSelected && styles.selectedChip]}>
+                {option.icon && <Icon icon={option.icon} size="inline" color={color} />}
+                <Text weight={isSelected ? 'semibold' : 'medium'} color={color}>
+                  {option.label}
+                </Text>
+                {option.count ? (
+                  <Text weight="semibold" color={color}>
+                    {option.count}
+                  </Text>
+                ) : null}
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  scroller: { flexGrow: 0, marginHorizontal: -layout.screenPadding, marginVertical: -TARGET_PADDING },
+  group: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: layout.screenPadding },
+  target: { paddingVertical: TARGET_PADDING },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: controlHeight.filterChip,
+    paddingHorizontal: spacing.md,
+    borderWidth: borderWidth.default,
+    borderRadius: radius.filterChip,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

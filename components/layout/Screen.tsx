@@ -1,0 +1,66 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { borderWidth, layout, spacing, type Spacing } from '@/theme/dimensions';
+import { createStyleHook } from '@/theme/ThemeContext';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface ScreenProps {
+  header: ReactNode;
+  /** The primary action. It stays above the keyboard. */
+  footer?: ReactNode;
+  /** A `ScrollBody` or a `PagedList`. */
+  children: ReactNode;
+}
+
+export function Screen({ header, footer, children }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  // The tab bar already covers the bottom inset.
+  const bottomInset = use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  return (
+    // Android draws edge to edge and no longer resizes the window for the keyboard, so both platforms need padding.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
+      {header}
+      <View role="main" style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
+        <View style={styles.body}>{children}</View>
+        {footer ? <View style={[styles.footer, { paddingBottom: spacing.sm + bottomInset }]}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScrollBodyProps {
+  /** `xl` separates form fields. */
+  gap?: Spacing;
+  onRefresh?(): Promise<unknown>;
+  children: ReactNode;
+}
+
+export function ScrollBody({ gap = 'md', onRefresh, children }: ScrollBodyProps): ReactNode {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToRefresh(onRefresh)}
+      contentContainerStyle={[useStyles().content, { gap: spacing[gap] }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  content: { flexGrow: 1, padding: layout.screenPadding },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: layout.screenPadding,
+    borderTopWidth: borderWidth.default,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));

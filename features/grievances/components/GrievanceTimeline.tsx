@@ -1,0 +1,71 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/display/Avatar';
+import { IconBadge } from '@/components/display/IconBadge';
+import { Timeline, type TimelineEntry } from '@/components/display/Timeline';
+import { Section } from '@/components/layout/Section';
+import { useProfile } from '@/features/auth/useProfile';
+import { SyncChip } from '@/features/outbox/SyncChip';
+import { useQueuedItems } from '@/features/outbox/useQueuedItems';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { GrievanceEvent } from '@/services/api/generated';
+import { STATUS_APPEARANCES } from '../appearances';
+import { commentKind } from '../outboxKinds';
+
+function describeEvent(event: GrievanceEvent, userId: string, t: TFunction): string {
+  const isOwn = event.actorId === userId;
+  if (event.type === 'comment') return isOwn ? t('common.you') : (event.actorName ?? '');
+  if (event.type === 'assign') {
+    return event.assignedTo === userId
+      ? t('grievances.assignedToYou')
+      : t('grievances.assignedTo', { name: event.assignedToName });
+  }
+  if (event.actorId === null) return t('grievances.closedAutomatically');
+  return t(`grievances.events.${event.toStatus ?? 'Submitted'}`, {
+    name: isOwn ? t('grievances.byYou') : event.actorName,
+  });
+}
+
+function EventMarker({ event, isOwn }: { event: GrievanceEvent; isOwn: boolean }): ReactNode {
+  if (!event.toStatus) return <Avatar size="small" name={event.actorName ?? ''} tone={isOwn ? 'primary' : 'warning'} />;
+  return <IconBadge size="marker" {...STATUS_APPEARANCES[event.type === 'assign' ? 'Assigned' : event.toStatus]} />;
+}
+
+interface GrievanceTimelineProps {
+  grievanceId: string;
+  events?: GrievanceEvent[];
+  fetchedAt?: number;
+}
+
+export function GrievanceTimeline({ grievanceId, events, fetchedAt }: GrievanceTimelineProps): ReactNode {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const { formatDateTime } = useDateFormatter();
+  const queuedComments = useQueuedItems(commentKind, { data: events, fetchedAt }).filter(
+    ({ payload }) => payload.grievanceId === grievanceId,
+  );
+
+  const entries: TimelineEntry[] = [
+    ...queuedComments.map(({ id, status, payload }) => ({
+      id,
+      marker: <Avatar size="small" name={profile.fullName} />,
+      title: t('common.you'),
+      accessory: <SyncChip status={status} />,
+      text: payload.text,
+    })),
+    ...(events ?? []).map((event) => ({
+      id: event.id,
+      marker: <EventMarker event={event} isOwn={event.actorId === profile.id} />,
+      title: describeEvent(event, profile.id, t),
+      accessory: formatDateTime(event.at),
+      text: event.text,
+    })),
+  ];
+  if (entries.length === 0) return null;
+  return (
+    <Section title={t('grievances.timeline')} accessory={t('common.newestFirst')}>
+      <Timeline entries={entries} />
+    </Section>
+  );
+}

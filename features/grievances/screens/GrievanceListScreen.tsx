@@ -1,0 +1,99 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import AddLine from 'react-native-remix-icon/src/icons/AddLine';
+import { OfflineBanner } from '@/components/feedback/Banner';
+import { EmptyState, NoMatchesState } from '@/components/feedback/EmptyState';
+import { LastUpdated } from '@/components/feedback/LastUpdated';
+import { Button } from '@/components/forms/Button';
+import { SearchField } from '@/components/forms/SearchField';
+import { Header } from '@/components/layout/Header';
+import { PagedList } from '@/components/layout/PagedList';
+import { Screen } from '@/components/layout/Screen';
+import { useHasPermission, useProfile } from '@/features/auth/useProfile';
+import { useQueuedItems } from '@/features/outbox/useQueuedItems';
+import { useCachedQuery } from '@/hooks/useCachedQuery';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { api, type GrievanceStatusFilter, type GrievanceView } from '@/services/api/generated';
+import { GrievanceFilters, type GrievanceFilter } from '../components/GrievanceFilters';
+import { GrievanceRow, QueuedGrievanceRow } from '../components/GrievanceRow';
+import { grievanceKind } from '../outboxKinds';
+
+/** Home and the dashboard open the list with these filters. */
+type ListParameters = { status?: GrievanceStatusFilter; view?: GrievanceView; officeId?: string; officeName?: string };
+
+export function GrievanceListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const isHandler = useHasPermission('grievances.handle');
+  const {
+    status = isHandler ? 'Open' : 'all',
+    view = 'all',
+    officeId,
+    officeName,
+  } = useLocalSearchParams<ListParameters>();
+  const [filter, setFilter] = useState<GrievanceFilter>({ view, status, category: 'all' });
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+
+  const scope = { view: filter.view, officeId, category: filter.category === 'all' ? undefined : filter.category };
+  const counts = useCachedQuery(api.endpoints.getGrievanceCounts, scope);
+  const grievances = usePagedQuery(api.endpoints.listGrievances, {
+    ...scope,
+    status: filter.status === 'all' ? undefined : filter.status,
+    search: search || undefined,
+  });
+  const queuedItems = useQueuedItems(grievanceKind, grievances);
+  const isBlank = counts.data?.hasAny === false && !grievances.data?.length;
+
+  function changeSearch(text: string): void {
+    // A search for a reference should also find a closed grievance.
+    if (searchText === '' && filter.status === 'Open') setFilter({ ...filter, status: 'all' });
+    setSearchText(text);
+  }
+
+  const scopeName =
+    officeName ??
+    (profile.hasStatewideScope
+      ? t('common.allOffices')
+      : t('common.districtOffice', { district: profile.officeDistrict }));
+  const header = (
+    <Header title={t('grievances.title')} subtitle={isHandler ? scopeName : t('grievances.raisedByYou')}>
+      {!isBlank && <SearchField label={t('grievances.search')} value={searchText} onChange={changeSearch} />}
+    </Header>
+  );
+  const lastUpdated = <LastUpdated query={grievances} />;
+  return (
+    <Screen
+      header={header}
+      footer={<Button icon={AddLine} label={t('grievances.new')} onPress={() => router.push('/grievances/new')} />}
+    >
+      <PagedList
+        query={grievances}
+        header={
+          <>
+            <OfflineBanner message={t('grievances.offlineMessage')} />
+            {isBlank ? (
+              lastUpdated
+            ) : (
+              <GrievanceFilters filter={filter} counts={counts.data} onChange={setFilter}>
+                {lastUpdated}
+              </GrievanceFilters>
+            )}
+          </>
+        }
+        queuedItems={queuedItems}
+        renderQueuedItem={(item) => <QueuedGrievanceRow item={item} />}
+        renderItem={(grievance) => <GrievanceRow grievance={grievance} />}
+        emptyState={
+          isBlank ? (
+            <EmptyState title={t('grievances.emptyTitle')} message={t('grievances.emptyMessage')} />
+          ) : (
+            <NoMatchesState />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppsLine from 'react-native-remix-icon/src/icons/AppsLine';
+import { OfflineBanner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { LastUpdated } from '@/components/feedback/LastUpdated';
+import { Card } from '@/components/layout/Card';
+import { Screen, ScrollBody } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { Row } from '@/components/layout/Stack';
+import { useCachedQuery } from '@/hooks/useCachedQuery';
+import { api } from '@/services/api/generated';
+import { DestinationRow } from '../modules/DestinationRow';
+import { useModules } from '../modules/ModulesContext';
+import type { Destination } from '../modules/types';
+import { useHomeContext, useHomeTiles } from '../modules/useHomeTiles';
+import { useSyncSummary } from '../outbox/useSyncSummary';
+import { HomeHeader } from './HomeHeader';
+import { ModuleTile } from './ModuleTile';
+
+function compareUrgency(left: Destination, right: Destination): number {
+  return Number(right.tone === 'danger') - Number(left.tone === 'danger');
+}
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const summary = useCachedQuery(api.endpoints.getHomeSummary, undefined);
+  const unreadCounts = useCachedQuery(api.endpoints.getUnreadCounts, undefined);
+  const tiles = useHomeTiles(summary.data);
+  const context = useHomeContext(summary.data);
+  const syncSummary = useSyncSummary();
+  const moduleItems = useModules().flatMap((module) => module.getAttentionItems?.(context) ?? []);
+  const attentionItems = [...(syncSummary.itemCount > 0 ? [syncSummary] : []), ...moduleItems].sort(compareUrgency);
+
+  return (
+    <Screen header={<HomeHeader />}>
+      <ScrollBody onRefresh={() => Promise.all([summary.refetch(), unreadCounts.refetch()])}>
+        <OfflineBanner />
+        <LastUpdated query={summary} isStaleOnly />
+        {attentionItems.length > 0 && (
+          <Section title={t('home.attention')}>
+            <Card>
+              {attentionItems.map((item) => (
+                <DestinationRow key={item.title} destination={item} />
+              ))}
+            </Card>
+          </Section>
+        )}
+        {tiles.length > 0 ? (
+          <Section title={t('home.modules')}>
+            <Row align="stretch" isWrapping>
+              {tiles.map((tile) => (
+                <ModuleTile
+                  key={tile.title}
+                  tile={tile}
+                  unreadCount={tile.notificationModule && unreadCounts.data?.byModule[tile.notificationModule]}
+                />
+              ))}
+            </Row>
+          </Section>
+        ) : (
+          <EmptyState icon={AppsLine} title={t('home.noModulesTitle')} message={t('states.noAccessMessage')} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

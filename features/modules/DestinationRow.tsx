@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { IconBadge } from '@/components/display/IconBadge';
+import { ListRow } from '@/components/display/ListRow';
+import type { Destination } from './types';
+
+export function DestinationRow({
+  destination: { title, subtitle, icon, tone, href },
+}: {
+  destination: Destination;
+}): ReactNode {
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={<IconBadge icon={icon} tone={tone} />}
+      onPress={() => router.push(href)}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { ErrorCode } from '@/services/api/errors';
+
+export const errors = {
+  NETWORK_ERROR: 'सर्वर से जवाब नहीं मिला। सिग्नल देखकर फिर कोशिश करें।',
+  CONNECTION_REQUIRED: 'इसके लिए कनेक्शन ज़रूरी है',
+  SESSION_ENDED: 'कृपया फिर से साइन इन करें।',
+  DEVICE_STORAGE_FAILED: 'इस फ़ोन में सहेजा नहीं जा सका, इसलिए कुछ भेजा नहीं गया। जगह खाली करके फिर कोशिश करें।',
+  PHOTO_MISSING: 'यह फ़ोटो अब फ़ोन में नहीं है।',
+  MALFORMED_REQUEST: 'सर्वर अनुरोध पढ़ नहीं सका। ऐप अपडेट करके फिर कोशिश करें।',
+  UNAUTHENTICATED: 'कृपया फिर से साइन इन करें।',
+  INVALID_CREDENTIALS: 'कर्मचारी कोड या पासवर्ड गलत है।',
+  TEMPORARY_PASSWORD_EXPIRED: 'इस अस्थायी पासवर्ड की अवधि खत्म हो गई है। प्रशासक से नया पासवर्ड लें।',
+  FORBIDDEN: 'आपको इसकी अनुमति नहीं है',
+  PASSWORD_CHANGE_REQUIRED: 'पहले नया पासवर्ड चुनें।',
+  NOT_FOUND: 'यह रिकॉर्ड नहीं मिला।',
+  PROFILE_NOT_FOUND: 'खाता तैयार नहीं है, प्रशासक से संपर्क करें',
+  CLIENT_ID_CONFLICT: 'इसका पिछला रूप पहले ही मिल चुका है। दोबारा भरने से पहले सूची देख लें।',
+  INVALID_STATE: 'स्थिति बदल चुकी है, इसलिए अब यह नहीं हो सकता।',
+  PAYLOAD_TOO_LARGE: 'यह भेजने के लिए बहुत बड़ा है।',
+  VALIDATION_FAILED: 'कुछ जानकारी स्वीकार नहीं हुई। जाँचकर फिर कोशिश करें।',
+  TOO_MANY_REQUESTS: 'बहुत ज़्यादा कोशिशें हो गईं। कुछ मिनट बाद फिर कोशिश करें।',
+  INTERNAL_ERROR: 'सर्वर में समस्या आई। थोड़ी देर में फिर कोशिश करें।',
+  STORAGE_UNAVAILABLE: 'सर्वर अभी सहेज नहीं पा रहा है। बाद में कोशिश करें।',
+  PHOTO_LIMIT_REACHED: 'इस रिकॉर्ड में पहले से 3 फ़ोटो हैं।',
+  PHOTO_UNREADABLE: 'सर्वर यह फ़ोटो पढ़ नहीं सका।',
+  REOPEN_PERIOD_ENDED: 'फिर से खोलने के 15 दिन बीत चुके हैं। नई शिकायत दर्ज करें।',
+  NO_CONFIDENTIAL_HANDLER: 'गोपनीय शिकायत के लिए अभी कोई राज्य स्तरीय अधिकारी नहीं है। यह विकल्प बंद करें या बाद में कोशिश करें।',
+  LAST_ADMIN: 'यही एकमात्र सक्रिय प्रशासक हैं। पहले दूसरा प्रशासक जोड़ें।',
+} satisfies Record<ErrorCode, string>;
+
+export const fieldErrors = {
+  REQUIRED: 'यह जानकारी भरें',
+  INVALID: 'यह मान सही नहीं है',
+  TOO_SHORT: 'कम से कम {{limit}} अक्षर लिखें',
+  TOO_LONG: 'ज़्यादा से ज़्यादा {{limit}} अक्षर लिखें',
+  TOO_SMALL: 'कम से कम {{limit}} होना चाहिए',
+  TOO_LARGE: 'ज़्यादा से ज़्यादा {{limit}} हो सकता है',
+  ALREADY_EXISTS: 'यह पहले से इस्तेमाल में है',
+  INCORRECT: 'यह पासवर्ड गलत है',
+  UNCHANGED: 'पुराने से अलग पासवर्ड चुनें',
+};

@@ -1,0 +1,13 @@
+export const home = {
+  greeting: {
+    morning: 'नमस्ते, {{name}}',
+    afternoon: 'नमस्ते, {{name}}',
+    evening: 'नमस्ते, {{name}}',
+  },
+  openProfile: 'अपनी प्रोफ़ाइल खोलें',
+  attention: 'इन पर ध्यान दें',
+  modules: 'सेवाएँ',
+  newCount_one: '{{count}} नया',
+  newCount_other: '{{count}} नए',
+  noModulesTitle: 'आपकी भूमिका के लिए यहाँ कुछ नहीं है',
+};

@@ -1,0 +1,770 @@
+import { baseApi as api } from './baseApi';
+export const addTagTypes = [
+  'System',
+  'Auth',
+  'Home',
+  'Notifications',
+  'Photos',
+  'Grievances',
+  'Offices',
+  'Users',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      openLiveSocket: build.query<OpenLiveSocketApiResponse, OpenLiveSocketApiArg>({
+        query: () => ({ url: `/live` }),
+        providesTags: ['System'],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ['System'],
+      }),
+      getOpenApiDocument: build.query<GetOpenApiDocumentApiResponse, GetOpenApiDocumentApiArg>({
+        query: () => ({ url: `/openapi.json` }),
+        providesTags: ['System'],
+      }),
+      signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+        query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Auth'],
+      }),
+      refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
+        query: (queryArg) => ({ url: `/auth/refresh`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Auth'],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/logout`, method: 'POST' }),
+        invalidatesTags: ['Auth'],
+      }),
+      changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+        query: (queryArg) => ({ url: `/auth/password`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Auth'],
+      }),
+      getHomeSummary: build.query<GetHomeSummaryApiResponse, GetHomeSummaryApiArg>({
+        query: () => ({ url: `/home` }),
+        providesTags: ['Home'],
+      }),
+      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            module: queryArg['module'],
+            isUnread: queryArg.isUnread,
+          },
+        }),
+        providesTags: ['Notifications'],
+      }),
+      getUnreadCounts: build.query<GetUnreadCountsApiResponse, GetUnreadCountsApiArg>({
+        query: () => ({ url: `/notifications/unread-counts` }),
+        providesTags: ['Notifications'],
+      }),
+      markNotificationsRead: build.mutation<MarkNotificationsReadApiResponse, MarkNotificationsReadApiArg>({
+        query: (queryArg) => ({ url: `/notifications/read`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Notifications'],
+      }),
+      uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+        query: (queryArg) => ({ url: `/uploads`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Photos'],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/uploads/${encodeURIComponent(String(queryArg.id))}`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: ['Photos'],
+      }),
+      createGrievance: build.mutation<CreateGrievanceApiResponse, CreateGrievanceApiArg>({
+        query: (queryArg) => ({ url: `/grievances`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Grievances'],
+      }),
+      listGrievances: build.query<ListGrievancesApiResponse, ListGrievancesApiArg>({
+        query: (queryArg) => ({
+          url: `/grievances`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            view: queryArg.view,
+            officeId: queryArg.officeId,
+            category: queryArg.category,
+            status: queryArg.status,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ['Grievances'],
+      }),
+      getGrievanceCounts: build.query<GetGrievanceCountsApiResponse, GetGrievanceCountsApiArg>({
+        query: (queryArg) => ({
+          url: `/grievances/counts`,
+          params: {
+            view: queryArg.view,
+            officeId: queryArg.officeId,
+            category: queryArg.category,
+          },
+        }),
+        providesTags: ['Grievances'],
+      }),
+      getGrievance: build.query<GetGrievanceApiResponse, GetGrievanceApiArg>({
+        query: (queryArg) => ({ url: `/grievances/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Grievances'],
+      }),
+      listGrievanceEvents: build.query<ListGrievanceEventsApiResponse, ListGrievanceEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/grievances/${encodeURIComponent(String(queryArg.id))}/events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Grievances'],
+      }),
+      createGrievanceComment: build.mutation<CreateGrievanceCommentApiResponse, CreateGrievanceCommentApiArg>({
+        query: (queryArg) => ({
+          url: `/grievances/${encodeURIComponent(String(queryArg.id))}/comments`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Grievances'],
+      }),
+      listGrievanceAssignees: build.query<ListGrievanceAssigneesApiResponse, ListGrievanceAssigneesApiArg>({
+        query: (queryArg) => ({
+          url: `/grievances/${encodeURIComponent(String(queryArg.id))}/assignees`,
+          params: {
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ['Grievances'],
+      }),
+      assignGrievance: build.mutation<AssignGrievanceApiResponse, AssignGrievanceApiArg>({
+        query: (queryArg) => ({
+          url: `/grievances/${encodeURIComponent(String(queryArg.id))}/assign`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Grievances'],
+      }),
+      startGrievance: build.mutation<StartGrievanceApiResponse, StartGrievanceApiArg>({
+        query: (queryArg) => ({ url: `/grievances/${encodeURIComponent(String(queryArg.id))}/start`, method: 'POST' }),
+        invalidatesTags: ['Grievances'],
+      }),
+      resolveGrievance: build.mutation<ResolveGrievanceApiResponse, ResolveGrievanceApiArg>({
+        query: (queryArg) => ({
+          url: `/grievances/${encodeURIComponent(String(queryArg.id))}/resolve`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Grievances'],
+      }),
+      reopenGrievance: build.mutation<ReopenGrievanceApiResponse, ReopenGrievanceApiArg>({
+        query: (queryArg) => ({
+          url: `/grievances/${encodeURIComponent(String(queryArg.id))}/reopen`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Grievances'],
+      }),
+      closeGrievance: build.mutation<CloseGrievanceApiResponse, CloseGrievanceApiArg>({
+        query: (queryArg) => ({ url: `/grievances/${encodeURIComponent(String(queryArg.id))}/close`, method: 'POST' }),
+        invalidatesTags: ['Grievances'],
+      }),
+      listOffices: build.query<ListOfficesApiResponse, ListOfficesApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/offices`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ['Offices'],
+      }),
+      createOffice: build.mutation<CreateOfficeApiResponse, CreateOfficeApiArg>({
+        query: (queryArg) => ({ url: `/admin/offices`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Offices'],
+      }),
+      getOffice: build.query<GetOfficeApiResponse, GetOfficeApiArg>({
+        query: (queryArg) => ({ url: `/admin/offices/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Offices'],
+      }),
+      updateOffice: build.mutation<UpdateOfficeApiResponse, UpdateOfficeApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/offices/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Offices'],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['Users'],
+      }),
+      listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/users`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+            role: queryArg.role,
+            officeId: queryArg.officeId,
+            active: queryArg.active,
+          },
+        }),
+        providesTags: ['Users'],
+      }),
+      createUser: build.mutation<CreateUserApiResponse, CreateUserApiArg>({
+        query: (queryArg) => ({ url: `/admin/users`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Users'],
+      }),
+      getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+        query: (queryArg) => ({ url: `/admin/users/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Users'],
+      }),
+      updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/users/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Users'],
+      }),
+      resetUserPassword: build.mutation<ResetUserPasswordApiResponse, ResetUserPasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/users/${encodeURIComponent(String(queryArg.id))}/password-reset`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Users'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type OpenLiveSocketApiResponse = unknown;
+export type OpenLiveSocketApiArg = void;
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: 'ok';
+};
+export type GetHealthApiArg = void;
+export type GetOpenApiDocumentApiResponse = /** status 200 Success */ {
+  [key: string]: unknown;
+};
+export type GetOpenApiDocumentApiArg = void;
+export type SignInApiResponse = /** status 200 Success */ Tokens;
+export type SignInApiArg = {
+  body: {
+    login: string;
+    password: string;
+  };
+};
+export type RefreshSessionApiResponse = /** status 200 Success */ Tokens;
+export type RefreshSessionApiArg = {
+  body: {
+    refreshToken: string;
+  };
+};
+export type SignOutApiResponse = /** status 200 Success */ {};
+export type SignOutApiArg = void;
+export type ChangePasswordApiResponse = /** status 200 Success */ Tokens;
+export type ChangePasswordApiArg = {
+  body: {
+    currentPassword: string;
+    newPassword: string;
+  };
+};
+export type GetHomeSummaryApiResponse = /** status 200 Success */ HomeSummary;
+export type GetHomeSummaryApiArg = void;
+export type ListNotificationsApiResponse = /** status 200 Success */ {
+  items: Notification[];
+  nextCursor: string | null;
+};
+export type ListNotificationsApiArg = {
+  cursor?: string;
+  limit?: number;
+  module?: NotificationModule;
+  isUnread?: boolean;
+};
+export type GetUnreadCountsApiResponse = /** status 200 Success */ UnreadCounts;
+export type GetUnreadCountsApiArg = void;
+export type MarkNotificationsReadApiResponse = /** status 200 Success */ UnreadCounts;
+export type MarkNotificationsReadApiArg = {
+  body: {
+    /** Without it, every notification is marked. */
+    recordId?: string;
+  };
+};
+export type UploadPhotoApiResponse =
+  /** status 200 Replay of an earlier request */ Photo | /** status 201 Created */ Photo;
+export type UploadPhotoApiArg = {
+  body: {
+    clientId: string;
+    recordType: PhotoRecordType;
+    recordId: string;
+    file: Blob;
+  };
+};
+export type GetPhotoApiResponse = /** status 200 File */ Blob;
+export type GetPhotoApiArg = {
+  id: string;
+  size?: 'full' | 'thumbnail';
+};
+export type CreateGrievanceApiResponse =
+  /** status 200 Replay of an earlier request */ Grievance | /** status 201 Created */ Grievance;
+export type CreateGrievanceApiArg = {
+  body: {
+    clientId: string;
+    capturedAt?: string;
+    category: GrievanceCategory;
+    subject: string;
+    description: string;
+    isConfidential?: boolean;
+  };
+};
+export type ListGrievancesApiResponse = /** status 200 Success */ {
+  items: GrievanceSummary[];
+  nextCursor: string | null;
+};
+export type ListGrievancesApiArg = {
+  cursor?: string;
+  limit?: number;
+  view?: GrievanceView;
+  officeId?: string;
+  category?: GrievanceCategory;
+  status?: GrievanceStatusFilter;
+  search?: string;
+};
+export type GetGrievanceCountsApiResponse = /** status 200 Success */ GrievanceCounts;
+export type GetGrievanceCountsApiArg = {
+  view?: GrievanceView;
+  officeId?: string;
+  category?: GrievanceCategory;
+};
+export type GetGrievanceApiResponse = /** status 200 Success */ Grievance;
+export type GetGrievanceApiArg = {
+  id: string;
+};
+export type ListGrievanceEventsApiResponse = /** status 200 Success */ {
+  items: GrievanceEvent[];
+  nextCursor: string | null;
+};
+export type ListGrievanceEventsApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateGrievanceCommentApiResponse =
+  /** status 200 Replay of an earlier request */ GrievanceEvent | /** status 201 Created */ GrievanceEvent;
+export type CreateGrievanceCommentApiArg = {
+  id: string;
+  body: {
+    clientId: string;
+    capturedAt?: string;
+    text: string;
+  };
+};
+export type ListGrievanceAssigneesApiResponse = /** status 200 Success */ {
+  items: Official[];
+};
+export type ListGrievanceAssigneesApiArg = {
+  id: string;
+  search?: string;
+};
+export type AssignGrievanceApiResponse = /** status 200 Success */ Grievance;
+export type AssignGrievanceApiArg = {
+  id: string;
+  body: {
+    assignedTo: string;
+  };
+};
+export type StartGrievanceApiResponse = /** status 200 Success */ Grievance;
+export type StartGrievanceApiArg = {
+  id: string;
+};
+export type ResolveGrievanceApiResponse = /** status 200 Success */ Grievance;
+export type ResolveGrievanceApiArg = {
+  id: string;
+  body: {
+    resolutionNote: string;
+  };
+};
+export type ReopenGrievanceApiResponse = /** status 200 Success */ Grievance;
+export type ReopenGrievanceApiArg = {
+  id: string;
+  body: {
+    reason: string;
+  };
+};
+export type CloseGrievanceApiResponse = /** status 200 Success */ Grievance;
+export type CloseGrievanceApiArg = {
+  id: string;
+};
+export type ListOfficesApiResponse = /** status 200 Success */ {
+  items: Office[];
+  nextCursor: string | null;
+};
+export type ListOfficesApiArg = {
+  cursor?: string;
+  limit?: number;
+  search?: string;
+};
+export type CreateOfficeApiResponse =
+  /** status 200 Replay of an earlier request */ Office | /** status 201 Created */ Office;
+export type CreateOfficeApiArg = {
+  body: {
+    name: string;
+    district: string;
+    phone?: string | null;
+    lat?: number | null;
+    lng?: number | null;
+    clientId: string;
+  };
+};
+export type GetOfficeApiResponse = /** status 200 Success */ Office;
+export type GetOfficeApiArg = {
+  id: string;
+};
+export type UpdateOfficeApiResponse = /** status 200 Success */ Office;
+export type UpdateOfficeApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    district?: string;
+    phone?: string | null;
+    lat?: number | null;
+    lng?: number | null;
+    active?: boolean;
+  };
+};
+export type GetProfileApiResponse = /** status 200 Success */ Profile;
+export type GetProfileApiArg = void;
+export type ListUsersApiResponse = /** status 200 Success */ {
+  items: User[];
+  nextCursor: string | null;
+};
+export type ListUsersApiArg = {
+  cursor?: string;
+  limit?: number;
+  search?: string;
+  role?: Role;
+  officeId?: string;
+  active?: boolean;
+};
+export type CreateUserApiResponse =
+  /** status 200 Replay of an earlier request */ CreatedUser | /** status 201 Created */ CreatedUser;
+export type CreateUserApiArg = {
+  body: {
+    employeeCode: string;
+    fullName: string;
+    phone?: string | null;
+    roles: Role[];
+    hasStatewideScope?: boolean;
+    officeId: string;
+    checkpostId?: string | null;
+    vehicleId?: string | null;
+    approverId?: string | null;
+    clientId: string;
+  };
+};
+export type GetUserApiResponse = /** status 200 Success */ User;
+export type GetUserApiArg = {
+  id: string;
+};
+export type UpdateUserApiResponse = /** status 200 Success */ User;
+export type UpdateUserApiArg = {
+  id: string;
+  body: {
+    employeeCode?: string;
+    fullName?: string;
+    phone?: string | null;
+    roles?: Role[];
+    hasStatewideScope?: boolean;
+    officeId?: string;
+    checkpostId?: string | null;
+    vehicleId?: string | null;
+    approverId?: string | null;
+    active?: boolean;
+  };
+};
+export type ResetUserPasswordApiResponse = /** status 200 Success */ {
+  temporaryPassword: string;
+};
+export type ResetUserPasswordApiArg = {
+  id: string;
+};
+export type LiveEvent = {
+  type: 'notification.created' | 'grievance.updated';
+  id: string;
+  status: string;
+};
+export type ProblemCode =
+  | 'MALFORMED_REQUEST'
+  | 'UNAUTHENTICATED'
+  | 'INVALID_CREDENTIALS'
+  | 'TEMPORARY_PASSWORD_EXPIRED'
+  | 'FORBIDDEN'
+  | 'PASSWORD_CHANGE_REQUIRED'
+  | 'NOT_FOUND'
+  | 'PROFILE_NOT_FOUND'
+  | 'CLIENT_ID_CONFLICT'
+  | 'INVALID_STATE'
+  | 'PAYLOAD_TOO_LARGE'
+  | 'VALIDATION_FAILED'
+  | 'TOO_MANY_REQUESTS'
+  | 'INTERNAL_ERROR'
+  | 'STORAGE_UNAVAILABLE'
+  | 'PHOTO_LIMIT_REACHED'
+  | 'PHOTO_UNREADABLE'
+  | 'REOPEN_PERIOD_ENDED'
+  | 'NO_CONFIDENTIAL_HANDLER'
+  | 'LAST_ADMIN';
+export type FieldError = {
+  field: string;
+  code:
+    | 'REQUIRED'
+    | 'INVALID'
+    | 'TOO_SHORT'
+    | 'TOO_LONG'
+    | 'TOO_SMALL'
+    | 'TOO_LARGE'
+    | 'ALREADY_EXISTS'
+    | 'INCORRECT'
+    | 'UNCHANGED';
+  limit?: number;
+};
+export type Problem = {
+  type: string;
+  title: string;
+  status: number;
+  detail: string;
+  code: ProblemCode;
+  errors?: FieldError[];
+  /** Values that the message for `code` refers to. */
+  parameters?: {
+    [key: string]: string | number;
+  };
+};
+export type Tokens = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type GrievanceCategory =
+  'pay' | 'leave' | 'transfer' | 'facilities' | 'equipment' | 'safety' | 'conduct' | 'other';
+export type GrievanceStatus = 'Submitted' | 'Assigned' | 'InProgress' | 'Resolved' | 'Closed' | 'Reopened';
+export type GrievanceAction = 'comment' | 'assign' | 'start' | 'resolve' | 'reopen' | 'close';
+export type GrievanceSummary = {
+  id: string;
+  refNo: string;
+  raisedBy: string;
+  raisedByName: string;
+  officeId: string;
+  category: GrievanceCategory;
+  subject: string;
+  status: GrievanceStatus;
+  isConfidential: boolean;
+  assignedTo: string | null;
+  createdAt: string;
+  resolvedAt: string | null;
+  updatedAt: string;
+  dueAt: string;
+  isOverdue: boolean;
+  allowedActions: GrievanceAction[];
+};
+export type GrievanceAttention = {
+  count: number;
+  oldest: GrievanceSummary;
+};
+export type GrievanceOverview = {
+  openCount: number;
+  overdue: GrievanceAttention | null;
+  unassigned: GrievanceAttention | null;
+  awaitingConfirmation: GrievanceAttention | null;
+};
+export type HomeSummary = {
+  grievances: GrievanceOverview | null;
+};
+export type NotificationModule = 'grievances' | 'leave' | 'approvals' | 'fleet' | 'inspections' | 'etp';
+export type NotificationType =
+  | 'grievanceSubmitted'
+  | 'grievanceAssigned'
+  | 'grievanceAssignedToYou'
+  | 'grievanceStarted'
+  | 'grievanceResolved'
+  | 'grievanceReopened'
+  | 'grievanceClosed'
+  | 'grievanceCommented'
+  | 'grievanceOverdue';
+export type Notification = {
+  id: string;
+  module: NotificationModule;
+  type: NotificationType;
+  recordId: string;
+  parameters: {
+    [key: string]: string | number;
+  };
+  createdAt: string;
+  readAt: string | null;
+};
+export type UnreadCounts = {
+  total: number;
+  /** A module with no unread notification is absent. */
+  byModule: {
+    [key: string]: number;
+  };
+};
+export type Photo = {
+  id: string;
+  /** Relative to the server address. */
+  url: string;
+};
+export type PhotoRecordType = 'grievance';
+export type GrievanceEvent = {
+  id: string;
+  grievanceId: string;
+  /** Null for the automatic close. */
+  actorId: string | null;
+  actorName: string | null;
+  type: 'status' | 'comment' | 'assign';
+  text: string;
+  fromStatus: GrievanceStatus | null;
+  toStatus: GrievanceStatus | null;
+  assignedTo: string | null;
+  assignedToName: string | null;
+  at: string;
+};
+export type Grievance = {
+  id: string;
+  refNo: string;
+  raisedBy: string;
+  raisedByName: string;
+  officeId: string;
+  category: GrievanceCategory;
+  subject: string;
+  status: GrievanceStatus;
+  isConfidential: boolean;
+  assignedTo: string | null;
+  createdAt: string;
+  resolvedAt: string | null;
+  updatedAt: string;
+  dueAt: string;
+  isOverdue: boolean;
+  allowedActions: GrievanceAction[];
+  officeName: string;
+  assignedToName: string | null;
+  description: string;
+  resolutionNote: string | null;
+  reopenableUntil: string | null;
+  photoUrls: string[];
+  /** The timeline, newest first. */
+  events: GrievanceEvent[];
+};
+export type GrievanceView = 'all' | 'assigned' | 'mine';
+export type GrievanceStatusFilter =
+  'Open' | 'Overdue' | 'Unassigned' | 'Submitted' | 'Assigned' | 'InProgress' | 'Resolved' | 'Closed' | 'Reopened';
+export type GrievanceCounts = {
+  Open: number;
+  Overdue: number;
+  Submitted: number;
+  Assigned: number;
+  InProgress: number;
+  Reopened: number;
+  hasAny: boolean;
+};
+export type Official = {
+  id: string;
+  fullName: string;
+  employeeCode: string;
+  officeName: string;
+};
+export type Office = {
+  id: string;
+  name: string;
+  district: string;
+  phone: string | null;
+  lat: number | null;
+  lng: number | null;
+  active: boolean;
+};
+export type Role = 'employee' | 'driver' | 'official' | 'checkpost' | 'admin';
+export type Permission =
+  | 'grievances.raise'
+  | 'grievances.handle'
+  | 'leave.request'
+  | 'leave.approve'
+  | 'vehicle.drive'
+  | 'fleet.manage'
+  | 'inspections.manage'
+  | 'etp.verify'
+  | 'etp.review'
+  | 'dashboard.view'
+  | 'admin.manage';
+export type Profile = {
+  id: string;
+  authSubject: string;
+  employeeCode: string;
+  fullName: string;
+  phone: string | null;
+  roles: Role[];
+  hasStatewideScope: boolean;
+  officeId: string;
+  officeName: string;
+  checkpostId: string | null;
+  checkpostName: string | null;
+  vehicleId: string | null;
+  vehicleRegNo: string | null;
+  approverId: string | null;
+  approverName: string | null;
+  active: boolean;
+  lastSignedInAt: string | null;
+  permissions: Permission[];
+  mustChangePassword: boolean;
+  officeDistrict: string;
+  officePhone: string | null;
+  canRaiseConfidentialGrievance: boolean;
+  /** The current offset of the directorate's time zone. */
+  utcOffsetMinutes: number;
+};
+export type User = {
+  id: string;
+  authSubject: string;
+  employeeCode: string;
+  fullName: string;
+  phone: string | null;
+  roles: Role[];
+  hasStatewideScope: boolean;
+  officeId: string;
+  officeName: string;
+  checkpostId: string | null;
+  checkpostName: string | null;
+  vehicleId: string | null;
+  vehicleRegNo: string | null;
+  approverId: string | null;
+  approverName: string | null;
+  active: boolean;
+  lastSignedInAt: string | null;
+};
+export type CreatedUser = {
+  id: string;
+  authSubject: string;
+  employeeCode: string;
+  fullName: string;
+  phone: string | null;
+  roles: Role[];
+  hasStatewideScope: boolean;
+  officeId: string;
+  officeName: string;
+  checkpostId: string | null;
+  checkpostName: string | null;
+  vehicleId: string | null;
+  vehicleRegNo: string | null;
+  approverId: string | null;
+  approverName: string | null;
+  active: boolean;
+  lastSignedInAt: string | null;
+  /** Null in a replay, and when the login already has a password. */
+  temporaryPassword: string | null;
+};

@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
+import type { AppConfig } from '../../config';
+import type { DeviceServices } from '../types';
+import { NativeDatePicker } from './NativeDatePicker';
+import { createNetworkMonitor } from './network';
+import { photoLibrary } from './photos';
+import { secureStorage } from './secureStorage';
+
+export function createNativeDevice(config: AppConfig): DeviceServices {
+  return {
+    storage: AsyncStorage,
+    secureStorage,
+    network: createNetworkMonitor(config.apiUrl),
+    photos: photoLibrary,
+    DatePicker: NativeDatePicker,
+    createId: randomUUID,
+    async clearDownloads() {
+      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    },
+  };
+}

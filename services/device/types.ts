@@ -1,0 +1,50 @@
+import type { ComponentType } from 'react';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state and with each change. Returns a function that unsubscribes. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+  createSocket(url: string, protocols: string[]): WebSocket;
+}
+
+export type PhotoSource = 'camera' | 'gallery';
+
+/** Compressed photos that survive a restart. A photo's id is also the `clientId` of its upload. */
+export interface PhotoLibrary {
+  /** Returns the ids of the stored photos, which is none if the user cancels. */
+  pickPhotos(source: PhotoSource, maxCount: number): Promise<string[] | 'denied'>;
+  /** Returns the photos that were taken while Android killed the app behind the camera. */
+  recoverPhotos(): Promise<string[]>;
+  getPhotoUri(photoId: string): string;
+  /** Returns the `file` part of a multipart request, or undefined if the photo is gone. */
+  getUploadPart(photoId: string): Blob | undefined;
+  listPhotoIds(): string[];
+  deletePhoto(photoId: string): void;
+}
+
+/** Dates are `YYYY-MM-DD`. The picker is open while it is mounted. */
+export interface DatePickerProps {
+  label: string;
+  date: string;
+  minDate?: string;
+  maxDate?: string;
+  onSelect(date: string): void;
+  onDismiss(): void;
+}
+
+/** Everything that needs native code. The entry point chooses the implementations. */
+export interface DeviceServices {
+  storage: KeyValueStorage;
+  secureStorage: KeyValueStorage;
+  network: NetworkMonitor;
+  photos: PhotoLibrary;
+  DatePicker: ComponentType<DatePickerProps>;
+  createId(): string;
+  /** Deletes what the signed-in user downloaded. Queued photos stay. */
+  clearDownloads(): Promise<void>;
+}

@@ -1,0 +1,8 @@
+// The package root bundles every icon (2.2 MB), so each one is imported from its own file.
+declare module 'react-native-remix-icon/src/icons/*' {
+  import type { ComponentType } from 'react';
+  import type { SvgProps } from 'react-native-svg';
+
+  const RemixIcon: ComponentType<SvgProps>;
+  export default RemixIcon;
+}
