@@ -1,0 +1,30 @@
+import type { DeviceServices, KeyValueStorage, NetworkMonitor } from '@/services/device/types';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { photoLibrary } from './photos';
+
+const storage: KeyValueStorage = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async (key) => localStorage.removeItem(key),
+};
+
+const network: NetworkMonitor = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    for (const type of ['online', 'offline']) addEventListener(type, () => listener(navigator.onLine), controller);
+    listener(navigator.onLine);
+    return () => controller.abort();
+  },
+  createSocket: (url, protocols) => new WebSocket(url, protocols),
+};
+
+export const browserDevice: DeviceServices = {
+  storage,
+  secureStorage: storage,
+  network,
+  photos: photoLibrary,
+  DatePicker: BrowserDatePicker,
+  createId: () => crypto.randomUUID(),
+  // The server's responses are `no-store`, so the browser holds nothing.
+  clearDownloads: async () => undefined,
+};

@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  projects: [
+    // A *.screens.ts file visits screens: `e2e` checks each with axe, and `screenshots` also captures it.
+    { name: 'e2e', testMatch: /\.(spec|screens)\.ts$/ },
+    { name: 'screenshots', testMatch: /\.screens\.ts$/, timeout: 600_000 },
+  ],
+});
