@@ -31,6 +31,15 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Kshetra records where a breakdown or an inspection is, and shows your office where your vehicle is on duty.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
     'expo-localization',
   ],
   extra: {

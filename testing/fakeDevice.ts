@@ -65,6 +65,9 @@ export function createFakeDevice() {
     storage: createStorage(),
     secureStorage: createStorage(),
     network: createNetwork(),
+    location: {
+      getFix: jest.fn(async () => ({ status: 'found', fix: { lat: 23.28, lng: 79.69, accuracyMetres: 8 } })),
+    },
     photos: createPhotoLibrary(),
     DatePicker: jest.fn(() => null),
     createId: randomUUID,

@@ -1,5 +1,6 @@
 import type { DeviceServices, KeyValueStorage, NetworkMonitor } from '@/services/device/types';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { locationProvider } from './location';
 import { photoLibrary } from './photos';
 
 const storage: KeyValueStorage = {
@@ -22,6 +23,7 @@ export const browserDevice: DeviceServices = {
   storage,
   secureStorage: storage,
   network,
+  location: locationProvider,
   photos: photoLibrary,
   DatePicker: BrowserDatePicker,
   createId: () => crypto.randomUUID(),

@@ -3,6 +3,7 @@ export * from './common';
 export * from './errors';
 export * from './grievances';
 export * from './home';
+export * from './location';
 export * from './notifications';
 export * from './outbox';
 export * from './profile';

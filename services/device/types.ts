@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Coordinates } from '@domain/geography';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -27,6 +28,19 @@ export interface PhotoLibrary {
   deletePhoto(photoId: string): void;
 }
 
+export const LOCATION_TIMEOUT_MS = 15_000;
+
+export interface LocationFix extends Coordinates {
+  accuracyMetres: number | null;
+}
+
+export type LocationResult = { status: 'found'; fix: LocationFix } | { status: 'denied' | 'servicesOff' | 'noFix' };
+
+export interface LocationProvider {
+  /** Gives `noFix` after `LOCATION_TIMEOUT_MS`. Without `canPrompt`, it shows no system dialog. */
+  getFix(options: { canPrompt: boolean }): Promise<LocationResult>;
+}
+
 /** Dates are `YYYY-MM-DD`. The picker is open while it is mounted. */
 export interface DatePickerProps {
   label: string;
@@ -42,6 +56,7 @@ export interface DeviceServices {
   storage: KeyValueStorage;
   secureStorage: KeyValueStorage;
   network: NetworkMonitor;
+  location: LocationProvider;
   photos: PhotoLibrary;
   DatePicker: ComponentType<DatePickerProps>;
   createId(): string;

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import type { AppConfig } from '../../config';
 import type { DeviceServices } from '../types';
+import { locationProvider } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
 import { createNetworkMonitor } from './network';
 import { photoLibrary } from './photos';
@@ -13,6 +14,7 @@ export function createNativeDevice(config: AppConfig): DeviceServices {
     storage: AsyncStorage,
     secureStorage,
     network: createNetworkMonitor(config.apiUrl),
+    location: locationProvider,
     photos: photoLibrary,
     DatePicker: NativeDatePicker,
     createId: randomUUID,
