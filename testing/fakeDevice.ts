@@ -64,6 +64,7 @@ export function createFakeDevice() {
   return {
     storage: createStorage(),
     secureStorage: createStorage(),
+    files: { shareBytes: jest.fn(async () => undefined), shareLocalFile: jest.fn(async () => undefined) },
     network: createNetwork(),
     location: {
       getFix: jest.fn(async () => ({ status: 'found', fix: { lat: 23.28, lng: 79.69, accuracyMetres: 8 } })),

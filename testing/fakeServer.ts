@@ -91,6 +91,7 @@ export function createFakeServer(profileFields = {}) {
     const { status = 200, body: data = {}, headers = { 'x-server-time': `${Date.now() + clockOffsetMs}` } } = result;
     if (status === 0) throw new AxiosError('Network Error', 'ERR_NETWORK', config);
     const response = { status, data, headers, config, statusText: '' };
+    if (status >= 400 && config.responseType === 'arraybuffer') response.data = Buffer.from(JSON.stringify(data));
     if (status >= 400) throw new AxiosError('Request failed', 'ERR_BAD_RESPONSE', config, null, response);
     return response;
   };

@@ -1,5 +1,6 @@
 import type { DeviceServices, KeyValueStorage, NetworkMonitor } from '@/services/device/types';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { fileSharing } from './files';
 import { locationProvider } from './location';
 import { photoLibrary } from './photos';
 
@@ -22,6 +23,7 @@ const network: NetworkMonitor = {
 export const browserDevice: DeviceServices = {
   storage,
   secureStorage: storage,
+  files: fileSharing,
   network,
   location: locationProvider,
   photos: photoLibrary,

@@ -6,6 +6,7 @@ export const errors = {
   SESSION_ENDED: 'Please sign in again.',
   DEVICE_STORAGE_FAILED: 'Could not save on this phone, so nothing was sent. Free some space and try again.',
   PHOTO_MISSING: 'This photo is no longer on the phone.',
+  FILE_SHARING_FAILED: 'Could not share the file. Free some space on this phone and try again.',
   MALFORMED_REQUEST: 'The server could not read the request. Update the app and try again.',
   UNAUTHENTICATED: 'Please sign in again.',
   INVALID_CREDENTIALS: 'The employee code or password is wrong.',

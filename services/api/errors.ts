@@ -4,7 +4,13 @@ import type { Problem, ProblemCode } from './generated';
 export const SERVER_TIME_HEADER = 'x-server-time';
 
 export type ErrorCode =
-  ProblemCode | 'NETWORK_ERROR' | 'CONNECTION_REQUIRED' | 'SESSION_ENDED' | 'DEVICE_STORAGE_FAILED' | 'PHOTO_MISSING';
+  | ProblemCode
+  | 'NETWORK_ERROR'
+  | 'CONNECTION_REQUIRED'
+  | 'SESSION_ENDED'
+  | 'DEVICE_STORAGE_FAILED'
+  | 'PHOTO_MISSING'
+  | 'FILE_SHARING_FAILED';
 
 /** A plain object, so that it can be kept in the store and in the outbox. */
 export interface ApiError extends Pick<Problem, 'errors' | 'parameters'> {

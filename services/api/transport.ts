@@ -11,6 +11,15 @@ function isServerResponse(response: AxiosResponse): boolean {
   );
 }
 
+/** A download asks for bytes, so its problem document arrives as bytes too. */
+function decodeProblem(error: unknown): never {
+  const response = isAxiosError(error) ? error.response : undefined;
+  if (response?.config.responseType === 'arraybuffer' && isServerResponse(response)) {
+    response.data = JSON.parse(new TextDecoder().decode(response.data));
+  }
+  throw error;
+}
+
 /** Creates an axios instance that rejects a success which did not come from the server. */
 export function createTransport(baseUrl: string, onServerTime: (serverTimeMs: number) => void): AxiosInstance {
   const transport = create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
@@ -18,7 +27,7 @@ export function createTransport(baseUrl: string, onServerTime: (serverTimeMs: nu
     if (!isServerResponse(response)) throw new Error(`The response to ${response.config.url} is not from the server.`);
     onServerTime(Number(response.headers[SERVER_TIME_HEADER]));
     return response;
-  });
+  }, decodeProblem);
   return transport;
 }
 

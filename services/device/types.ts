@@ -41,6 +41,18 @@ export interface LocationProvider {
   getFix(options: { canPrompt: boolean }): Promise<LocationResult>;
 }
 
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+}
+
+/** Opens the system's share sheet. The file stays on the device until `clearDownloads`. */
+export interface FileSharing {
+  shareBytes(bytes: Uint8Array<ArrayBuffer>, file: SharedFile): Promise<void>;
+  /** Moves the file at `uri`, so that it is shared under `fileName`. */
+  shareLocalFile(uri: string, file: SharedFile): Promise<void>;
+}
+
 /** Dates are `YYYY-MM-DD`. The picker is open while it is mounted. */
 export interface DatePickerProps {
   label: string;
@@ -55,6 +67,7 @@ export interface DatePickerProps {
 export interface DeviceServices {
   storage: KeyValueStorage;
   secureStorage: KeyValueStorage;
+  files: FileSharing;
   network: NetworkMonitor;
   location: LocationProvider;
   photos: PhotoLibrary;

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import type { AppConfig } from '../../config';
 import type { DeviceServices } from '../types';
+import { deleteSharedFiles, fileSharing } from './files';
 import { locationProvider } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
 import { createNetworkMonitor } from './network';
@@ -13,12 +14,14 @@ export function createNativeDevice(config: AppConfig): DeviceServices {
   return {
     storage: AsyncStorage,
     secureStorage,
+    files: fileSharing,
     network: createNetworkMonitor(config.apiUrl),
     location: locationProvider,
     photos: photoLibrary,
     DatePicker: NativeDatePicker,
     createId: randomUUID,
     async clearDownloads() {
+      deleteSharedFiles();
       await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
     },
   };
