@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -43,6 +43,7 @@ export function useQueuedForm<Values extends FieldValues, Result>({
 }: QueuedFormOptions<Values, Result>): QueuedForm<Values> {
   const { t } = useTranslation();
   const store = useAppStore();
+  const navigation = useNavigation();
   const { edit } = useLocalSearchParams<{ edit?: string }>();
   const [editedItem, setEditedItem] = useState(() =>
     selectOwnItems(store.getState()).find(
@@ -75,6 +76,8 @@ export function useQueuedForm<Values extends FieldValues, Result>({
     if (storageError) return;
 
     const outcome = await waitForOutcome<Result>(store, clientId, outcomeTimeoutMs);
+    // The user has left the form, so the outbox and its toast report the outcome.
+    if (!navigation.isFocused()) return draft.resetDraft();
     if (outcome.status === 'refused') {
       if (!editedItem) await withdrawItem().catch(() => undefined);
       setFieldErrors(form, outcome.error, t);
