@@ -24,6 +24,8 @@ export const errors = {
   STORAGE_UNAVAILABLE: 'The server cannot save right now. Try again later.',
   PHOTO_LIMIT_REACHED: 'This record already has 3 photos.',
   PHOTO_UNREADABLE: 'The server could not read this photo.',
+  OCR_BUSY: 'The server is busy reading other photos. Type the pass number.',
+  OCR_FAILED: 'The pass number could not be read from this photo. Type it instead.',
   REOPEN_PERIOD_ENDED: 'The 15 days for reopening are over. Raise a new grievance instead.',
   NO_CONFIDENTIAL_HANDLER:
     'No state-level official is available for a confidential grievance. Turn that option off, or try later.',

@@ -5,6 +5,7 @@ import type { LiveHub } from './live/hub.ts';
 import type { AccessTokens } from './modules/auth/access-tokens.ts';
 import type { Permission } from './modules/auth/permissions.ts';
 import type { PasswordThrottle } from './modules/auth/throttle.ts';
+import type { OcrQueue } from './modules/ocr/queue.ts';
 
 /** Returns the current time in epoch milliseconds. */
 export type Clock = () => number;
@@ -17,6 +18,7 @@ export interface Services {
   accessTokens: AccessTokens;
   passwordThrottle: PasswordThrottle;
   live: LiveHub;
+  ocrQueue: OcrQueue;
 }
 
 /** The signed-in user, as stored when the request arrived. */

@@ -3,6 +3,7 @@ import { authRoutes } from './modules/auth/routes.ts';
 import { grievanceRoutes } from './modules/grievances/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { notificationRoutes } from './modules/notifications/routes.ts';
+import { ocrRoutes } from './modules/ocr/routes.ts';
 import { officeRoutes } from './modules/offices/routes.ts';
 import { photoRoutes } from './modules/photos/routes.ts';
 import { createSystemRoutes } from './modules/system/routes.ts';
@@ -14,6 +15,7 @@ export const routes: Route[] = [
   ...homeRoutes,
   ...notificationRoutes,
   ...photoRoutes,
+  ...ocrRoutes,
   ...grievanceRoutes,
   ...officeRoutes,
   ...userRoutes,

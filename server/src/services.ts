@@ -7,11 +7,14 @@ import { applyMigrations } from './database/migrations.ts';
 import { LiveHub } from './live/hub.ts';
 import { createAccessTokens, loadSigningKey } from './modules/auth/access-tokens.ts';
 import { createPasswordThrottle } from './modules/auth/throttle.ts';
+import { tesseractEngine, type OcrEngine } from './modules/ocr/engine.ts';
+import { OcrQueue } from './modules/ocr/queue.ts';
 
 export interface ServiceOptions {
   config: Config;
   clock?: Clock;
   logger?: Logger;
+  ocrEngine?: OcrEngine;
 }
 
 /** Creates the data directory if needed, opens the database and applies pending migrations. */
@@ -19,6 +22,7 @@ export function openServices({
   config,
   clock = Date.now,
   logger = pino({ level: config.logLevel }),
+  ocrEngine = tesseractEngine,
 }: ServiceOptions): Services {
   mkdirSync(config.photoDirectory, { recursive: true, mode: 0o700 });
   const database = new Database(config.databasePath);
@@ -31,10 +35,12 @@ export function openServices({
     accessTokens: createAccessTokens(loadSigningKey(config.dataDirectory)),
     passwordThrottle: createPasswordThrottle(),
     live: new LiveHub(),
+    ocrQueue: new OcrQueue(ocrEngine),
   };
 }
 
 export async function closeServices(services: Services): Promise<void> {
   services.passwordThrottle.stop();
+  services.ocrQueue.close();
   services.database.close();
 }

@@ -5,6 +5,7 @@ export const addTagTypes = [
   'Home',
   'Notifications',
   'Photos',
+  'Ocr',
   'Grievances',
   'Offices',
   'Users',
@@ -79,6 +80,10 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['Photos'],
+      }),
+      readPassPhoto: build.mutation<ReadPassPhotoApiResponse, ReadPassPhotoApiArg>({
+        query: (queryArg) => ({ url: `/etp/ocr`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Ocr'],
       }),
       createGrievance: build.mutation<CreateGrievanceApiResponse, CreateGrievanceApiArg>({
         query: (queryArg) => ({ url: `/grievances`, method: 'POST', body: queryArg.body }),
@@ -313,6 +318,12 @@ export type GetPhotoApiArg = {
   id: string;
   size?: 'full' | 'thumbnail';
 };
+export type ReadPassPhotoApiResponse = /** status 200 Success */ PassReading;
+export type ReadPassPhotoApiArg = {
+  body: {
+    file: Blob;
+  };
+};
 export type CreateGrievanceApiResponse =
   /** status 200 Replay of an earlier request */ Grievance | /** status 201 Created */ Grievance;
 export type CreateGrievanceApiArg = {
@@ -519,6 +530,8 @@ export type ProblemCode =
   | 'STORAGE_UNAVAILABLE'
   | 'PHOTO_LIMIT_REACHED'
   | 'PHOTO_UNREADABLE'
+  | 'OCR_BUSY'
+  | 'OCR_FAILED'
   | 'REOPEN_PERIOD_ENDED'
   | 'NO_CONFIDENTIAL_HANDLER'
   | 'LAST_ADMIN';
@@ -622,6 +635,11 @@ export type Photo = {
   url: string;
 };
 export type PhotoRecordType = 'grievance';
+export type PassReading = {
+  text: string;
+  /** Best first. The operator must confirm one. */
+  passNoCandidates: string[];
+};
 export type GrievanceEvent = {
   id: string;
   grievanceId: string;

@@ -17,6 +17,7 @@ import type { UserFields } from '../../src/modules/users/schemas.ts';
 import { addUser, getUser } from '../../src/modules/users/service.ts';
 import { startServer } from '../../src/server.ts';
 import { openServices } from '../../src/services.ts';
+import { createFakeOcrEngine } from './ocr.ts';
 
 /** Sunday 10 January 2027, 10:00 in Asia/Kolkata. */
 export const START_TIME = '2027-01-10T04:30:00.000Z';
@@ -60,7 +61,7 @@ export function createClient(url: string, getAccessToken: () => string) {
 }
 
 /** Starts a server with its own in-memory database, a clock that only the test moves, and one office. */
-export async function startTestServer(environment: Record<string, string> = {}) {
+export async function startTestServer(environment: Record<string, string> = {}, ocrEngine = createFakeOcrEngine()) {
   let timeMs = Date.parse(START_TIME);
   const logLines: string[] = [];
   const config = {
@@ -69,6 +70,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
   };
   const services = openServices({
     config,
+    ocrEngine,
     clock: () => timeMs,
     logger: pino({}, { write: (line) => logLines.push(line) }),
   });
