@@ -26,6 +26,7 @@ export const errors = {
   PHOTO_UNREADABLE: 'The server could not read this photo.',
   OCR_BUSY: 'The server is busy reading other photos. Type the pass number.',
   OCR_FAILED: 'The pass number could not be read from this photo. Type it instead.',
+  NO_CHECKPOST: 'You are not posted to a checkpost. Ask your administrator to assign one.',
   REOPEN_PERIOD_ENDED: 'The 15 days for reopening are over. Raise a new grievance instead.',
   NO_CONFIDENTIAL_HANDLER:
     'No state-level official is available for a confidential grievance. Turn that option off, or try later.',

@@ -62,6 +62,11 @@ export interface RequestContext extends OperationContext {
   user: Actor;
 }
 
+/** Holds either `apiKey` or `user`. */
+export interface ApiKeyContext extends PublicContext {
+  apiKey?: { id: string; name: string };
+}
+
 export function createOperationContext(services: Services): OperationContext {
   return { ...services, now: new Date(services.clock()).toISOString() };
 }

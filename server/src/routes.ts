@@ -1,5 +1,8 @@
 import type { Route } from './http/route.ts';
+import { apiKeyRoutes } from './modules/api-keys/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
+import { checkpostRoutes } from './modules/checkposts/routes.ts';
+import { etpRoutes } from './modules/etp/routes.ts';
 import { grievanceRoutes } from './modules/grievances/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { notificationRoutes } from './modules/notifications/routes.ts';
@@ -16,6 +19,9 @@ export const routes: Route[] = [
   ...notificationRoutes,
   ...photoRoutes,
   ...ocrRoutes,
+  ...etpRoutes,
+  ...checkpostRoutes,
+  ...apiKeyRoutes,
   ...grievanceRoutes,
   ...officeRoutes,
   ...userRoutes,

@@ -6,6 +6,11 @@ export const addTagTypes = [
   'Notifications',
   'Photos',
   'Ocr',
+  'Passes',
+  'Verdicts',
+  'Verifications',
+  'Checkposts',
+  'ApiKeys',
   'Grievances',
   'Offices',
   'Users',
@@ -84,6 +89,113 @@ const injectedRtkApi = api
       readPassPhoto: build.mutation<ReadPassPhotoApiResponse, ReadPassPhotoApiArg>({
         query: (queryArg) => ({ url: `/etp/ocr`, method: 'POST', body: queryArg.body }),
         invalidatesTags: ['Ocr'],
+      }),
+      upsertPasses: build.mutation<UpsertPassesApiResponse, UpsertPassesApiArg>({
+        query: (queryArg) => ({ url: `/etp/passes`, method: 'PUT', body: queryArg.body }),
+        invalidatesTags: ['Passes'],
+      }),
+      getPass: build.query<GetPassApiResponse, GetPassApiArg>({
+        query: (queryArg) => ({ url: `/etp/passes/${encodeURIComponent(String(queryArg.passNo))}` }),
+        providesTags: ['Passes'],
+      }),
+      previewVerdict: build.query<PreviewVerdictApiResponse, PreviewVerdictApiArg>({
+        query: (queryArg) => ({ url: `/etp/verdicts`, method: 'POST', body: queryArg.body }),
+        providesTags: ['Verdicts'],
+      }),
+      createVerification: build.mutation<CreateVerificationApiResponse, CreateVerificationApiArg>({
+        query: (queryArg) => ({ url: `/verifications`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Verifications'],
+      }),
+      listVerifications: build.query<ListVerificationsApiResponse, ListVerificationsApiArg>({
+        query: (queryArg) => ({
+          url: `/verifications`,
+          params: {
+            view: queryArg.view,
+            officeId: queryArg.officeId,
+            from: queryArg['from'],
+            to: queryArg.to,
+            verdict: queryArg.verdict,
+            reviewStatus: queryArg.reviewStatus,
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Verifications'],
+      }),
+      getVerificationCounts: build.query<GetVerificationCountsApiResponse, GetVerificationCountsApiArg>({
+        query: (queryArg) => ({
+          url: `/verifications/counts`,
+          params: {
+            view: queryArg.view,
+            officeId: queryArg.officeId,
+            from: queryArg['from'],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['Verifications'],
+      }),
+      getVerification: build.query<GetVerificationApiResponse, GetVerificationApiArg>({
+        query: (queryArg) => ({ url: `/verifications/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Verifications'],
+      }),
+      reviewVerification: build.mutation<ReviewVerificationApiResponse, ReviewVerificationApiArg>({
+        query: (queryArg) => ({
+          url: `/verifications/${encodeURIComponent(String(queryArg.id))}/review`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Verifications'],
+      }),
+      listCheckposts: build.query<ListCheckpostsApiResponse, ListCheckpostsApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/checkposts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+            officeId: queryArg.officeId,
+          },
+        }),
+        providesTags: ['Checkposts'],
+      }),
+      createCheckpost: build.mutation<CreateCheckpostApiResponse, CreateCheckpostApiArg>({
+        query: (queryArg) => ({ url: `/admin/checkposts`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Checkposts'],
+      }),
+      getCheckpost: build.query<GetCheckpostApiResponse, GetCheckpostApiArg>({
+        query: (queryArg) => ({ url: `/admin/checkposts/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Checkposts'],
+      }),
+      updateCheckpost: build.mutation<UpdateCheckpostApiResponse, UpdateCheckpostApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/checkposts/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Checkposts'],
+      }),
+      listApiKeys: build.query<ListApiKeysApiResponse, ListApiKeysApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/api-keys`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['ApiKeys'],
+      }),
+      createApiKey: build.mutation<CreateApiKeyApiResponse, CreateApiKeyApiArg>({
+        query: (queryArg) => ({ url: `/admin/api-keys`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['ApiKeys'],
+      }),
+      updateApiKey: build.mutation<UpdateApiKeyApiResponse, UpdateApiKeyApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/api-keys/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['ApiKeys'],
       }),
       createGrievance: build.mutation<CreateGrievanceApiResponse, CreateGrievanceApiArg>({
         query: (queryArg) => ({ url: `/grievances`, method: 'POST', body: queryArg.body }),
@@ -324,6 +436,152 @@ export type ReadPassPhotoApiArg = {
     file: Blob;
   };
 };
+export type UpsertPassesApiResponse = /** status 200 Success */ PassUpsertCounts;
+export type UpsertPassesApiArg = {
+  body: {
+    passes: {
+      passNo: string;
+      issuedAt: string;
+      validUntil: string;
+      mineral: string;
+      quantityTonnes: number;
+      vehicleRegNo: string;
+      origin: string;
+      destination: string;
+      status?: PassStatus;
+    }[];
+  };
+};
+export type GetPassApiResponse = /** status 200 Success */ TransitPass;
+export type GetPassApiArg = {
+  passNo: string;
+};
+export type PreviewVerdictApiResponse = /** status 200 Success */ VerdictPreview;
+export type PreviewVerdictApiArg = {
+  body: {
+    passNo: string;
+    seenVehicleRegNo: string;
+    /** Absent when the load was not weighed. */
+    observedQuantityTonnes?: number | null;
+    remark?: string;
+    /** Recording it needs a remark. */
+    isFlaggedByOperator?: boolean;
+  };
+};
+export type CreateVerificationApiResponse =
+  /** status 200 Replay of an earlier request */ Verification | /** status 201 Created */ Verification;
+export type CreateVerificationApiArg = {
+  body: {
+    passNo: string;
+    seenVehicleRegNo: string;
+    /** Absent when the load was not weighed. */
+    observedQuantityTonnes?: number | null;
+    remark?: string;
+    /** Recording it needs a remark. */
+    isFlaggedByOperator?: boolean;
+    clientId: string;
+    capturedAt?: string;
+    /** The operator recorded it without seeing a verdict. */
+    isPendingCheck?: boolean;
+  };
+};
+export type ListVerificationsApiResponse = /** status 200 Success */ {
+  items: Verification[];
+  nextCursor: string | null;
+};
+export type ListVerificationsApiArg = {
+  view?: VerificationView;
+  officeId?: string;
+  from?: string;
+  to?: string;
+  verdict?: VerdictFilter;
+  reviewStatus?: ReviewStatus;
+  /** Any part of the pass number or of the seen registration. */
+  search?: string;
+  cursor?: string;
+  limit?: number;
+};
+export type GetVerificationCountsApiResponse = /** status 200 Success */ VerificationCounts;
+export type GetVerificationCountsApiArg = {
+  view?: VerificationView;
+  officeId?: string;
+  from?: string;
+  to?: string;
+};
+export type GetVerificationApiResponse = /** status 200 Success */ Verification;
+export type GetVerificationApiArg = {
+  id: string;
+};
+export type ReviewVerificationApiResponse = /** status 200 Success */ Verification;
+export type ReviewVerificationApiArg = {
+  id: string;
+  body: {
+    note: string;
+  };
+};
+export type ListCheckpostsApiResponse = /** status 200 Success */ {
+  items: Checkpost[];
+  nextCursor: string | null;
+};
+export type ListCheckpostsApiArg = {
+  cursor?: string;
+  limit?: number;
+  search?: string;
+  officeId?: string;
+};
+export type CreateCheckpostApiResponse =
+  /** status 200 Replay of an earlier request */ Checkpost | /** status 201 Created */ Checkpost;
+export type CreateCheckpostApiArg = {
+  body: {
+    name: string;
+    district: string;
+    officeId: string;
+    lat?: number | null;
+    lng?: number | null;
+    clientId: string;
+  };
+};
+export type GetCheckpostApiResponse = /** status 200 Success */ Checkpost;
+export type GetCheckpostApiArg = {
+  id: string;
+};
+export type UpdateCheckpostApiResponse = /** status 200 Success */ Checkpost;
+export type UpdateCheckpostApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    district?: string;
+    officeId?: string;
+    lat?: number | null;
+    lng?: number | null;
+    active?: boolean;
+  };
+};
+export type ListApiKeysApiResponse = /** status 200 Success */ {
+  items: ApiKey[];
+  nextCursor: string | null;
+};
+export type ListApiKeysApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateApiKeyApiResponse =
+  /** status 200 Replay of an earlier request */ CreatedApiKey | /** status 201 Created */ CreatedApiKey;
+export type CreateApiKeyApiArg = {
+  body: {
+    clientId: string;
+    name: string;
+  };
+};
+export type UpdateApiKeyApiResponse = /** status 200 Success */ ApiKey;
+export type UpdateApiKeyApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    /** Revokes the key. A revocation is final. */
+    active?: boolean;
+  };
+};
 export type CreateGrievanceApiResponse =
   /** status 200 Replay of an earlier request */ Grievance | /** status 201 Created */ Grievance;
 export type CreateGrievanceApiArg = {
@@ -508,7 +766,7 @@ export type ResetUserPasswordApiArg = {
   id: string;
 };
 export type LiveEvent = {
-  type: 'notification.created' | 'grievance.updated';
+  type: 'notification.created' | 'verification.updated' | 'grievance.updated';
   id: string;
   status: string;
 };
@@ -532,6 +790,7 @@ export type ProblemCode =
   | 'PHOTO_UNREADABLE'
   | 'OCR_BUSY'
   | 'OCR_FAILED'
+  | 'NO_CHECKPOST'
   | 'REOPEN_PERIOD_ENDED'
   | 'NO_CONFIDENTIAL_HANDLER'
   | 'LAST_ADMIN';
@@ -564,6 +823,12 @@ export type Problem = {
 export type Tokens = {
   accessToken: string;
   refreshToken: string;
+};
+export type EtpOverview = {
+  /** Null unless the caller is an operator. */
+  checkpostCountToday: number | null;
+  /** Null unless the caller is an official. */
+  openReviewCount: number | null;
 };
 export type GrievanceCategory =
   'pay' | 'leave' | 'transfer' | 'facilities' | 'equipment' | 'safety' | 'conduct' | 'other';
@@ -598,10 +863,15 @@ export type GrievanceOverview = {
   awaitingConfirmation: GrievanceAttention | null;
 };
 export type HomeSummary = {
+  etp: EtpOverview | null;
   grievances: GrievanceOverview | null;
 };
 export type NotificationModule = 'grievances' | 'leave' | 'approvals' | 'fleet' | 'inspections' | 'etp';
 export type NotificationType =
+  | 'verificationFlagged'
+  | 'verificationReviewed'
+  | 'pendingCheckFlagged'
+  | 'pendingCheckNotFound'
   | 'grievanceSubmitted'
   | 'grievanceAssigned'
   | 'grievanceAssignedToYou'
@@ -639,6 +909,119 @@ export type PassReading = {
   text: string;
   /** Best first. The operator must confirm one. */
   passNoCandidates: string[];
+};
+export type PassUpsertCounts = {
+  createdCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+};
+export type PassStatus = 'Active' | 'Used' | 'Cancelled' | 'Expired';
+export type TransitPass = {
+  passNo: string;
+  issuedAt: string;
+  validUntil: string;
+  mineral: string;
+  quantityTonnes: number;
+  vehicleRegNo: string;
+  origin: string;
+  destination: string;
+  status: PassStatus;
+  /** Null unless a checkpost verified the pass. */
+  usedAt: string | null;
+  usedAtCheckpostName: string | null;
+};
+export type Verdict = 'Verified' | 'Flagged' | 'NotFound';
+export type VerdictReason =
+  'PASS_CANCELLED' | 'PASS_EXPIRED' | 'ALREADY_USED' | 'VEHICLE_MISMATCH' | 'QUANTITY_EXCEEDED' | 'OPERATOR_FLAG';
+export type RecentFlag = {
+  checkpostName: string;
+  at: string;
+};
+export type VerdictPreview = {
+  passNo: string;
+  seenVehicleRegNo: string;
+  observedQuantityTonnes: number | null;
+  /** The capture time, at which expiry is judged. */
+  at: string;
+  /** The pass as it stood before this check. */
+  pass: TransitPass | null;
+  /** The verdict before the operator's flag. */
+  computedVerdict: Verdict;
+  verdict: Verdict;
+  reasons: VerdictReason[];
+  /** The last flag on this registration in 24 hours. */
+  recentFlag: RecentFlag | null;
+  /** Set only for NotFound. */
+  passesLastReceivedAt: string | null;
+};
+export type ReviewReason = 'FLAGGED' | 'NOT_FOUND' | 'FOLLOWED_FLAG' | 'RECEIVED_AFTER_EXPIRY' | 'RECEIVED_LATE';
+export type ReviewStatus = 'Open' | 'Closed';
+export type Verification = {
+  passNo: string;
+  seenVehicleRegNo: string;
+  observedQuantityTonnes: number | null;
+  /** The capture time, at which expiry is judged. */
+  at: string;
+  /** The pass as it stood before this check. */
+  pass: TransitPass | null;
+  /** The verdict before the operator's flag. */
+  computedVerdict: Verdict;
+  verdict: Verdict;
+  reasons: VerdictReason[];
+  id: string;
+  clientId: string;
+  officeId: string;
+  checkpostId: string;
+  checkpostName: string;
+  operatorId: string;
+  operatorName: string;
+  remark: string;
+  receivedAt: string;
+  reviewReasons: ReviewReason[];
+  reviewStatus: ReviewStatus | null;
+  reviewedByName: string | null;
+  reviewedAt: string | null;
+  reviewNote: string | null;
+  allowedActions: 'review'[];
+};
+export type VerificationView = 'checkpost' | 'scope';
+export type VerdictFilter = 'Verified' | 'Flagged' | 'NotFound' | 'Invalid';
+export type VerificationCounts = {
+  Verified: number;
+  Flagged: number;
+  NotFound: number;
+};
+export type Checkpost = {
+  id: string;
+  name: string;
+  district: string;
+  officeId: string;
+  officeName: string;
+  lat: number | null;
+  lng: number | null;
+  active: boolean;
+};
+export type ApiKey = {
+  id: string;
+  name: string;
+  /** The first characters of the key, by which to recognize it. */
+  keyPrefix: string;
+  createdAt: string;
+  lastUsedAt: string | null;
+  revokedAt: string | null;
+  active: boolean;
+};
+export type CreatedApiKey = {
+  id: string;
+  name: string;
+  /** The first characters of the key, by which to recognize it. */
+  keyPrefix: string;
+  createdAt: string;
+  lastUsedAt: string | null;
+  revokedAt: string | null;
+  active: boolean;
+  /** Returned once: null in a replay. */
+  key: string | null;
 };
 export type GrievanceEvent = {
   id: string;

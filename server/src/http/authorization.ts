@@ -1,5 +1,6 @@
 import type { Request } from 'express';
-import type { PublicContext, Services, SessionContext } from '../context.ts';
+import type { ApiKeyContext, PublicContext, Services, SessionContext } from '../context.ts';
+import { authenticateApiKey } from '../modules/api-keys/service.ts';
 import { authenticateToken, requireActiveUser } from '../modules/auth/authentication.ts';
 import { hasPermission } from '../modules/auth/permissions.ts';
 import { ProblemError } from './problems.ts';
@@ -11,8 +12,13 @@ export function authorizeRequest(
   request: Request,
   access: Access,
   now: string,
-): PublicContext | SessionContext {
+): PublicContext | SessionContext | ApiKeyContext {
   if (access === 'public') return { ...services, now, address: request.ip ?? '' };
+  if (typeof access === 'object' && 'apiKeyOr' in access) {
+    const key = request.get('X-Api-Key');
+    if (key === undefined) return authorizeRequest(services, request, access.apiKeyOr, now);
+    return { ...services, now, address: request.ip ?? '', apiKey: authenticateApiKey(services, key) };
+  }
 
   const accessToken = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
   const { session } = authenticateToken(services, accessToken);

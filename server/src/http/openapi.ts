@@ -25,7 +25,16 @@ const LIVE_OPERATION: ZodOpenApiOperationObject = {
 function describeAccess(access: Access): string {
   if (access === 'public') return 'Needs no token.';
   if (access === 'session') return 'Needs a token. Works with a temporary password.';
-  return access === 'user' ? 'Open to every active user.' : `Needs the permission ${access.join(' or ')}.`;
+  if (access === 'user') return 'Open to every active user.';
+  if ('apiKeyOr' in access) return `Needs an API key, or the permission ${access.apiKeyOr.join(' or ')}.`;
+  return `Needs the permission ${access.join(' or ')}.`;
+}
+
+function describeSecurity(access: Access): ZodOpenApiOperationObject['security'] {
+  if (access === 'public') return [];
+  return typeof access === 'object' && 'apiKeyOr' in access
+    ? [{ apiKey: [] }, { accessToken: [] }]
+    : [{ accessToken: [] }];
 }
 
 function describeRequestBody({ body, upload }: Route): ZodOpenApiOperationObject['requestBody'] {
@@ -53,7 +62,7 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
     summary: route.summary,
     description: describeAccess(route.access),
     tags: [route.tag],
-    security: route.access === 'public' ? [] : [{ accessToken: [] }],
+    security: describeSecurity(route.access),
     requestParams: { ...(route.params && { path: route.params }), ...(route.query && { query: route.query }) },
     requestBody: describeRequestBody(route),
     responses: {
@@ -72,7 +81,12 @@ export function createOpenApiDocument(routes: Route[]): Record<string, unknown> 
     ...createDocument({
       openapi: '3.1.0',
       info: { title: 'Kshetra API', version: '1.0.0' },
-      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
+      components: {
+        securitySchemes: {
+          accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' },
+          apiKey: { type: 'apiKey', in: 'header', name: 'X-Api-Key' },
+        },
+      },
       paths,
     }),
   };

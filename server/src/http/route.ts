@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { z } from 'zod';
-import type { PublicContext, RequestContext, SessionContext } from '../context.ts';
+import type { ApiKeyContext, PublicContext, RequestContext, SessionContext } from '../context.ts';
 import type { Permission } from '../modules/auth/permissions.ts';
 import type { Creation } from '../modules/replay/service.ts';
 
@@ -10,8 +10,9 @@ import type { Creation } from '../modules/replay/service.ts';
  * - `session`: any valid token, even with a temporary password or no profile.
  * - `user`: any active user.
  * - a list of permissions: a user who has at least one of them.
+ * - `{ apiKeyOr }`: a caller with an active key in `X-Api-Key`, or a user who has one of the permissions.
  */
-export type Access = 'public' | 'session' | 'user' | Permission[];
+export type Access = 'public' | 'session' | 'user' | Permission[] | { apiKeyOr: Permission[] };
 
 /** The response of a create: 201 the first time and 200 for a replay. */
 export interface CreationResponse<Schema extends z.ZodType = z.ZodType> {
@@ -38,7 +39,13 @@ interface UploadLimit {
 }
 
 type ResponseDeclaration = z.ZodType | CreationResponse | FileResponse;
-type ContextOf<A> = A extends 'public' ? PublicContext : A extends 'session' ? SessionContext : RequestContext;
+type ContextOf<A> = A extends 'public'
+  ? PublicContext
+  : A extends 'session'
+    ? SessionContext
+    : A extends { apiKeyOr: Permission[] }
+      ? ApiKeyContext
+      : RequestContext;
 type InputOf<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 type ResultOf<R> = R extends z.ZodType
   ? z.output<R>

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const liveEventSchema = z
   .object({
-    type: z.enum(['notification.created', 'grievance.updated']),
+    type: z.enum(['notification.created', 'verification.updated', 'grievance.updated']),
     id: z.string(),
     status: z.string(),
   })

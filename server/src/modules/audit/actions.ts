@@ -6,6 +6,14 @@ export const AUDIT_ACTIONS = [
   'auth.passwordReset',
   'auth.accountCreated',
 
+  'apiKey.created',
+  'apiKey.updated',
+  'apiKey.revoked',
+  'checkpost.created',
+  'checkpost.updated',
+  'passes.received',
+  'verification.reviewed',
+
   'office.created',
   'office.updated',
   'user.created',

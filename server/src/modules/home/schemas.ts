@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { etpOverviewSchema } from '../etp/schemas.ts';
 import { grievanceOverviewSchema } from '../grievances/schemas.ts';
 
 export const homeSummarySchema = z
   .object({
+    etp: etpOverviewSchema.nullable(),
     grievances: grievanceOverviewSchema.nullable(),
   })
   .meta({ id: 'HomeSummary', description: 'A section is null when the caller lacks its permission.' });

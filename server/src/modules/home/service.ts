@@ -1,11 +1,13 @@
 import type { RequestContext } from '../../context.ts';
 import { hasPermission } from '../auth/permissions.ts';
+import { getEtpOverview } from '../etp/list-service.ts';
 import { getGrievanceOverview } from '../grievances/list-service.ts';
 import type { HomeSummary } from './schemas.ts';
 
 export function getHomeSummary(context: RequestContext): HomeSummary {
   const { user } = context;
   return {
+    etp: getEtpOverview(context),
     grievances: hasPermission(user, 'grievances.raise') ? getGrievanceOverview(context) : null,
   };
 }

@@ -4,6 +4,11 @@ export const NOTIFICATION_MODULES = ['grievances', 'leave', 'approvals', 'fleet'
 export type NotificationModule = (typeof NOTIFICATION_MODULES)[number];
 
 export const MODULE_BY_NOTIFICATION_TYPE = {
+  verificationFlagged: 'etp',
+  verificationReviewed: 'etp',
+  pendingCheckFlagged: 'etp',
+  pendingCheckNotFound: 'etp',
+
   grievanceSubmitted: 'grievances',
   grievanceAssigned: 'grievances',
   grievanceAssignedToYou: 'grievances',

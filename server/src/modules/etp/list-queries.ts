@@ -1,0 +1,100 @@
+import type { Actor, RequestContext } from '../../context.ts';
+import { mapPage, toPage, toPageParameters, type Page } from '../../database/paging.ts';
+import { canUseTrigramIndex, joinConditions, toSearchPhrase } from '../../database/sql.ts';
+import { toRegistrationKey } from '../../domain/registrations.ts';
+import { addDays } from '../../domain/time.ts';
+import { getDayStart } from '../../time-zone.ts';
+import { getScopeCondition } from './access.ts';
+import {
+  toVerificationRecord,
+  VERIFICATION_COLUMNS,
+  type VerificationRecord,
+  type VerificationRow,
+} from './queries.ts';
+import type { VerificationCounts, VerificationFilter, VerificationQuery, VerificationRange } from './schemas.ts';
+
+const MAX_INDEXED_MATCH_COUNT = 1000;
+
+function getScopeParameters(user: Actor): object {
+  return { userOfficeId: user.officeId, userCheckpostId: user.checkpostId };
+}
+
+/** The literal `verdict <> 'Verified'` lets SQLite choose a partial index. */
+function getVerdictCondition(verdict: VerificationFilter['verdict']): string | undefined {
+  if (verdict === 'Verified') return "verdict = 'Verified'";
+  if (verdict === 'Invalid') return "verdict <> 'Verified'";
+  return verdict && "verdict <> 'Verified' AND verdict = @verdict";
+}
+
+/**
+ * Returns the rows that contain a rare `searchKey`. For a frequent one it returns undefined, because a scan in time
+ * order then fills a page sooner than sorting every match.
+ */
+function findRareMatches({ database }: RequestContext, searchKey: string): number[] | undefined {
+  if (!canUseTrigramIndex(searchKey)) return undefined;
+  const rows = database.listRows<{ rowid: number }>(
+    'SELECT rowid FROM verification_search WHERE verification_search MATCH @phrase LIMIT @rowLimit',
+    { phrase: toSearchPhrase(searchKey), rowLimit: MAX_INDEXED_MATCH_COUNT },
+  );
+  return rows.length < MAX_INDEXED_MATCH_COUNT ? rows.map((row) => row.rowid) : undefined;
+}
+
+/** Returns the verifications that match `query` in the caller's scope, by descending capture time. */
+export function selectVerificationPage(context: RequestContext, query: VerificationQuery): Page<VerificationRecord> {
+  const { user, config, database } = context;
+  const searchKey = toRegistrationKey(query.search ?? '');
+  const matches = findRareMatches(context, searchKey);
+  const endTime = query.to && getDayStart(addDays(query.to, 1), config.timeZone);
+  const conditions = joinConditions([
+    getScopeCondition(user, query.view),
+    query.officeId && 'office_id = @officeId',
+    query.from && 'at >= @startTime',
+    // SQLite seeks by one upper bound only, and a cursor is the tighter one.
+    query.cursor ? '(at, sequence) < (@cursorValue, @cursorSequence)' : endTime && 'at < @endTime',
+    getVerdictCondition(query.verdict),
+    query.reviewStatus && 'review_status = @reviewStatus',
+    matches ? 'sequence IN (SELECT value FROM json_each(@matches))' : searchKey && 'instr(search_key, @searchKey)',
+  ]);
+  const rows = database.listRows<VerificationRow & { sequence: number }>(
+    `SELECT sequence, ${VERIFICATION_COLUMNS} FROM verifications WHERE sequence IN (
+       SELECT sequence FROM verifications ${matches ? 'NOT INDEXED' : ''} WHERE ${conditions}
+       ORDER BY at DESC, sequence DESC LIMIT @rowLimit
+     ) ORDER BY at DESC, sequence DESC`,
+    {
+      ...query,
+      ...getScopeParameters(user),
+      ...toPageParameters(query),
+      startTime: query.from && getDayStart(query.from, config.timeZone),
+      endTime,
+      searchKey,
+      matches: JSON.stringify(matches),
+    },
+  );
+  return mapPage(
+    toPage(rows, query, (row) => row.at),
+    toVerificationRecord,
+  );
+}
+
+export function countVerifications({ database, user }: RequestContext, range: VerificationRange): VerificationCounts {
+  const conditions = joinConditions([
+    getScopeCondition(user, range.view),
+    range.officeId && 'office_id = @officeId',
+    range.from && 'local_date >= @from',
+    range.to && 'local_date <= @to',
+  ]);
+  return database.getRow(
+    `SELECT coalesce(sum(verification_count) FILTER (WHERE verdict = 'Verified'), 0) AS Verified,
+       coalesce(sum(verification_count) FILTER (WHERE verdict = 'Flagged'), 0) AS Flagged,
+       coalesce(sum(verification_count) FILTER (WHERE verdict = 'NotFound'), 0) AS NotFound
+     FROM verification_daily_counts WHERE ${conditions}`,
+    { ...range, ...getScopeParameters(user) },
+  );
+}
+
+export function countOpenReviews({ database, user }: RequestContext): number {
+  return database.getRow<{ count: number }>(
+    `SELECT coalesce(sum(review_count), 0) AS count FROM open_review_counts WHERE ${getScopeCondition(user, 'scope')}`,
+    getScopeParameters(user),
+  ).count;
+}

@@ -1,0 +1,110 @@
+import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
+import { defineRoute, type Route } from '../../http/route.ts';
+import { getVerificationCounts, listVerifications } from './list-service.ts';
+import { passBatchSchema, passParamsSchema, passUpsertCountsSchema, transitPassSchema } from './pass-schemas.ts';
+import { getPass, receivePasses } from './pass-service.ts';
+import {
+  newVerificationSchema,
+  observationSchema,
+  reviewSchema,
+  verdictPreviewSchema,
+  verificationCountsSchema,
+  verificationQuerySchema,
+  verificationRangeSchema,
+  verificationSchema,
+} from './schemas.ts';
+import { closeReview, createVerification, getVerification, previewVerdict } from './service.ts';
+
+const tag = 'Verifications';
+
+export const etpRoutes: Route[] = [
+  defineRoute({
+    operationId: 'upsertPasses',
+    summary: 'Create, extend or cancel transit passes',
+    tag: 'Passes',
+    method: 'put',
+    path: '/etp/passes',
+    access: { apiKeyOr: ['admin.manage'] },
+    body: passBatchSchema,
+    response: passUpsertCountsSchema,
+    handler: (context, { body }) => receivePasses(context, body.passes),
+  }),
+  defineRoute({
+    operationId: 'getPass',
+    summary: 'Get a transit pass',
+    tag: 'Passes',
+    method: 'get',
+    path: '/etp/passes/{passNo}',
+    access: ['etp.verify', 'etp.review', 'admin.manage'],
+    params: passParamsSchema,
+    response: transitPassSchema,
+    handler: (context, { params }) => getPass(context, params.passNo),
+  }),
+  defineRoute({
+    operationId: 'previewVerdict',
+    summary: 'Compute a verdict without recording it',
+    tag: 'Verdicts',
+    method: 'post',
+    path: '/etp/verdicts',
+    access: ['etp.verify'],
+    body: observationSchema,
+    response: verdictPreviewSchema,
+    handler: (context, { body }) => previewVerdict(context, body),
+  }),
+  defineRoute({
+    operationId: 'createVerification',
+    summary: 'Record a verification, which uses up the pass if it is Verified',
+    tag,
+    method: 'post',
+    path: '/verifications',
+    access: ['etp.verify'],
+    body: newVerificationSchema,
+    response: { created: verificationSchema },
+    handler: (context, { body }) => createVerification(context, body),
+  }),
+  defineRoute({
+    operationId: 'listVerifications',
+    summary: 'List verifications by capture time',
+    tag,
+    method: 'get',
+    path: '/verifications',
+    access: ['etp.verify', 'etp.review'],
+    query: verificationQuerySchema,
+    response: createPageSchema(verificationSchema),
+    handler: (context, { query }) => listVerifications(context, query),
+  }),
+  defineRoute({
+    operationId: 'getVerificationCounts',
+    summary: 'Count verifications by verdict; from and to default to today',
+    tag,
+    method: 'get',
+    path: '/verifications/counts',
+    access: ['etp.verify', 'etp.review'],
+    query: verificationRangeSchema,
+    response: verificationCountsSchema,
+    handler: (context, { query }) => getVerificationCounts(context, query),
+  }),
+  defineRoute({
+    operationId: 'getVerification',
+    summary: 'Get a verification',
+    tag,
+    method: 'get',
+    path: '/verifications/{id}',
+    access: ['etp.verify', 'etp.review'],
+    params: idParamsSchema,
+    response: verificationSchema,
+    handler: (context, { params }) => getVerification(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'reviewVerification',
+    summary: 'Close a review entry with a note',
+    tag,
+    method: 'post',
+    path: '/verifications/{id}/review',
+    access: ['etp.review'],
+    params: idParamsSchema,
+    body: reviewSchema,
+    response: verificationSchema,
+    handler: (context, { params, body }) => closeReview(context, params.id, body.note),
+  }),
+];
