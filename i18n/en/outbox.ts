@@ -30,6 +30,7 @@ export const outbox = {
   photoCount_other: '{{count}} photos',
   photoOf: {
     grievance: 'For a grievance that was already sent',
+    inspection: 'For an inspection that was already sent',
   },
   edit: 'Edit',
   discard: 'Discard',

@@ -30,6 +30,7 @@ export const outbox = {
   photoCount_other: '{{count}} फ़ोटो',
   photoOf: {
     grievance: 'भेजी जा चुकी शिकायत के लिए',
+    inspection: 'भेजे जा चुके निरीक्षण के लिए',
   },
   edit: 'बदलें',
   discard: 'मिटाएँ',

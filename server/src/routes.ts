@@ -3,8 +3,10 @@ import { apiKeyRoutes } from './modules/api-keys/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { checkpostRoutes } from './modules/checkposts/routes.ts';
 import { etpRoutes } from './modules/etp/routes.ts';
+import { checklistTemplateRoutes } from './modules/checklist-templates/routes.ts';
 import { grievanceRoutes } from './modules/grievances/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
+import { inspectionRoutes } from './modules/inspections/routes.ts';
 import { notificationRoutes } from './modules/notifications/routes.ts';
 import { ocrRoutes } from './modules/ocr/routes.ts';
 import { officeRoutes } from './modules/offices/routes.ts';
@@ -23,6 +25,8 @@ export const routes: Route[] = [
   ...checkpostRoutes,
   ...apiKeyRoutes,
   ...grievanceRoutes,
+  ...inspectionRoutes,
+  ...checklistTemplateRoutes,
   ...officeRoutes,
   ...userRoutes,
 ];

@@ -12,6 +12,8 @@ export const addTagTypes = [
   'Checkposts',
   'ApiKeys',
   'Grievances',
+  'Inspections',
+  'ChecklistTemplates',
   'Offices',
   'Users',
 ] as const;
@@ -289,6 +291,85 @@ const injectedRtkApi = api
       closeGrievance: build.mutation<CloseGrievanceApiResponse, CloseGrievanceApiArg>({
         query: (queryArg) => ({ url: `/grievances/${encodeURIComponent(String(queryArg.id))}/close`, method: 'POST' }),
         invalidatesTags: ['Grievances'],
+      }),
+      createInspection: build.mutation<CreateInspectionApiResponse, CreateInspectionApiArg>({
+        query: (queryArg) => ({ url: `/inspections`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Inspections'],
+      }),
+      listInspections: build.query<ListInspectionsApiResponse, ListInspectionsApiArg>({
+        query: (queryArg) => ({
+          url: `/inspections`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            view: queryArg.view,
+            status: queryArg.status,
+            officeId: queryArg.officeId,
+            from: queryArg['from'],
+            to: queryArg.to,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ['Inspections'],
+      }),
+      getInspectionSchedule: build.query<GetInspectionScheduleApiResponse, GetInspectionScheduleApiArg>({
+        query: () => ({ url: `/inspections/schedule` }),
+        providesTags: ['Inspections'],
+      }),
+      listInspectors: build.query<ListInspectorsApiResponse, ListInspectorsApiArg>({
+        query: (queryArg) => ({
+          url: `/inspections/inspectors`,
+          params: {
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ['Inspections'],
+      }),
+      listInspectionSites: build.query<ListInspectionSitesApiResponse, ListInspectionSitesApiArg>({
+        query: () => ({ url: `/inspections/sites` }),
+        providesTags: ['Inspections'],
+      }),
+      getInspection: build.query<GetInspectionApiResponse, GetInspectionApiArg>({
+        query: (queryArg) => ({ url: `/inspections/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Inspections'],
+      }),
+      recordFindings: build.mutation<RecordFindingsApiResponse, RecordFindingsApiArg>({
+        query: (queryArg) => ({
+          url: `/inspections/${encodeURIComponent(String(queryArg.id))}/findings`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Inspections'],
+      }),
+      cancelInspection: build.mutation<CancelInspectionApiResponse, CancelInspectionApiArg>({
+        query: (queryArg) => ({
+          url: `/inspections/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Inspections'],
+      }),
+      listChecklistTemplates: build.query<ListChecklistTemplatesApiResponse, ListChecklistTemplatesApiArg>({
+        query: () => ({ url: `/checklist-templates` }),
+        providesTags: ['ChecklistTemplates'],
+      }),
+      listAdminChecklistTemplates: build.query<
+        ListAdminChecklistTemplatesApiResponse,
+        ListAdminChecklistTemplatesApiArg
+      >({
+        query: () => ({ url: `/admin/checklist-templates` }),
+        providesTags: ['ChecklistTemplates'],
+      }),
+      getChecklistTemplate: build.query<GetChecklistTemplateApiResponse, GetChecklistTemplateApiArg>({
+        query: (queryArg) => ({ url: `/admin/checklist-templates/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['ChecklistTemplates'],
+      }),
+      updateChecklistTemplate: build.mutation<UpdateChecklistTemplateApiResponse, UpdateChecklistTemplateApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/checklist-templates/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['ChecklistTemplates'],
       }),
       listOffices: build.query<ListOfficesApiResponse, ListOfficesApiArg>({
         query: (queryArg) => ({
@@ -672,6 +753,99 @@ export type CloseGrievanceApiResponse = /** status 200 Success */ Grievance;
 export type CloseGrievanceApiArg = {
   id: string;
 };
+export type CreateInspectionApiResponse =
+  /** status 200 Replay of an earlier request */ Inspection | /** status 201 Created */ Inspection;
+export type CreateInspectionApiArg = {
+  body: {
+    clientId: string;
+    capturedAt?: string;
+    siteName: string;
+    siteType: SiteType;
+    scheduledDate: string;
+    inspectorId: string;
+    lat?: number;
+    lng?: number;
+  };
+};
+export type ListInspectionsApiResponse = /** status 200 Success */ {
+  items: InspectionSummary[];
+  nextCursor: string | null;
+};
+export type ListInspectionsApiArg = {
+  cursor?: string;
+  limit?: number;
+  view?: InspectionView;
+  status?: InspectionStatusFilter;
+  officeId?: string;
+  /** Bounds the completion date, or else the scheduled date. */
+  from?: string;
+  to?: string;
+  search?: string;
+};
+export type GetInspectionScheduleApiResponse = /** status 200 Success */ {
+  items: Inspection[];
+};
+export type GetInspectionScheduleApiArg = void;
+export type ListInspectorsApiResponse = /** status 200 Success */ {
+  items: Official[];
+};
+export type ListInspectorsApiArg = {
+  search?: string;
+};
+export type ListInspectionSitesApiResponse = /** status 200 Success */ {
+  items: InspectionSite[];
+};
+export type ListInspectionSitesApiArg = void;
+export type GetInspectionApiResponse = /** status 200 Success */ Inspection;
+export type GetInspectionApiArg = {
+  id: string;
+};
+export type RecordFindingsApiResponse = /** status 200 Success */ Inspection;
+export type RecordFindingsApiArg = {
+  id: string;
+  body: {
+    clientId: string;
+    capturedAt?: string;
+    checklist: {
+      item: string;
+      hindiItem?: string;
+      result: ChecklistResult;
+    }[];
+    remarks?: string;
+    followUpDate?: string;
+    lat?: number;
+    lng?: number;
+    accuracyMetres?: number;
+  };
+};
+export type CancelInspectionApiResponse = /** status 200 Success */ Inspection;
+export type CancelInspectionApiArg = {
+  id: string;
+};
+export type ListChecklistTemplatesApiResponse = /** status 200 Success */ {
+  items: ChecklistTemplate[];
+  nextCursor: string | null;
+};
+export type ListChecklistTemplatesApiArg = void;
+export type ListAdminChecklistTemplatesApiResponse = /** status 200 Success */ {
+  items: ChecklistTemplate[];
+  nextCursor: string | null;
+};
+export type ListAdminChecklistTemplatesApiArg = void;
+export type GetChecklistTemplateApiResponse = /** status 200 Success */ ChecklistTemplate;
+export type GetChecklistTemplateApiArg = {
+  id: SiteType;
+};
+export type UpdateChecklistTemplateApiResponse = /** status 200 Success */ ChecklistTemplate;
+export type UpdateChecklistTemplateApiArg = {
+  id: SiteType;
+  body: {
+    items: {
+      item: string;
+      hindiItem?: string;
+    }[];
+  };
+};
 export type ListOfficesApiResponse = /** status 200 Success */ {
   items: Office[];
   nextCursor: string | null;
@@ -766,7 +940,7 @@ export type ResetUserPasswordApiArg = {
   id: string;
 };
 export type LiveEvent = {
-  type: 'notification.created' | 'verification.updated' | 'grievance.updated';
+  type: 'notification.created' | 'verification.updated' | 'grievance.updated' | 'inspection.updated';
   id: string;
   status: string;
 };
@@ -862,9 +1036,37 @@ export type GrievanceOverview = {
   unassigned: GrievanceAttention | null;
   awaitingConfirmation: GrievanceAttention | null;
 };
+export type SiteType = 'mine' | 'quarry' | 'crusher' | 'stockyard' | 'riverbed' | 'other';
+export type InspectionStatus = 'Scheduled' | 'Completed' | 'Cancelled';
+export type InspectionAction = 'recordFindings' | 'cancel';
+export type InspectionSummary = {
+  id: string;
+  siteName: string;
+  siteType: SiteType;
+  officeId: string;
+  inspectorId: string;
+  inspectorName: string;
+  scheduledDate: string;
+  status: InspectionStatus;
+  complianceScore: number | null;
+  completedAt: string | null;
+  /** The inspection whose findings scheduled this one. */
+  followUpOf: string | null;
+  allowedActions: InspectionAction[];
+};
+export type InspectionAttention = {
+  count: number;
+  earliest: InspectionSummary;
+};
+export type InspectionOverview = {
+  scheduledCount: number;
+  overdue: InspectionAttention | null;
+  dueToday: InspectionAttention | null;
+};
 export type HomeSummary = {
   etp: EtpOverview | null;
   grievances: GrievanceOverview | null;
+  inspections: InspectionOverview | null;
 };
 export type NotificationModule = 'grievances' | 'leave' | 'approvals' | 'fleet' | 'inspections' | 'etp';
 export type NotificationType =
@@ -880,7 +1082,10 @@ export type NotificationType =
   | 'grievanceReopened'
   | 'grievanceClosed'
   | 'grievanceCommented'
-  | 'grievanceOverdue';
+  | 'grievanceOverdue'
+  | 'inspectionAssigned'
+  | 'inspectionCompleted'
+  | 'inspectionCancelled';
 export type Notification = {
   id: string;
   module: NotificationModule;
@@ -904,7 +1109,7 @@ export type Photo = {
   /** Relative to the server address. */
   url: string;
 };
-export type PhotoRecordType = 'grievance';
+export type PhotoRecordType = 'grievance' | 'inspection';
 export type PassReading = {
   text: string;
   /** Best first. The operator must confirm one. */
@@ -1080,6 +1285,69 @@ export type Official = {
   fullName: string;
   employeeCode: string;
   officeName: string;
+};
+export type ChecklistResult = 'pass' | 'fail' | 'na';
+export type ChecklistItem = {
+  item: string;
+  /** Shown instead of `item` to users who read Hindi. */
+  hindiItem?: string;
+  result: ChecklistResult;
+};
+export type SiteScore = {
+  id: string;
+  completedAt: string;
+  complianceScore: number | null;
+  inspectorName: string;
+};
+export type Inspection = {
+  id: string;
+  siteName: string;
+  siteType: SiteType;
+  officeId: string;
+  inspectorId: string;
+  inspectorName: string;
+  scheduledDate: string;
+  status: InspectionStatus;
+  complianceScore: number | null;
+  completedAt: string | null;
+  /** The inspection whose findings scheduled this one. */
+  followUpOf: string | null;
+  allowedActions: InspectionAction[];
+  officeName: string;
+  createdBy: string;
+  createdByName: string;
+  cancelledByName: string | null;
+  lat: number | null;
+  lng: number | null;
+  checklist: ChecklistItem[];
+  remarks: string;
+  photoUrls: string[];
+  /** Where the phone was when the findings were recorded. */
+  findingsPosition: {
+    lat: number;
+    lng: number;
+    accuracyMetres: number | null;
+  } | null;
+  followUpDate: string | null;
+  followUpId: string | null;
+  /** Earlier inspections of the site, newest first. */
+  earlierScores: SiteScore[];
+};
+export type InspectionView = 'all' | 'mine';
+export type InspectionStatusFilter = 'Overdue' | 'Scheduled' | 'Completed' | 'Cancelled';
+export type InspectionSite = {
+  siteName: string;
+  siteType: SiteType;
+};
+export type ChecklistTemplateItem = {
+  item: string;
+  /** Shown instead of `item` to users who read Hindi. */
+  hindiItem?: string;
+};
+export type ChecklistTemplate = {
+  id: SiteType;
+  siteType: SiteType;
+  items: ChecklistTemplateItem[];
 };
 export type Office = {
   id: string;

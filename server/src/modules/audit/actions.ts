@@ -18,6 +18,12 @@ export const AUDIT_ACTIONS = [
   'office.updated',
   'user.created',
   'user.updated',
+
+  'inspection.scheduled',
+  'inspection.reassigned',
+  'inspection.completed',
+  'inspection.cancelled',
+  'checklistTemplate.updated',
 ] as const;
 
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { etpOverviewSchema } from '../etp/schemas.ts';
 import { grievanceOverviewSchema } from '../grievances/schemas.ts';
+import { inspectionOverviewSchema } from '../inspections/schemas.ts';
 
 export const homeSummarySchema = z
   .object({
     etp: etpOverviewSchema.nullable(),
     grievances: grievanceOverviewSchema.nullable(),
+    inspections: inspectionOverviewSchema.nullable(),
   })
   .meta({ id: 'HomeSummary', description: 'A section is null when the caller lacks its permission.' });
 

@@ -2,6 +2,7 @@ import type { RequestContext } from '../../context.ts';
 import { hasPermission } from '../auth/permissions.ts';
 import { getEtpOverview } from '../etp/list-service.ts';
 import { getGrievanceOverview } from '../grievances/list-service.ts';
+import { getInspectionOverview } from '../inspections/list-service.ts';
 import type { HomeSummary } from './schemas.ts';
 
 export function getHomeSummary(context: RequestContext): HomeSummary {
@@ -9,5 +10,6 @@ export function getHomeSummary(context: RequestContext): HomeSummary {
   return {
     etp: getEtpOverview(context),
     grievances: hasPermission(user, 'grievances.raise') ? getGrievanceOverview(context) : null,
+    inspections: hasPermission(user, 'inspections.manage') ? getInspectionOverview(context) : null,
   };
 }

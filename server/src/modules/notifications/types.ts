@@ -18,6 +18,10 @@ export const MODULE_BY_NOTIFICATION_TYPE = {
   grievanceClosed: 'grievances',
   grievanceCommented: 'grievances',
   grievanceOverdue: 'grievances',
+
+  inspectionAssigned: 'inspections',
+  inspectionCompleted: 'inspections',
+  inspectionCancelled: 'inspections',
 } as const satisfies Record<string, NotificationModule>;
 
 export type NotificationType = keyof typeof MODULE_BY_NOTIFICATION_TYPE;

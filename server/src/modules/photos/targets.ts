@@ -1,5 +1,6 @@
 import type { RequestContext } from '../../context.ts';
 import { grievancePhotoTarget } from '../grievances/photo-target.ts';
+import { inspectionPhotoTarget } from '../inspections/photo-target.ts';
 import type { PhotoRecordType } from './schemas.ts';
 
 /** How photos attach to one type of record. */
@@ -11,4 +12,5 @@ export interface PhotoTarget {
 
 export const PHOTO_TARGETS: Record<PhotoRecordType, PhotoTarget> = {
   grievance: grievancePhotoTarget,
+  inspection: inspectionPhotoTarget,
 };
