@@ -5,8 +5,12 @@ import { checkpostRoutes } from './modules/checkposts/routes.ts';
 import { etpRoutes } from './modules/etp/routes.ts';
 import { checklistTemplateRoutes } from './modules/checklist-templates/routes.ts';
 import { grievanceRoutes } from './modules/grievances/routes.ts';
+import { holidayRoutes } from './modules/holidays/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { inspectionRoutes } from './modules/inspections/routes.ts';
+import { leaveRoutes } from './modules/leave/routes.ts';
+import { leaveBalanceRoutes } from './modules/leave-balances/routes.ts';
+import { leaveTypeRoutes } from './modules/leave-types/routes.ts';
 import { notificationRoutes } from './modules/notifications/routes.ts';
 import { ocrRoutes } from './modules/ocr/routes.ts';
 import { officeRoutes } from './modules/offices/routes.ts';
@@ -27,6 +31,10 @@ export const routes: Route[] = [
   ...grievanceRoutes,
   ...inspectionRoutes,
   ...checklistTemplateRoutes,
+  ...leaveRoutes,
+  ...leaveTypeRoutes,
+  ...leaveBalanceRoutes,
+  ...holidayRoutes,
   ...officeRoutes,
   ...userRoutes,
 ];

@@ -1,4 +1,6 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
+import type { OperationContext } from './context.ts';
+import { getYear } from './domain/leave.ts';
 import { addDuration, MINUTE_MS } from './domain/time.ts';
 
 export function getUtcOffsetMinutes(instant: string, timeZone: string): number {
@@ -8,6 +10,10 @@ export function getUtcOffsetMinutes(instant: string, timeZone: string): number {
 /** Returns the `YYYY-MM-DD` date on which `instant` falls in `timeZone`. */
 export function toLocalDate(instant: string, timeZone: string): string {
   return addDuration(instant, getUtcOffsetMinutes(instant, timeZone) * MINUTE_MS).slice(0, 10);
+}
+
+export function getCurrentYear({ now, config }: OperationContext): number {
+  return getYear(toLocalDate(now, config.timeZone));
 }
 
 /** Returns the first instant of the `YYYY-MM-DD` date in `timeZone`. */

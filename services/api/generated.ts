@@ -14,6 +14,7 @@ export const addTagTypes = [
   'Grievances',
   'Inspections',
   'ChecklistTemplates',
+  'Leave',
   'Offices',
   'Users',
 ] as const;
@@ -370,6 +371,147 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ['ChecklistTemplates'],
+      }),
+      listLeaveRequests: build.query<ListLeaveRequestsApiResponse, ListLeaveRequestsApiArg>({
+        query: (queryArg) => ({
+          url: `/leave-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['Leave'],
+      }),
+      createLeaveRequest: build.mutation<CreateLeaveRequestApiResponse, CreateLeaveRequestApiArg>({
+        query: (queryArg) => ({ url: `/leave-requests`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Leave'],
+      }),
+      getLeaveRequest: build.query<GetLeaveRequestApiResponse, GetLeaveRequestApiArg>({
+        query: (queryArg) => ({ url: `/leave-requests/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Leave'],
+      }),
+      listLeaveApprovals: build.query<ListLeaveApprovalsApiResponse, ListLeaveApprovalsApiArg>({
+        query: (queryArg) => ({
+          url: `/leave-approvals`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            view: queryArg.view,
+          },
+        }),
+        providesTags: ['Leave'],
+      }),
+      approveLeaveRequest: build.mutation<ApproveLeaveRequestApiResponse, ApproveLeaveRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/leave-requests/${encodeURIComponent(String(queryArg.id))}/approve`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Leave'],
+      }),
+      rejectLeaveRequest: build.mutation<RejectLeaveRequestApiResponse, RejectLeaveRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/leave-requests/${encodeURIComponent(String(queryArg.id))}/reject`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Leave'],
+      }),
+      revokeLeaveRequest: build.mutation<RevokeLeaveRequestApiResponse, RevokeLeaveRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/leave-requests/${encodeURIComponent(String(queryArg.id))}/revoke`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Leave'],
+      }),
+      cancelLeaveRequest: build.mutation<CancelLeaveRequestApiResponse, CancelLeaveRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/leave-requests/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Leave'],
+      }),
+      listLeaveTypes: build.query<ListLeaveTypesApiResponse, ListLeaveTypesApiArg>({
+        query: () => ({ url: `/leave-types` }),
+        providesTags: ['Leave'],
+      }),
+      listAllLeaveTypes: build.query<ListAllLeaveTypesApiResponse, ListAllLeaveTypesApiArg>({
+        query: () => ({ url: `/admin/leave-types` }),
+        providesTags: ['Leave'],
+      }),
+      createLeaveType: build.mutation<CreateLeaveTypeApiResponse, CreateLeaveTypeApiArg>({
+        query: (queryArg) => ({ url: `/admin/leave-types`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Leave'],
+      }),
+      getLeaveType: build.query<GetLeaveTypeApiResponse, GetLeaveTypeApiArg>({
+        query: (queryArg) => ({ url: `/admin/leave-types/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Leave'],
+      }),
+      updateLeaveType: build.mutation<UpdateLeaveTypeApiResponse, UpdateLeaveTypeApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/leave-types/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Leave'],
+      }),
+      listLeaveBalances: build.query<ListLeaveBalancesApiResponse, ListLeaveBalancesApiArg>({
+        query: (queryArg) => ({
+          url: `/leave-balances`,
+          params: {
+            year: queryArg.year,
+          },
+        }),
+        providesTags: ['Leave'],
+      }),
+      listUserLeaveBalances: build.query<ListUserLeaveBalancesApiResponse, ListUserLeaveBalancesApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/leave-balances`,
+          params: {
+            year: queryArg.year,
+            userId: queryArg.userId,
+          },
+        }),
+        providesTags: ['Leave'],
+      }),
+      setLeaveBalance: build.mutation<SetLeaveBalanceApiResponse, SetLeaveBalanceApiArg>({
+        query: (queryArg) => ({ url: `/admin/leave-balances`, method: 'PUT', body: queryArg.body }),
+        invalidatesTags: ['Leave'],
+      }),
+      listHolidays: build.query<ListHolidaysApiResponse, ListHolidaysApiArg>({
+        query: (queryArg) => ({
+          url: `/holidays`,
+          params: {
+            year: queryArg.year,
+          },
+        }),
+        providesTags: ['Leave'],
+      }),
+      listAllHolidays: build.query<ListAllHolidaysApiResponse, ListAllHolidaysApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/holidays`,
+          params: {
+            year: queryArg.year,
+          },
+        }),
+        providesTags: ['Leave'],
+      }),
+      createHoliday: build.mutation<CreateHolidayApiResponse, CreateHolidayApiArg>({
+        query: (queryArg) => ({ url: `/admin/holidays`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Leave'],
+      }),
+      getHoliday: build.query<GetHolidayApiResponse, GetHolidayApiArg>({
+        query: (queryArg) => ({ url: `/admin/holidays/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Leave'],
+      }),
+      updateHoliday: build.mutation<UpdateHolidayApiResponse, UpdateHolidayApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/holidays/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Leave'],
       }),
       listOffices: build.query<ListOfficesApiResponse, ListOfficesApiArg>({
         query: (queryArg) => ({
@@ -846,6 +988,166 @@ export type UpdateChecklistTemplateApiArg = {
     }[];
   };
 };
+export type ListLeaveRequestsApiResponse = /** status 200 Success */ {
+  items: LeaveSummary[];
+  nextCursor: string | null;
+};
+export type ListLeaveRequestsApiArg = {
+  cursor?: string;
+  limit?: number;
+  status?: LeaveStatus;
+};
+export type CreateLeaveRequestApiResponse =
+  /** status 200 Replay of an earlier request */ LeaveRequest | /** status 201 Created */ LeaveRequest;
+export type CreateLeaveRequestApiArg = {
+  body: {
+    clientId: string;
+    capturedAt?: string;
+    leaveTypeId: string;
+    startDate: string;
+    endDate: string;
+    halfDay?: boolean;
+    reason: string;
+  };
+};
+export type GetLeaveRequestApiResponse = /** status 200 Success */ LeaveRequest;
+export type GetLeaveRequestApiArg = {
+  id: string;
+};
+export type ListLeaveApprovalsApiResponse = /** status 200 Success */ {
+  items: LeaveApproval[];
+  nextCursor: string | null;
+};
+export type ListLeaveApprovalsApiArg = {
+  cursor?: string;
+  limit?: number;
+  view?: ApprovalView;
+};
+export type ApproveLeaveRequestApiResponse = /** status 200 Success */ LeaveRequest;
+export type ApproveLeaveRequestApiArg = {
+  id: string;
+};
+export type RejectLeaveRequestApiResponse = /** status 200 Success */ LeaveRequest;
+export type RejectLeaveRequestApiArg = {
+  id: string;
+  body: {
+    remark: string;
+  };
+};
+export type RevokeLeaveRequestApiResponse = /** status 200 Success */ LeaveRequest;
+export type RevokeLeaveRequestApiArg = {
+  id: string;
+  body: {
+    remark: string;
+  };
+};
+export type CancelLeaveRequestApiResponse = /** status 200 Success */ LeaveRequest;
+export type CancelLeaveRequestApiArg = {
+  id: string;
+};
+export type ListLeaveTypesApiResponse = /** status 200 Success */ {
+  items: LeaveType[];
+  nextCursor: string | null;
+};
+export type ListLeaveTypesApiArg = void;
+export type ListAllLeaveTypesApiResponse = /** status 200 Success */ {
+  items: LeaveType[];
+  nextCursor: string | null;
+};
+export type ListAllLeaveTypesApiArg = void;
+export type CreateLeaveTypeApiResponse =
+  /** status 200 Replay of an earlier request */ LeaveType | /** status 201 Created */ LeaveType;
+export type CreateLeaveTypeApiArg = {
+  body: {
+    name: string;
+    annualQuota: number;
+    allowHalfDay: boolean;
+    clientId: string;
+  };
+};
+export type GetLeaveTypeApiResponse = /** status 200 Success */ LeaveType;
+export type GetLeaveTypeApiArg = {
+  id: string;
+};
+export type UpdateLeaveTypeApiResponse = /** status 200 Success */ LeaveType;
+export type UpdateLeaveTypeApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    annualQuota?: number;
+    allowHalfDay?: boolean;
+    active?: boolean;
+  };
+};
+export type ListLeaveBalancesApiResponse = /** status 200 Success */ {
+  items: LeaveBalance[];
+  nextCursor: string | null;
+};
+export type ListLeaveBalancesApiArg = {
+  /** Defaults to the current year. */
+  year?: number;
+};
+export type ListUserLeaveBalancesApiResponse = /** status 200 Success */ {
+  items: LeaveBalance[];
+  nextCursor: string | null;
+};
+export type ListUserLeaveBalancesApiArg = {
+  /** Defaults to the current year. */
+  year?: number;
+  userId: string;
+};
+export type SetLeaveBalanceApiResponse = /** status 200 Success */ LeaveBalance;
+export type SetLeaveBalanceApiArg = {
+  body: {
+    userId: string;
+    leaveTypeId: string;
+    year: number;
+    /** Null returns to the leave type's quota. */
+    quota: number | null;
+    /** Without it, the stored value stays. */
+    openingUsedDays?: number;
+  };
+};
+export type ListHolidaysApiResponse = /** status 200 Success */ {
+  items: Holiday[];
+  nextCursor: string | null;
+};
+export type ListHolidaysApiArg = {
+  /** Defaults to the current year. */
+  year?: number;
+};
+export type ListAllHolidaysApiResponse = /** status 200 Success */ {
+  items: Holiday[];
+  nextCursor: string | null;
+};
+export type ListAllHolidaysApiArg = {
+  /** Defaults to the current year. */
+  year?: number;
+};
+export type CreateHolidayApiResponse =
+  /** status 200 Replay of an earlier request */ Holiday | /** status 201 Created */ Holiday;
+export type CreateHolidayApiArg = {
+  body: {
+    date: string;
+    name: string;
+    officeId?: string | null;
+    clientId: string;
+  };
+};
+export type GetHolidayApiResponse = /** status 200 Success */ Holiday;
+export type GetHolidayApiArg = {
+  id: string;
+};
+export type UpdateHolidayApiResponse = /** status 200 Success */ Holiday;
+export type UpdateHolidayApiArg = {
+  id: string;
+  body: {
+    date?: string;
+    name?: string;
+    officeId?: string | null;
+    active?: boolean;
+  };
+};
 export type ListOfficesApiResponse = /** status 200 Success */ {
   items: Office[];
   nextCursor: string | null;
@@ -940,7 +1242,7 @@ export type ResetUserPasswordApiArg = {
   id: string;
 };
 export type LiveEvent = {
-  type: 'notification.created' | 'verification.updated' | 'grievance.updated' | 'inspection.updated';
+  type: 'notification.created' | 'verification.updated' | 'grievance.updated' | 'leave.updated' | 'inspection.updated';
   id: string;
   status: string;
 };
@@ -967,6 +1269,14 @@ export type ProblemCode =
   | 'NO_CHECKPOST'
   | 'REOPEN_PERIOD_ENDED'
   | 'NO_CONFIDENTIAL_HANDLER'
+  | 'LEAVE_OVERLAP'
+  | 'INSUFFICIENT_BALANCE'
+  | 'NO_WORKING_DAYS'
+  | 'NO_APPROVER'
+  | 'HALF_DAY_NOT_ALLOWED'
+  | 'LEAVE_STARTS_TOO_EARLY'
+  | 'LEAVE_ENDS_BEFORE_START'
+  | 'LEAVE_ENDS_TOO_LATE'
   | 'LAST_ADMIN';
 export type FieldError = {
   field: string;
@@ -1063,10 +1373,59 @@ export type InspectionOverview = {
   overdue: InspectionAttention | null;
   dueToday: InspectionAttention | null;
 };
+export type LeaveBalance = {
+  userId: string;
+  leaveTypeId: string;
+  leaveTypeName: string;
+  year: number;
+  quota: number;
+  hasIndividualQuota: boolean;
+  /** Days taken outside the app. */
+  openingUsedDays: number;
+  /** `openingUsedDays` plus the approved days of the year. */
+  used: number;
+  pendingDays: number;
+  /** `quota` minus `used`. */
+  balance: number;
+  /** `balance` minus `pendingDays`. */
+  available: number;
+};
+export type LeaveOverview = {
+  primaryBalance: LeaveBalance | null;
+  pendingCount: number;
+};
+export type LeaveStatus = 'Pending' | 'Approved' | 'Rejected' | 'Cancelled';
+export type LeaveAction = 'approve' | 'reject' | 'cancel' | 'revoke';
+export type LeaveSummary = {
+  id: string;
+  userId: string;
+  userName: string;
+  leaveTypeId: string;
+  leaveTypeName: string;
+  startDate: string;
+  endDate: string;
+  halfDay: boolean;
+  days: number;
+  reason: string;
+  status: LeaveStatus;
+  approverId: string;
+  approverName: string;
+  approverRemark: string | null;
+  createdAt: string;
+  decidedAt: string | null;
+  updatedAt: string;
+  allowedActions: LeaveAction[];
+};
+export type ApprovalOverview = {
+  pendingCount: number;
+  earliest: LeaveSummary | null;
+};
 export type HomeSummary = {
   etp: EtpOverview | null;
   grievances: GrievanceOverview | null;
   inspections: InspectionOverview | null;
+  leave: LeaveOverview | null;
+  approvals: ApprovalOverview | null;
 };
 export type NotificationModule = 'grievances' | 'leave' | 'approvals' | 'fleet' | 'inspections' | 'etp';
 export type NotificationType =
@@ -1085,7 +1444,13 @@ export type NotificationType =
   | 'grievanceOverdue'
   | 'inspectionAssigned'
   | 'inspectionCompleted'
-  | 'inspectionCancelled';
+  | 'inspectionCancelled'
+  | 'leaveRequested'
+  | 'leaveCancelled'
+  | 'leaveApproved'
+  | 'leaveRejected'
+  | 'leaveRevoked'
+  | 'leaveRecounted';
 export type Notification = {
   id: string;
   module: NotificationModule;
@@ -1348,6 +1713,97 @@ export type ChecklistTemplate = {
   id: SiteType;
   siteType: SiteType;
   items: ChecklistTemplateItem[];
+};
+export type LeaveCharge = {
+  year: number;
+  days: number;
+  /** The requester's current balance of this type and year. */
+  balance: number;
+};
+export type LeaveAbsence = {
+  id: string;
+  userName: string;
+  startDate: string;
+  endDate: string;
+  status: LeaveStatus;
+};
+export type LeaveEventType = 'applied' | 'approved' | 'rejected' | 'cancelled' | 'revoked' | 'recounted' | 'moved';
+export type LeaveEvent = {
+  type: LeaveEventType;
+  actorName: string | null;
+  /** The remark, the holiday of a recount, or the new approver's name. */
+  text: string;
+  /** The request's days after the event. */
+  days: number;
+  at: string;
+};
+export type LeaveRequest = {
+  id: string;
+  userId: string;
+  userName: string;
+  leaveTypeId: string;
+  leaveTypeName: string;
+  startDate: string;
+  endDate: string;
+  halfDay: boolean;
+  days: number;
+  reason: string;
+  status: LeaveStatus;
+  approverId: string;
+  approverName: string;
+  approverRemark: string | null;
+  createdAt: string;
+  decidedAt: string | null;
+  updatedAt: string;
+  allowedActions: LeaveAction[];
+  charges: LeaveCharge[];
+  /** The first overlapping requests of the caller's other staff, if the caller can decide. */
+  alsoAway: LeaveAbsence[];
+  alsoAwayCount: number;
+  /** The history, newest first. */
+  events: LeaveEvent[];
+};
+export type LeaveApproval = {
+  id: string;
+  userId: string;
+  userName: string;
+  leaveTypeId: string;
+  leaveTypeName: string;
+  startDate: string;
+  endDate: string;
+  halfDay: boolean;
+  days: number;
+  reason: string;
+  status: LeaveStatus;
+  approverId: string;
+  approverName: string;
+  approverRemark: string | null;
+  createdAt: string;
+  decidedAt: string | null;
+  updatedAt: string;
+  allowedActions: LeaveAction[];
+  charges: LeaveCharge[];
+  /** The first overlapping requests of the caller's other staff, if the caller can decide. */
+  alsoAway: LeaveAbsence[];
+  alsoAwayCount: number;
+};
+export type ApprovalView = 'pending' | 'decided';
+export type LeaveType = {
+  id: string;
+  name: string;
+  annualQuota: number;
+  allowHalfDay: boolean;
+  active: boolean;
+};
+export type Holiday = {
+  id: string;
+  date: string;
+  name: string;
+  /** Null for a state-wide holiday. */
+  officeId: string | null;
+  officeName: string | null;
+  /** False once the holiday is withdrawn. */
+  active: boolean;
 };
 export type Office = {
   id: string;

@@ -41,6 +41,11 @@ export function toPage<Row extends { sequence: number }>(
   };
 }
 
+/** Wraps a list that is short enough to return whole. */
+export function toSinglePage<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
+}
+
 export function mapPage<Item, Result>(page: Page<Item>, mapItem: (item: Item) => Result): Page<Result> {
   return { items: page.items.map(mapItem), nextCursor: page.nextCursor };
 }

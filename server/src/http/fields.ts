@@ -40,6 +40,11 @@ function hasSupportedYear(text: string): boolean {
 
 export const dateSchema = z.iso.date({ abort: true }).refine(hasSupportedYear);
 
+export const yearSchema = z.int().min(1900).max(2999);
+export const yearQuerySchema = z.object({
+  year: z.coerce.number().pipe(yearSchema).optional().meta({ description: 'Defaults to the current year.' }),
+});
+
 /** Accepts any UTC offset and yields UTC with milliseconds, the form that the database compares as text. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })

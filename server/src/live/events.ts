@@ -2,7 +2,13 @@ import { z } from 'zod';
 
 export const liveEventSchema = z
   .object({
-    type: z.enum(['notification.created', 'verification.updated', 'grievance.updated', 'inspection.updated']),
+    type: z.enum([
+      'notification.created',
+      'verification.updated',
+      'grievance.updated',
+      'leave.updated',
+      'inspection.updated',
+    ]),
     id: z.string(),
     status: z.string(),
   })

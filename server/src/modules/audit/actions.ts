@@ -14,6 +14,15 @@ export const AUDIT_ACTIONS = [
   'passes.received',
   'verification.reviewed',
 
+  'leave.approved',
+  'leave.rejected',
+  'leave.revoked',
+  'leaveType.created',
+  'leaveType.updated',
+  'leaveBalance.updated',
+  'holiday.created',
+  'holiday.updated',
+
   'office.created',
   'office.updated',
   'user.created',

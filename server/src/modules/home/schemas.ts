@@ -2,12 +2,15 @@ import { z } from 'zod';
 import { etpOverviewSchema } from '../etp/schemas.ts';
 import { grievanceOverviewSchema } from '../grievances/schemas.ts';
 import { inspectionOverviewSchema } from '../inspections/schemas.ts';
+import { approvalOverviewSchema, leaveOverviewSchema } from '../leave/schemas.ts';
 
 export const homeSummarySchema = z
   .object({
     etp: etpOverviewSchema.nullable(),
     grievances: grievanceOverviewSchema.nullable(),
     inspections: inspectionOverviewSchema.nullable(),
+    leave: leaveOverviewSchema.nullable(),
+    approvals: approvalOverviewSchema.nullable(),
   })
   .meta({ id: 'HomeSummary', description: 'A section is null when the caller lacks its permission.' });
 

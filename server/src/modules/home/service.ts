@@ -3,6 +3,7 @@ import { hasPermission } from '../auth/permissions.ts';
 import { getEtpOverview } from '../etp/list-service.ts';
 import { getGrievanceOverview } from '../grievances/list-service.ts';
 import { getInspectionOverview } from '../inspections/list-service.ts';
+import { getApprovalOverview, getLeaveOverview } from '../leave/list-service.ts';
 import type { HomeSummary } from './schemas.ts';
 
 export function getHomeSummary(context: RequestContext): HomeSummary {
@@ -11,5 +12,7 @@ export function getHomeSummary(context: RequestContext): HomeSummary {
     etp: getEtpOverview(context),
     grievances: hasPermission(user, 'grievances.raise') ? getGrievanceOverview(context) : null,
     inspections: hasPermission(user, 'inspections.manage') ? getInspectionOverview(context) : null,
+    leave: hasPermission(user, 'leave.request') ? getLeaveOverview(context) : null,
+    approvals: hasPermission(user, 'leave.approve') ? getApprovalOverview(context) : null,
   };
 }

@@ -22,6 +22,12 @@ export const MODULE_BY_NOTIFICATION_TYPE = {
   inspectionAssigned: 'inspections',
   inspectionCompleted: 'inspections',
   inspectionCancelled: 'inspections',
+  leaveRequested: 'approvals',
+  leaveCancelled: 'approvals',
+  leaveApproved: 'leave',
+  leaveRejected: 'leave',
+  leaveRevoked: 'leave',
+  leaveRecounted: 'leave',
 } as const satisfies Record<string, NotificationModule>;
 
 export type NotificationType = keyof typeof MODULE_BY_NOTIFICATION_TYPE;

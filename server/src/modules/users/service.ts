@@ -7,6 +7,7 @@ import { findAccount, updateLogin } from '../auth/account-queries.ts';
 import { ensureAccount, resetPassword, setTemporaryPassword } from '../auth/account-service.ts';
 import { generateTemporaryPassword } from '../auth/passwords.ts';
 import { revokeAccountSessions } from '../auth/session-service.ts';
+import { movePendingLeaveRequests } from '../leave/action-service.ts';
 import { deleteScopeNotifications } from '../notifications/queries.ts';
 import type { OfficeFields } from '../offices/schemas.ts';
 import { ensureOffice } from '../offices/service.ts';
@@ -92,6 +93,7 @@ export function updateUser(context: OperationContext, id: string, changes: UserC
     }
     if (!user.active) revokeAccountSessions(context, user.authSubject, id);
     if (hasLostScope(currentUser, user)) deleteScopeNotifications(database, id);
+    if (user.approverId !== currentUser.approverId) movePendingLeaveRequests(context, getUser(context, id));
     const details = describeChanges(currentUser, changes);
     recordAuditEvent(context, { action: 'user.updated', targetId: id, targetLabel: user.fullName, details });
     return getUser(context, id);

@@ -1,0 +1,58 @@
+import type { Actor, OperationContext, RequestContext } from '../../context.ts';
+import { ProblemError, requireRecord } from '../../http/problems.ts';
+import { hasPermission } from '../auth/permissions.ts';
+import { findRequest, type LeaveRow } from './queries.ts';
+import type { LeaveAction, LeaveStatus } from './schemas.ts';
+
+type Party = 'requester' | 'approver';
+
+const ACTION_RULES: Record<LeaveAction, { party: Party; fromStatus: LeaveStatus }> = {
+  approve: { party: 'approver', fromStatus: 'Pending' },
+  reject: { party: 'approver', fromStatus: 'Pending' },
+  cancel: { party: 'requester', fromStatus: 'Pending' },
+  revoke: { party: 'approver', fromStatus: 'Approved' },
+};
+
+const ACTIONS = Object.keys(ACTION_RULES) as LeaveAction[];
+
+/** Approved leave also belongs to the current approver, so that it stays revocable after its approver has left. */
+function listApproverIds({ status, approverId, currentApproverId }: LeaveRow): (string | null)[] {
+  return status === 'Approved' ? [approverId, currentApproverId] : [approverId];
+}
+
+function findParty(user: Actor, request: LeaveRow): Party | undefined {
+  if (request.userId === user.id) return hasPermission(user, 'leave.request') ? 'requester' : undefined;
+  return hasPermission(user, 'leave.approve') && listApproverIds(request).includes(user.id) ? 'approver' : undefined;
+}
+
+export function getRequestRow(context: OperationContext, requestId: string): LeaveRow {
+  return requireRecord(findRequest(context.database, requestId), 'Leave request', requestId);
+}
+
+export function getVisibleRequest(context: RequestContext, requestId: string): LeaveRow {
+  const request = getRequestRow(context, requestId);
+  if (!findParty(context.user, request)) {
+    throw new ProblemError('FORBIDDEN', `Leave request ${requestId} is outside the caller's scope.`);
+  }
+  return request;
+}
+
+function findRefusal(user: Actor, request: LeaveRow, action: LeaveAction): 'FORBIDDEN' | 'INVALID_STATE' | undefined {
+  const { party, fromStatus } = ACTION_RULES[action];
+  if (party !== findParty(user, request)) return 'FORBIDDEN';
+  return request.status === fromStatus ? undefined : 'INVALID_STATE';
+}
+
+export function listAllowedActions(user: Actor, request: LeaveRow): LeaveAction[] {
+  return ACTIONS.filter((action) => !findRefusal(user, request, action));
+}
+
+export function assertActionAllowed(user: Actor, request: LeaveRow, action: LeaveAction): void {
+  const code = findRefusal(user, request, action);
+  if (code) {
+    throw new ProblemError(
+      code,
+      `The caller cannot ${action} leave request ${request.id} in status ${request.status}.`,
+    );
+  }
+}

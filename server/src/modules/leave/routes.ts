@@ -1,0 +1,101 @@
+import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
+import { defineRoute, type Route } from '../../http/route.ts';
+import { approveLeaveRequest, cancelLeaveRequest, rejectLeaveRequest, revokeLeaveRequest } from './action-service.ts';
+import { listLeaveApprovals, listLeaveRequests } from './list-service.ts';
+import * as schemas from './schemas.ts';
+import { createLeaveRequest, getLeaveRequest } from './service.ts';
+
+const tag = 'Leave';
+
+export const leaveRoutes: Route[] = [
+  defineRoute({
+    operationId: 'listLeaveRequests',
+    summary: "List the caller's leave requests",
+    tag,
+    method: 'get',
+    path: '/leave-requests',
+    access: ['leave.request'],
+    query: schemas.leaveQuerySchema,
+    response: createPageSchema(schemas.leaveSummarySchema),
+    handler: (context, { query }) => listLeaveRequests(context, query),
+  }),
+  defineRoute({
+    operationId: 'createLeaveRequest',
+    summary: 'Apply for leave',
+    tag,
+    method: 'post',
+    path: '/leave-requests',
+    access: ['leave.request'],
+    body: schemas.newLeaveRequestSchema,
+    response: { created: schemas.leaveRequestSchema },
+    handler: (context, { body }) => createLeaveRequest(context, body),
+  }),
+  defineRoute({
+    operationId: 'getLeaveRequest',
+    summary: 'Get a leave request with its history',
+    tag,
+    method: 'get',
+    path: '/leave-requests/{id}',
+    access: ['leave.request', 'leave.approve'],
+    params: idParamsSchema,
+    response: schemas.leaveRequestSchema,
+    handler: (context, { params }) => getLeaveRequest(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'listLeaveApprovals',
+    summary: 'List the requests that wait for the caller, or with `view=decided` the earlier ones',
+    tag,
+    method: 'get',
+    path: '/leave-approvals',
+    access: ['leave.approve'],
+    query: schemas.approvalQuerySchema,
+    response: createPageSchema(schemas.leaveApprovalSchema),
+    handler: (context, { query }) => listLeaveApprovals(context, query),
+  }),
+  defineRoute({
+    operationId: 'approveLeaveRequest',
+    summary: 'Approve a Pending request',
+    tag,
+    method: 'post',
+    path: '/leave-requests/{id}/approve',
+    access: ['leave.approve'],
+    params: idParamsSchema,
+    response: schemas.leaveRequestSchema,
+    handler: (context, { params }) => approveLeaveRequest(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'rejectLeaveRequest',
+    summary: 'Reject a Pending request with a remark',
+    tag,
+    method: 'post',
+    path: '/leave-requests/{id}/reject',
+    access: ['leave.approve'],
+    params: idParamsSchema,
+    body: schemas.remarkSchema,
+    response: schemas.leaveRequestSchema,
+    handler: (context, { params, body }) => rejectLeaveRequest(context, params.id, body.remark),
+  }),
+  defineRoute({
+    operationId: 'revokeLeaveRequest',
+    summary: 'Cancel Approved leave with a remark and refund its days',
+    tag,
+    method: 'post',
+    path: '/leave-requests/{id}/revoke',
+    access: ['leave.approve'],
+    params: idParamsSchema,
+    body: schemas.remarkSchema,
+    response: schemas.leaveRequestSchema,
+    handler: (context, { params, body }) => revokeLeaveRequest(context, params.id, body.remark),
+  }),
+  defineRoute({
+    operationId: 'cancelLeaveRequest',
+    summary: "Cancel the caller's own Pending request",
+    tag,
+    method: 'post',
+    path: '/leave-requests/{id}/cancel',
+    access: ['leave.request'],
+    params: idParamsSchema,
+    response: schemas.leaveRequestSchema,
+    handler: (context, { params }) => cancelLeaveRequest(context, params.id),
+  }),
+];
