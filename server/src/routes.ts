@@ -11,11 +11,13 @@ import { inspectionRoutes } from './modules/inspections/routes.ts';
 import { leaveRoutes } from './modules/leave/routes.ts';
 import { leaveBalanceRoutes } from './modules/leave-balances/routes.ts';
 import { leaveTypeRoutes } from './modules/leave-types/routes.ts';
+import { importRoutes } from './modules/imports/routes.ts';
 import { notificationRoutes } from './modules/notifications/routes.ts';
 import { ocrRoutes } from './modules/ocr/routes.ts';
 import { officeRoutes } from './modules/offices/routes.ts';
 import { photoRoutes } from './modules/photos/routes.ts';
 import { createSystemRoutes } from './modules/system/routes.ts';
+import { temporaryPasswordRoutes } from './modules/temporary-passwords/routes.ts';
 import { userRoutes } from './modules/users/routes.ts';
 
 export const routes: Route[] = [
@@ -36,5 +38,7 @@ export const routes: Route[] = [
   ...leaveBalanceRoutes,
   ...holidayRoutes,
   ...officeRoutes,
+  ...temporaryPasswordRoutes,
+  ...importRoutes,
   ...userRoutes,
 ];

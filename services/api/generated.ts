@@ -17,6 +17,7 @@ export const addTagTypes = [
   'Leave',
   'Offices',
   'Users',
+  'Imports',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -539,6 +540,28 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ['Offices'],
+      }),
+      issueOfficePasswords: build.mutation<IssueOfficePasswordsApiResponse, IssueOfficePasswordsApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/offices/${encodeURIComponent(String(queryArg.id))}/temporary-passwords`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Users'],
+      }),
+      importFile: build.mutation<ImportFileApiResponse, ImportFileApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/imports/${encodeURIComponent(String(queryArg.kind))}`,
+          method: 'POST',
+          body: queryArg.body,
+          params: {
+            dryRun: queryArg.dryRun,
+          },
+        }),
+        invalidatesTags: ['Imports'],
+      }),
+      getImportTemplate: build.query<GetImportTemplateApiResponse, GetImportTemplateApiArg>({
+        query: (queryArg) => ({ url: `/admin/imports/${encodeURIComponent(String(queryArg.kind))}/template` }),
+        providesTags: ['Imports'],
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/me` }),
@@ -1185,6 +1208,22 @@ export type UpdateOfficeApiArg = {
     active?: boolean;
   };
 };
+export type IssueOfficePasswordsApiResponse = /** status 200 File */ Blob;
+export type IssueOfficePasswordsApiArg = {
+  id: string;
+};
+export type ImportFileApiResponse = /** status 200 Success */ ImportResult;
+export type ImportFileApiArg = {
+  kind: 'offices' | 'checkposts' | 'vehicles' | 'users' | 'holidays' | 'leave-balances' | 'passes';
+  dryRun?: boolean;
+  body: {
+    file: Blob;
+  };
+};
+export type GetImportTemplateApiResponse = /** status 200 File */ Blob;
+export type GetImportTemplateApiArg = {
+  kind: 'offices' | 'checkposts' | 'vehicles' | 'users' | 'holidays' | 'leave-balances' | 'passes';
+};
 export type GetProfileApiResponse = /** status 200 Success */ Profile;
 export type GetProfileApiArg = void;
 export type ListUsersApiResponse = /** status 200 Success */ {
@@ -1264,6 +1303,15 @@ export type ProblemCode =
   | 'STORAGE_UNAVAILABLE'
   | 'PHOTO_LIMIT_REACHED'
   | 'PHOTO_UNREADABLE'
+  | 'IMPORT_INVALID'
+  | 'IMPORT_EMPTY'
+  | 'IMPORT_NOT_UTF8'
+  | 'IMPORT_UNREADABLE'
+  | 'IMPORT_SEVERAL_SHEETS'
+  | 'IMPORT_TOO_MANY_ROWS'
+  | 'IMPORT_TOO_COMPLEX'
+  | 'IMPORT_INTERRUPTED'
+  | 'NO_PASSWORDS_TO_ISSUE'
   | 'OCR_BUSY'
   | 'OCR_FAILED'
   | 'NO_CHECKPOST'
@@ -1292,6 +1340,46 @@ export type FieldError = {
     | 'UNCHANGED';
   limit?: number;
 };
+export type RowError = {
+  /** As a spreadsheet numbers it, counting title and empty rows. */
+  row: number;
+  /** The heading in the template. Absent for the whole row. */
+  column?: string;
+  cause:
+    | 'MISSING_COLUMN'
+    | 'DUPLICATE_COLUMN'
+    | 'TOO_MANY_CELLS'
+    | 'UNBALANCED_QUOTE'
+    | 'DUPLICATE'
+    | 'REQUIRED'
+    | 'INVALID'
+    | 'TOO_SHORT'
+    | 'TOO_LONG'
+    | 'TOO_SMALL'
+    | 'TOO_LARGE'
+    | 'GARBLED_TEXT'
+    | 'FORMULA_ERROR'
+    | 'UNEXPECTED_DATE'
+    | 'ROUNDED_NUMBER'
+    | 'INVALID_NUMBER'
+    | 'AMBIGUOUS_NUMBER'
+    | 'INVALID_DATE'
+    | 'MONTH_FIRST_DATE'
+    | 'ENDS_BEFORE_START'
+    | 'UNKNOWN_ROLE'
+    | 'UNKNOWN_STATUS'
+    | 'NOT_FOUND'
+    | 'INACTIVE'
+    | 'INVALID_APPROVER'
+    | 'VEHICLE_TAKEN'
+    | 'REFUSED';
+  value?: string;
+  limit?: number;
+  /** For DUPLICATE, the first row with the value. */
+  otherRow?: number;
+  /** For REFUSED, the problem code of the rule. */
+  problemCode?: string;
+};
 export type Problem = {
   type: string;
   title: string;
@@ -1299,6 +1387,8 @@ export type Problem = {
   detail: string;
   code: ProblemCode;
   errors?: FieldError[];
+  /** For IMPORT_INVALID, up to 100 errors. */
+  rowErrors?: RowError[];
   /** Values that the message for `code` refers to. */
   parameters?: {
     [key: string]: string | number;
@@ -1813,6 +1903,13 @@ export type Office = {
   lat: number | null;
   lng: number | null;
   active: boolean;
+};
+export type ImportResult = {
+  createdCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  /** The headings that match no column of the kind. */
+  ignoredColumns: string[];
 };
 export type Role = 'employee' | 'driver' | 'official' | 'checkpost' | 'admin';
 export type Permission =

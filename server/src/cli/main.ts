@@ -1,11 +1,13 @@
 import { Command } from 'commander';
 import { addAccountCommands } from './account-commands.ts';
+import { addImportCommand } from './import-command.ts';
 
 // Files in the data directory hold personal data and the signing key.
 process.umask(0o077);
 
 const program = new Command('npm run cli --').description('Administer the Kshetra data in DATA_DIRECTORY');
 addAccountCommands(program);
+addImportCommand(program);
 
 try {
   await program.parseAsync();

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { rowErrorSchema } from '../modules/imports/row-errors.ts';
 
 /** Every error code of the API, with its HTTP status. Clients translate the code. */
 export const PROBLEM_STATUSES = {
@@ -20,6 +21,16 @@ export const PROBLEM_STATUSES = {
 
   PHOTO_LIMIT_REACHED: 409,
   PHOTO_UNREADABLE: 422,
+
+  IMPORT_INVALID: 422,
+  IMPORT_EMPTY: 422,
+  IMPORT_NOT_UTF8: 422,
+  IMPORT_UNREADABLE: 422,
+  IMPORT_SEVERAL_SHEETS: 422,
+  IMPORT_TOO_MANY_ROWS: 413,
+  IMPORT_TOO_COMPLEX: 413,
+  IMPORT_INTERRUPTED: 409,
+  NO_PASSWORDS_TO_ISSUE: 409,
   OCR_BUSY: 503,
   OCR_FAILED: 503,
 
@@ -68,6 +79,7 @@ export const problemSchema = z
     detail: z.string(),
     code: z.enum(Object.keys(PROBLEM_STATUSES) as ProblemCode[]).meta({ id: 'ProblemCode' }),
     errors: z.array(fieldErrorSchema).optional(),
+    rowErrors: z.array(rowErrorSchema).optional().meta({ description: 'For IMPORT_INVALID, up to 100 errors.' }),
     parameters: z
       .record(z.string(), z.union([z.string(), z.number()]))
       .optional()
@@ -82,7 +94,7 @@ export class ProblemError extends Error {
   constructor(
     readonly code: ProblemCode,
     detail: string,
-    readonly extensions: Pick<Problem, 'errors' | 'parameters'> = {},
+    readonly extensions: Pick<Problem, 'errors' | 'rowErrors' | 'parameters'> = {},
   ) {
     super(detail);
   }

@@ -3,7 +3,7 @@ import { ProblemError, type FieldError } from './problems.ts';
 
 const MAX_REPORTED_ERROR_COUNT = 50;
 
-function toFieldError(issue: z.core.$ZodIssue): FieldError {
+export function toFieldError(issue: z.core.$ZodIssue): FieldError {
   const field = issue.path.join('.');
   if (issue.code === 'too_small') {
     if (issue.input === '') return { field, code: 'REQUIRED' };

@@ -25,6 +25,9 @@ export const AUDIT_ACTIONS = [
 
   'office.created',
   'office.updated',
+  'office.passwordsIssued',
+  'import.completed',
+  'import.interrupted',
   'user.created',
   'user.updated',
 

@@ -77,9 +77,13 @@ export function ensureAccount(context: OperationContext, login: string): Account
   return requireRecord(findAccount(context.database, login), 'Account', login);
 }
 
+export function getTemporaryPasswordExpiry(issuedAt: string): string {
+  return addDuration(issuedAt, TEMPORARY_PASSWORD_LIFETIME_MS);
+}
+
 /** Replaces the password and revokes the account's tokens. Call inside a transaction. */
 export function setTemporaryPassword(context: OperationContext, account: Account, passwordHash: string): void {
-  const passwordExpiresAt = addDuration(context.now, TEMPORARY_PASSWORD_LIFETIME_MS);
+  const passwordExpiresAt = getTemporaryPasswordExpiry(context.now);
   updatePassword(context.database, { id: account.id, passwordHash, passwordExpiresAt });
   revokeAccountSessions(context, account.id, account.userId);
 }

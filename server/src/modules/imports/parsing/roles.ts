@@ -1,0 +1,29 @@
+import { ROLES, type Role } from '../../auth/permissions.ts';
+import { CellError } from '../row-errors.ts';
+import { readText, toKeyword, type Cell } from './cells.ts';
+
+const ROLE_ALIASES: Record<Role, string[]> = {
+  employee: ['कर्मचारी'],
+  driver: ['चालक', 'ड्राइवर'],
+  official: ['अधिकारी'],
+  checkpost: ['checkpostoperator', 'चेकपोस्ट', 'चेकपोस्टऑपरेटर'],
+  admin: ['administrator', 'प्रशासक'],
+};
+
+function findRole(name: string): Role | undefined {
+  const keyword = toKeyword(name);
+  return ROLES.find((role) => role === keyword || ROLE_ALIASES[role].includes(keyword));
+}
+
+/** Reads role names separated by punctuation, "and" or spaces. */
+export function readRoles(cell: Cell): Role[] {
+  return readText(cell)
+    .split(/[,;|/+&]| and | और /i)
+    .filter((name) => name.trim() !== '')
+    .flatMap((name) => (findRole(name) ? [name] : name.trim().split(' ')))
+    .map((name) => {
+      const role = findRole(name);
+      if (!role) throw new CellError('UNKNOWN_ROLE');
+      return role;
+    });
+}
