@@ -67,6 +67,7 @@ export const grievancesModule: AppModule = {
     grievanceSubmitted: describeNotification,
     grievanceAssigned: describeNotification,
     grievanceAssignedToYou: describeNotification,
+    grievanceUnassigned: describeNotification,
     grievanceStarted: describeNotification,
     grievanceResolved: describeNotification,
     grievanceReopened: describeNotification,

@@ -48,6 +48,7 @@ export const errors = {
   LEAVE_ENDS_TOO_LATE: 'Leave must end by 31 December of next year',
   NO_CONFIDENTIAL_HANDLER:
     'No state-level official is available for a confidential grievance. Turn that option off, or try later.',
+  SUCCESSOR_REQUIRED: 'This official still has open work. Choose who takes it over.',
   LAST_ADMIN: 'This is the only active administrator. Add another one first.',
 } satisfies Record<ErrorCode, string>;
 

@@ -1,5 +1,6 @@
 import type { Route } from './http/route.ts';
 import { apiKeyRoutes } from './modules/api-keys/routes.ts';
+import { auditRoutes } from './modules/audit/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { checkpostRoutes } from './modules/checkposts/routes.ts';
 import { etpRoutes } from './modules/etp/routes.ts';
@@ -41,4 +42,5 @@ export const routes: Route[] = [
   ...temporaryPasswordRoutes,
   ...importRoutes,
   ...userRoutes,
+  ...auditRoutes,
 ];

@@ -18,6 +18,7 @@ export const addTagTypes = [
   'Offices',
   'Users',
   'Imports',
+  'Audit',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -521,6 +522,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             search: queryArg.search,
+            active: queryArg.active,
           },
         }),
         providesTags: ['Offices'],
@@ -597,12 +599,29 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Users'],
       }),
+      getOpenWork: build.query<GetOpenWorkApiResponse, GetOpenWorkApiArg>({
+        query: (queryArg) => ({ url: `/admin/users/${encodeURIComponent(String(queryArg.id))}/open-work` }),
+        providesTags: ['Users'],
+      }),
       resetUserPassword: build.mutation<ResetUserPasswordApiResponse, ResetUserPasswordApiArg>({
         query: (queryArg) => ({
           url: `/admin/users/${encodeURIComponent(String(queryArg.id))}/password-reset`,
           method: 'POST',
         }),
         invalidatesTags: ['Users'],
+      }),
+      listAuditEvents: build.query<ListAuditEventsApiResponse, ListAuditEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/audit-events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            action: queryArg.action,
+            userId: queryArg.userId,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['Audit'],
       }),
     }),
     overrideExisting: false,
@@ -1179,6 +1198,7 @@ export type ListOfficesApiArg = {
   cursor?: string;
   limit?: number;
   search?: string;
+  active?: boolean;
 };
 export type CreateOfficeApiResponse =
   /** status 200 Replay of an earlier request */ Office | /** status 201 Created */ Office;
@@ -1272,13 +1292,34 @@ export type UpdateUserApiArg = {
     vehicleId?: string | null;
     approverId?: string | null;
     active?: boolean;
+    /** The official who takes over the user's open work and reporting staff. */
+    successorId?: string;
   };
+};
+export type GetOpenWorkApiResponse = /** status 200 Success */ {
+  hasOpenWork: boolean;
+};
+export type GetOpenWorkApiArg = {
+  id: string;
 };
 export type ResetUserPasswordApiResponse = /** status 200 Success */ {
   temporaryPassword: string;
 };
 export type ResetUserPasswordApiArg = {
   id: string;
+};
+export type ListAuditEventsApiResponse = /** status 200 Success */ {
+  items: AuditEvent[];
+  nextCursor: string | null;
+};
+export type ListAuditEventsApiArg = {
+  cursor?: string;
+  limit?: number;
+  action?: AuditAction;
+  /** Events by this user, or about their profile or account. */
+  userId?: string;
+  /** The last local date to include. */
+  to?: string;
 };
 export type LiveEvent = {
   type: 'notification.created' | 'verification.updated' | 'grievance.updated' | 'leave.updated' | 'inspection.updated';
@@ -1325,6 +1366,7 @@ export type ProblemCode =
   | 'LEAVE_STARTS_TOO_EARLY'
   | 'LEAVE_ENDS_BEFORE_START'
   | 'LEAVE_ENDS_TOO_LATE'
+  | 'SUCCESSOR_REQUIRED'
   | 'LAST_ADMIN';
 export type FieldError = {
   field: string;
@@ -1526,6 +1568,7 @@ export type NotificationType =
   | 'grievanceSubmitted'
   | 'grievanceAssigned'
   | 'grievanceAssignedToYou'
+  | 'grievanceUnassigned'
   | 'grievanceStarted'
   | 'grievanceResolved'
   | 'grievanceReopened'
@@ -1989,4 +2032,56 @@ export type CreatedUser = {
   lastSignedInAt: string | null;
   /** Null in a replay, and when the login already has a password. */
   temporaryPassword: string | null;
+};
+export type AuditAction =
+  | 'auth.signedIn'
+  | 'auth.signInFailed'
+  | 'auth.passwordChanged'
+  | 'auth.passwordReset'
+  | 'auth.accountCreated'
+  | 'apiKey.created'
+  | 'apiKey.updated'
+  | 'apiKey.revoked'
+  | 'checkpost.created'
+  | 'checkpost.updated'
+  | 'passes.received'
+  | 'verification.reviewed'
+  | 'leave.approved'
+  | 'leave.rejected'
+  | 'leave.revoked'
+  | 'leaveType.created'
+  | 'leaveType.updated'
+  | 'leaveBalance.updated'
+  | 'holiday.created'
+  | 'holiday.updated'
+  | 'office.created'
+  | 'office.updated'
+  | 'office.passwordsIssued'
+  | 'import.completed'
+  | 'import.interrupted'
+  | 'user.created'
+  | 'user.updated'
+  | 'inspection.scheduled'
+  | 'inspection.reassigned'
+  | 'inspection.completed'
+  | 'inspection.cancelled'
+  | 'checklistTemplate.updated';
+export type AuditDetail = {
+  field: string;
+  /** Present when the event changed the field. */
+  previousValue?: (string | number | boolean | string[]) | null;
+  value: (string | number | boolean | string[]) | null;
+};
+export type AuditEvent = {
+  id: string;
+  action: AuditAction;
+  /** Null for a sign-in, a command and the pass-issuing system. */
+  actorId: string | null;
+  actorName: string | null;
+  targetId: string | null;
+  targetLabel: string;
+  /** Set when the target is the account of a user. */
+  accountHolderName: string | null;
+  details: AuditDetail[];
+  at: string;
 };

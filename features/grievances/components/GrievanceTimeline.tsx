@@ -17,6 +17,7 @@ function describeEvent(event: GrievanceEvent, userId: string, t: TFunction): str
   const isOwn = event.actorId === userId;
   if (event.type === 'comment') return isOwn ? t('common.you') : (event.actorName ?? '');
   if (event.type === 'assign') {
+    if (event.assignedTo === null) return t('grievances.assigneeRemoved');
     return event.assignedTo === userId
       ? t('grievances.assignedToYou')
       : t('grievances.assignedTo', { name: event.assignedToName });

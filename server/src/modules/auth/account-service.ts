@@ -35,8 +35,8 @@ export async function signIn(context: PublicContext, credentials: Credentials): 
   const account = await checkCredentials(context, credentials);
   if (!account || (account.passwordExpiresAt && account.passwordExpiresAt <= context.now)) {
     // An unknown login is not logged, because it may be a password typed into the wrong field.
-    const targetLabel = findAccount(context.database, credentials.login)?.login ?? '';
-    recordAuditEvent(context, { action: 'auth.signInFailed', targetLabel, details });
+    const { id: targetId, login: targetLabel = '' } = findAccount(context.database, credentials.login) ?? {};
+    recordAuditEvent(context, { action: 'auth.signInFailed', targetId, targetLabel, details });
     throw account
       ? new ProblemError(
           'TEMPORARY_PASSWORD_EXPIRED',

@@ -77,3 +77,8 @@ export function listUnnotifiedOpenGrievances(database: Database, createdBefore: 
 export function markOverdueNotified(database: Database, id: string): void {
   database.run('UPDATE grievances SET is_overdue_notified = 1 WHERE id = @id', { id });
 }
+
+export function listOpenAssignedGrievances(database: Database, officialId: string): GrievanceRow[] {
+  // The unary plus keeps SQLite on the assignee index.
+  return database.listRows(`${SELECT_GRIEVANCE} WHERE assigned_to = @officialId AND +is_open = 1`, { officialId });
+}

@@ -12,6 +12,7 @@ export const MODULE_BY_NOTIFICATION_TYPE = {
   grievanceSubmitted: 'grievances',
   grievanceAssigned: 'grievances',
   grievanceAssignedToYou: 'grievances',
+  grievanceUnassigned: 'grievances',
   grievanceStarted: 'grievances',
   grievanceResolved: 'grievances',
   grievanceReopened: 'grievances',

@@ -27,11 +27,12 @@ export function findOfficeByName(database: Database, name: string): Office | und
 export function selectOfficePage(database: Database, query: OfficeQuery): Page<Office> {
   const conditions = joinConditions([
     query.search && '(instr(name_key, @searchKey) OR instr(upper(district), @searchKey))',
+    query.active !== undefined && 'active = @active',
     query.cursor && '(name, rowid) > (@cursorValue, @cursorSequence)',
   ]);
   const rows = database.listRows<OfficeRow & { sequence: number }>(
     `SELECT rowid AS sequence, ${OFFICE_COLUMNS} FROM offices WHERE ${conditions} ORDER BY name, rowid LIMIT @rowLimit`,
-    { ...toPageParameters(query), searchKey: toNameKey(query.search ?? '') },
+    { ...query, ...toPageParameters(query), searchKey: toNameKey(query.search ?? '') },
   );
   return mapPage(
     toPage(rows, query, (row) => row.name),

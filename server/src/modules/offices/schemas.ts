@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  flagSchema,
   idSchema,
   latitudeSchema,
   longitudeSchema,
@@ -30,7 +31,10 @@ export const officeFieldsSchema = z.object({
 });
 export const newOfficeSchema = officeFieldsSchema.extend({ clientId: idSchema });
 export const officeChangesSchema = officeFieldsSchema.extend({ active: z.boolean() }).partial();
-export const officeQuerySchema = pageQuerySchema.extend({ search: searchSchema.optional() });
+export const officeQuerySchema = pageQuerySchema.extend({
+  search: searchSchema.optional(),
+  active: flagSchema.optional(),
+});
 
 export type Office = z.output<typeof officeSchema>;
 export type OfficeFields = z.output<typeof officeFieldsSchema>;

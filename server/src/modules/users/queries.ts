@@ -86,3 +86,8 @@ export function findActiveVehicle(database: Database, id: string): { driverId: s
     { id },
   );
 }
+
+export function listReportingStaffIds(database: Database, approverId: string): string[] {
+  const sql = 'SELECT id FROM users WHERE approver_id = @approverId AND active = 1';
+  return database.listRows<{ id: string }>(sql, { approverId }).map((row) => row.id);
+}

@@ -1,9 +1,11 @@
 import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
+import { hasOpenWork } from './handover-service.ts';
 import { getProfile } from './profile-service.ts';
 import {
   createdUserSchema,
   newUserSchema,
+  openWorkSchema,
   profileSchema,
   temporaryPasswordSchema,
   userChangesSchema,
@@ -69,6 +71,17 @@ export const userRoutes: Route[] = [
     body: userChangesSchema,
     response: userSchema,
     handler: (context, { params, body }) => updateUser(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'getOpenWork',
+    summary: 'Tell whether a user has work for a successor to take over',
+    tag,
+    method: 'get',
+    path: '/admin/users/{id}/open-work',
+    access: ['admin.manage'],
+    params: idParamsSchema,
+    response: openWorkSchema,
+    handler: (context, { params }) => ({ hasOpenWork: hasOpenWork(context, getUser(context, params.id).id) }),
   }),
   defineRoute({
     operationId: 'resetUserPassword',

@@ -76,7 +76,15 @@ export const userFieldsSchema = z.object({
   approverId: idSchema.nullish(),
 });
 export const newUserSchema = userFieldsSchema.extend({ clientId: idSchema });
-export const userChangesSchema = userFieldsSchema.extend({ active: z.boolean() }).partial();
+export const userChangesSchema = userFieldsSchema
+  .extend({
+    active: z.boolean(),
+    successorId: idSchema.meta({
+      description: "The official who takes over the user's open work and reporting staff.",
+    }),
+  })
+  .partial();
+export const openWorkSchema = z.object({ hasOpenWork: z.boolean() });
 export const userQuerySchema = pageQuerySchema.extend({
   search: searchSchema.optional(),
   role: roleSchema.optional(),

@@ -12,6 +12,7 @@ import { deleteScopeNotifications } from '../notifications/queries.ts';
 import type { OfficeFields } from '../offices/schemas.ts';
 import { ensureOffice } from '../offices/service.ts';
 import { writeOnce, type Creation } from '../replay/service.ts';
+import { assertValidSuccessor, handOverRecords, listApproverChanges } from './handover-service.ts';
 import { findUser, hasActiveAdmin, selectUserPage, upsertUser } from './queries.ts';
 import type { CreatedUser, NewUser, User, UserChanges, UserFields, UserQuery } from './schemas.ts';
 import { assertValidLinks } from './validation.ts';
@@ -32,7 +33,8 @@ export function addUser(context: OperationContext, id: string, fields: UserField
   }
   assertValidLinks(context, id, fields);
   upsertUser(context.database, { ...fields, id, authSubject: account.id, active: true });
-  const details = { employeeCode: fields.employeeCode, roles: fields.roles };
+  const { employeeCode, roles, officeId, hasStatewideScope } = fields;
+  const details = { employeeCode, roles, officeId, hasStatewideScope };
   recordAuditEvent(context, { action: 'user.created', targetId: id, targetLabel: fields.fullName, details });
 }
 
@@ -80,21 +82,32 @@ function hasLostScope(currentUser: User, user: User): boolean {
   return !user.hasStatewideScope && (currentUser.hasStatewideScope || user.officeId !== currentUser.officeId);
 }
 
-export function updateUser(context: OperationContext, id: string, changes: UserChanges): User {
+function moveReportingStaff(context: OperationContext, official: User, successorId: string): void {
+  for (const { userId, approverId } of listApproverChanges(context, official, successorId)) {
+    updateUser(context, userId, { approverId });
+  }
+}
+
+export function updateUser(context: OperationContext, id: string, { successorId, ...changes }: UserChanges): User {
   const { database } = context;
   return database.runInTransaction(() => {
     const currentUser = getUser(context, id);
+    // A vehicle has one driver, so a deactivated one must release it.
+    if (changes.active === false) changes.vehicleId = null;
     const user = { ...currentUser, ...changes };
     assertValidLinks(context, id, user, currentUser);
+    assertValidSuccessor(context, currentUser, user, successorId);
     if (user.employeeCode !== currentUser.employeeCode) renameLogin(context, user);
     upsertUser(database, user);
     if (currentUser.roles.includes('admin') && !hasActiveAdmin(database)) {
       throw new ProblemError('LAST_ADMIN', `User ${id} is the last active administrator.`);
     }
     if (!user.active) revokeAccountSessions(context, user.authSubject, id);
+    handOverRecords(context, id, successorId);
+    if (successorId) moveReportingStaff(context, user, successorId);
     if (hasLostScope(currentUser, user)) deleteScopeNotifications(database, id);
     if (user.approverId !== currentUser.approverId) movePendingLeaveRequests(context, getUser(context, id));
-    const details = describeChanges(currentUser, changes);
+    const details = { ...describeChanges(currentUser, changes), successorId };
     recordAuditEvent(context, { action: 'user.updated', targetId: id, targetLabel: user.fullName, details });
     return getUser(context, id);
   });

@@ -1,0 +1,30 @@
+import type { RequestContext } from '../../context.ts';
+import type { Database } from '../../database/database.ts';
+import { mapPage, type Page } from '../../database/paging.ts';
+import { addDays } from '../../domain/time.ts';
+import { getDayStart } from '../../time-zone.ts';
+import { findReferencedName, selectAuditPage } from './list-queries.ts';
+import type { AuditDetail, AuditEvent, AuditQuery } from './schemas.ts';
+
+type AuditValue = AuditDetail['value'];
+/** An entry of `describeChanges`, or a plain value. */
+type StoredDetail = { from?: AuditValue; to?: AuditValue } | AuditValue;
+
+function toDetail(database: Database, field: string, detail: StoredDetail): AuditDetail {
+  const resolveValue = (value: AuditValue = null): AuditValue =>
+    typeof value === 'string' ? (findReferencedName(database, field, value) ?? value) : value;
+  if (typeof detail !== 'object' || detail === null || Array.isArray(detail)) {
+    return { field, value: resolveValue(detail) };
+  }
+  return { field, previousValue: resolveValue(detail.from), value: resolveValue(detail.to) };
+}
+
+export function listAuditEvents({ database, config }: RequestContext, query: AuditQuery): Page<AuditEvent> {
+  const before = query.to && getDayStart(addDays(query.to, 1), config.timeZone);
+  return mapPage(selectAuditPage(database, { ...query, before }), (row) => ({
+    ...row,
+    details: Object.entries<StoredDetail>(JSON.parse(row.details)).map(([field, detail]) =>
+      toDetail(database, field, detail),
+    ),
+  }));
+}
