@@ -37,6 +37,8 @@ export const errors = {
   IMPORT_TOO_COMPLEX: 'The file is too large to open. Remove other sheets or split it into smaller files.',
   IMPORT_INTERRUPTED: 'Only part of the file was saved. Import it again to save the rest; nothing will be doubled.',
   NO_PASSWORDS_TO_ISSUE: 'Everyone in this office has already signed in, so no passwords were issued.',
+  BREAKDOWN_ALREADY_OPEN: 'This vehicle already has an open breakdown report.',
+  VEHICLE_HAS_OPEN_BREAKDOWN: 'This vehicle has an open breakdown report. Resolve that first.',
   REOPEN_PERIOD_ENDED: 'The 15 days for reopening are over. Raise a new grievance instead.',
   LEAVE_OVERLAP: 'Dates overlap. You already have leave on these dates.',
   INSUFFICIENT_BALANCE: 'Not enough leave left in {{year}}. Days needed: {{days}}, days left: {{available}}.',

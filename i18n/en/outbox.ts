@@ -29,6 +29,7 @@ export const outbox = {
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
   photoOf: {
+    breakdown: 'For a breakdown report that was already sent',
     grievance: 'For a grievance that was already sent',
     inspection: 'For an inspection that was already sent',
   },

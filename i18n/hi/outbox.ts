@@ -29,6 +29,7 @@ export const outbox = {
   photoCount_one: '{{count}} फ़ोटो',
   photoCount_other: '{{count}} फ़ोटो',
   photoOf: {
+    breakdown: 'भेजी जा चुकी खराबी की रिपोर्ट के लिए',
     grievance: 'भेजी जा चुकी शिकायत के लिए',
     inspection: 'भेजे जा चुके निरीक्षण के लिए',
   },

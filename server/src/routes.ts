@@ -2,6 +2,7 @@ import type { Route } from './http/route.ts';
 import { apiKeyRoutes } from './modules/api-keys/routes.ts';
 import { auditRoutes } from './modules/audit/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
+import { breakdownRoutes } from './modules/breakdowns/routes.ts';
 import { checkpostRoutes } from './modules/checkposts/routes.ts';
 import { etpRoutes } from './modules/etp/routes.ts';
 import { checklistTemplateRoutes } from './modules/checklist-templates/routes.ts';
@@ -20,6 +21,8 @@ import { photoRoutes } from './modules/photos/routes.ts';
 import { createSystemRoutes } from './modules/system/routes.ts';
 import { temporaryPasswordRoutes } from './modules/temporary-passwords/routes.ts';
 import { userRoutes } from './modules/users/routes.ts';
+import { adminVehicleRoutes } from './modules/vehicles/admin-routes.ts';
+import { vehicleRoutes } from './modules/vehicles/routes.ts';
 
 export const routes: Route[] = [
   ...createSystemRoutes(() => routes),
@@ -41,6 +44,10 @@ export const routes: Route[] = [
   ...officeRoutes,
   ...temporaryPasswordRoutes,
   ...importRoutes,
+  ...vehicleRoutes,
+  ...breakdownRoutes,
+  ...officeRoutes,
+  ...adminVehicleRoutes,
   ...userRoutes,
   ...auditRoutes,
 ];

@@ -18,6 +18,8 @@ export const addTagTypes = [
   'Offices',
   'Users',
   'Imports',
+  'Fleet',
+  'Vehicles',
   'Audit',
 ] as const;
 const injectedRtkApi = api
@@ -564,6 +566,149 @@ const injectedRtkApi = api
       getImportTemplate: build.query<GetImportTemplateApiResponse, GetImportTemplateApiArg>({
         query: (queryArg) => ({ url: `/admin/imports/${encodeURIComponent(String(queryArg.kind))}/template` }),
         providesTags: ['Imports'],
+      }),
+      listVehicles: build.query<ListVehiclesApiResponse, ListVehiclesApiArg>({
+        query: (queryArg) => ({
+          url: `/vehicles`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+            officeId: queryArg.officeId,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ['Fleet'],
+      }),
+      getFleetBoard: build.query<GetFleetBoardApiResponse, GetFleetBoardApiArg>({
+        query: () => ({ url: `/fleet-board` }),
+        providesTags: ['Fleet'],
+      }),
+      getVehicle: build.query<GetVehicleApiResponse, GetVehicleApiArg>({
+        query: (queryArg) => ({ url: `/vehicles/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Fleet'],
+      }),
+      changeVehicleStatus: build.mutation<ChangeVehicleStatusApiResponse, ChangeVehicleStatusApiArg>({
+        query: (queryArg) => ({
+          url: `/vehicles/${encodeURIComponent(String(queryArg.id))}/status`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Fleet'],
+      }),
+      recordVehiclePosition: build.mutation<RecordVehiclePositionApiResponse, RecordVehiclePositionApiArg>({
+        query: (queryArg) => ({
+          url: `/vehicles/${encodeURIComponent(String(queryArg.id))}/position`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Fleet'],
+      }),
+      releaseVehicle: build.mutation<ReleaseVehicleApiResponse, ReleaseVehicleApiArg>({
+        query: (queryArg) => ({ url: `/vehicles/${encodeURIComponent(String(queryArg.id))}/release`, method: 'POST' }),
+        invalidatesTags: ['Fleet'],
+      }),
+      createBreakdown: build.mutation<CreateBreakdownApiResponse, CreateBreakdownApiArg>({
+        query: (queryArg) => ({ url: `/breakdowns`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Fleet'],
+      }),
+      listBreakdowns: build.query<ListBreakdownsApiResponse, ListBreakdownsApiArg>({
+        query: (queryArg) => ({
+          url: `/breakdowns`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            view: queryArg.view,
+            status: queryArg.status,
+            officeId: queryArg.officeId,
+            vehicleId: queryArg.vehicleId,
+          },
+        }),
+        providesTags: ['Fleet'],
+      }),
+      getBreakdown: build.query<GetBreakdownApiResponse, GetBreakdownApiArg>({
+        query: (queryArg) => ({ url: `/breakdowns/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Fleet'],
+      }),
+      createBreakdownMessage: build.mutation<CreateBreakdownMessageApiResponse, CreateBreakdownMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/breakdowns/${encodeURIComponent(String(queryArg.id))}/messages`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Fleet'],
+      }),
+      acknowledgeBreakdown: build.mutation<AcknowledgeBreakdownApiResponse, AcknowledgeBreakdownApiArg>({
+        query: (queryArg) => ({
+          url: `/breakdowns/${encodeURIComponent(String(queryArg.id))}/acknowledge`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Fleet'],
+      }),
+      dispatchHelp: build.mutation<DispatchHelpApiResponse, DispatchHelpApiArg>({
+        query: (queryArg) => ({
+          url: `/breakdowns/${encodeURIComponent(String(queryArg.id))}/dispatch`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Fleet'],
+      }),
+      changeHelper: build.mutation<ChangeHelperApiResponse, ChangeHelperApiArg>({
+        query: (queryArg) => ({
+          url: `/breakdowns/${encodeURIComponent(String(queryArg.id))}/helper`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Fleet'],
+      }),
+      resolveBreakdown: build.mutation<ResolveBreakdownApiResponse, ResolveBreakdownApiArg>({
+        query: (queryArg) => ({
+          url: `/breakdowns/${encodeURIComponent(String(queryArg.id))}/resolve`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Fleet'],
+      }),
+      closeBreakdown: build.mutation<CloseBreakdownApiResponse, CloseBreakdownApiArg>({
+        query: (queryArg) => ({ url: `/breakdowns/${encodeURIComponent(String(queryArg.id))}/close`, method: 'POST' }),
+        invalidatesTags: ['Fleet'],
+      }),
+      withdrawBreakdown: build.mutation<WithdrawBreakdownApiResponse, WithdrawBreakdownApiArg>({
+        query: (queryArg) => ({
+          url: `/breakdowns/${encodeURIComponent(String(queryArg.id))}/withdraw`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Fleet'],
+      }),
+      listAdminVehicles: build.query<ListAdminVehiclesApiResponse, ListAdminVehiclesApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/vehicles`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+            officeId: queryArg.officeId,
+            search: queryArg.search,
+            active: queryArg.active,
+          },
+        }),
+        providesTags: ['Vehicles'],
+      }),
+      createVehicle: build.mutation<CreateVehicleApiResponse, CreateVehicleApiArg>({
+        query: (queryArg) => ({ url: `/admin/vehicles`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Vehicles'],
+      }),
+      getAdminVehicle: build.query<GetAdminVehicleApiResponse, GetAdminVehicleApiArg>({
+        query: (queryArg) => ({ url: `/admin/vehicles/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Vehicles'],
+      }),
+      updateVehicle: build.mutation<UpdateVehicleApiResponse, UpdateVehicleApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/vehicles/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Vehicles'],
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/me` }),
@@ -1244,6 +1389,159 @@ export type GetImportTemplateApiResponse = /** status 200 File */ Blob;
 export type GetImportTemplateApiArg = {
   kind: 'offices' | 'checkposts' | 'vehicles' | 'users' | 'holidays' | 'leave-balances' | 'passes';
 };
+export type ListVehiclesApiResponse = /** status 200 Success */ {
+  items: Vehicle[];
+  nextCursor: string | null;
+};
+export type ListVehiclesApiArg = {
+  cursor?: string;
+  limit?: number;
+  status?: VehicleStatus;
+  officeId?: string;
+  search?: string;
+};
+export type GetFleetBoardApiResponse = /** status 200 Success */ FleetBoard;
+export type GetFleetBoardApiArg = void;
+export type GetVehicleApiResponse = /** status 200 Success */ Vehicle;
+export type GetVehicleApiArg = {
+  id: string;
+};
+export type ChangeVehicleStatusApiResponse = /** status 200 Success */ Vehicle;
+export type ChangeVehicleStatusApiArg = {
+  id: string;
+  body: {
+    status: 'Available' | 'OnDuty';
+    lat?: number | null;
+    lng?: number | null;
+  };
+};
+export type RecordVehiclePositionApiResponse = /** status 200 Success */ Vehicle;
+export type RecordVehiclePositionApiArg = {
+  id: string;
+  body: {
+    lat: number;
+    lng: number;
+  };
+};
+export type ReleaseVehicleApiResponse = /** status 200 Success */ Vehicle;
+export type ReleaseVehicleApiArg = {
+  id: string;
+};
+export type CreateBreakdownApiResponse =
+  /** status 200 Replay of an earlier request */ Breakdown | /** status 201 Created */ Breakdown;
+export type CreateBreakdownApiArg = {
+  body: {
+    clientId: string;
+    capturedAt?: string;
+    vehicleId: string;
+    issueType: IssueType;
+    description: string;
+    odometer: number;
+    lat?: number | null;
+    lng?: number | null;
+    /** Required without `lat` and `lng`. */
+    locationText?: string | null;
+  };
+};
+export type ListBreakdownsApiResponse = /** status 200 Success */ {
+  items: BreakdownSummary[];
+  nextCursor: string | null;
+};
+export type ListBreakdownsApiArg = {
+  cursor?: string;
+  limit?: number;
+  view?: 'all' | 'mine';
+  status?: BreakdownStatusFilter;
+  officeId?: string;
+  vehicleId?: string;
+};
+export type GetBreakdownApiResponse = /** status 200 Success */ Breakdown;
+export type GetBreakdownApiArg = {
+  id: string;
+};
+export type CreateBreakdownMessageApiResponse =
+  /** status 200 Replay of an earlier request */ BreakdownMessage | /** status 201 Created */ BreakdownMessage;
+export type CreateBreakdownMessageApiArg = {
+  id: string;
+  body: {
+    clientId: string;
+    capturedAt?: string;
+    text: string;
+  };
+};
+export type AcknowledgeBreakdownApiResponse = /** status 200 Success */ Breakdown;
+export type AcknowledgeBreakdownApiArg = {
+  id: string;
+};
+export type DispatchHelpApiResponse = /** status 200 Success */ Breakdown;
+export type DispatchHelpApiArg = {
+  id: string;
+  body: {
+    helperName: string;
+    etaNote: string;
+    helperPhone?: string | null;
+  };
+};
+export type ChangeHelperApiResponse = /** status 200 Success */ Breakdown;
+export type ChangeHelperApiArg = {
+  id: string;
+  body: {
+    helperName: string;
+    etaNote: string;
+    helperPhone?: string | null;
+  };
+};
+export type ResolveBreakdownApiResponse = /** status 200 Success */ Breakdown;
+export type ResolveBreakdownApiArg = {
+  id: string;
+  body: {
+    vehicleStatus: 'Available' | 'UnderRepair';
+  };
+};
+export type CloseBreakdownApiResponse = /** status 200 Success */ Breakdown;
+export type CloseBreakdownApiArg = {
+  id: string;
+};
+export type WithdrawBreakdownApiResponse = /** status 200 Success */ Breakdown;
+export type WithdrawBreakdownApiArg = {
+  id: string;
+};
+export type ListAdminVehiclesApiResponse = /** status 200 Success */ {
+  items: AdminVehicle[];
+  nextCursor: string | null;
+};
+export type ListAdminVehiclesApiArg = {
+  cursor?: string;
+  limit?: number;
+  status?: VehicleStatus;
+  officeId?: string;
+  search?: string;
+  active?: boolean;
+};
+export type CreateVehicleApiResponse =
+  /** status 200 Replay of an earlier request */ AdminVehicle | /** status 201 Created */ AdminVehicle;
+export type CreateVehicleApiArg = {
+  body: {
+    regNo: string;
+    type: string;
+    officeId: string;
+    clientId: string;
+  };
+};
+export type GetAdminVehicleApiResponse = /** status 200 Success */ AdminVehicle;
+export type GetAdminVehicleApiArg = {
+  id: string;
+};
+export type UpdateVehicleApiResponse = /** status 200 Success */ AdminVehicle;
+export type UpdateVehicleApiArg = {
+  id: string;
+  body: {
+    regNo?: string;
+    type?: string;
+    officeId?: string;
+    active?: boolean;
+  };
+};
 export type GetProfileApiResponse = /** status 200 Success */ Profile;
 export type GetProfileApiArg = void;
 export type ListUsersApiResponse = /** status 200 Success */ {
@@ -1322,7 +1620,14 @@ export type ListAuditEventsApiArg = {
   to?: string;
 };
 export type LiveEvent = {
-  type: 'notification.created' | 'verification.updated' | 'grievance.updated' | 'leave.updated' | 'inspection.updated';
+  type:
+    | 'notification.created'
+    | 'verification.updated'
+    | 'grievance.updated'
+    | 'leave.updated'
+    | 'breakdown.updated'
+    | 'vehicle.updated'
+    | 'inspection.updated';
   id: string;
   status: string;
 };
@@ -1353,6 +1658,8 @@ export type ProblemCode =
   | 'IMPORT_TOO_COMPLEX'
   | 'IMPORT_INTERRUPTED'
   | 'NO_PASSWORDS_TO_ISSUE'
+  | 'BREAKDOWN_ALREADY_OPEN'
+  | 'VEHICLE_HAS_OPEN_BREAKDOWN'
   | 'OCR_BUSY'
   | 'OCR_FAILED'
   | 'NO_CHECKPOST'
@@ -1445,6 +1752,70 @@ export type EtpOverview = {
   checkpostCountToday: number | null;
   /** Null unless the caller is an official. */
   openReviewCount: number | null;
+};
+export type IssueType = 'engine' | 'tyre' | 'electrical' | 'accident' | 'other';
+export type BreakdownStatus = 'Reported' | 'Acknowledged' | 'Dispatched' | 'Resolved' | 'Closed';
+export type BreakdownAction =
+  'message' | 'acknowledge' | 'dispatch' | 'changeHelper' | 'resolve' | 'close' | 'withdraw';
+export type BreakdownSummary = {
+  id: string;
+  vehicleId: string;
+  vehicleRegNo: string;
+  driverId: string;
+  driverName: string;
+  driverPhone: string | null;
+  officeId: string;
+  issueType: IssueType;
+  description: string;
+  odometer: number;
+  lat: number | null;
+  lng: number | null;
+  locationText: string | null;
+  status: BreakdownStatus;
+  helperName: string | null;
+  helperPhone: string | null;
+  etaNote: string | null;
+  createdAt: string;
+  acknowledgedAt: string | null;
+  dispatchedAt: string | null;
+  /** Null in a Closed report that the driver withdrew. */
+  resolvedAt: string | null;
+  closedAt: string | null;
+  updatedAt: string;
+  allowedActions: BreakdownAction[];
+};
+export type FleetOverview = {
+  vehicleCount: number;
+  openBreakdownCount: number;
+  latestBreakdown: BreakdownSummary | null;
+};
+export type VehicleStatus = 'Available' | 'OnDuty' | 'BrokenDown' | 'UnderRepair';
+export type OpenBreakdown = {
+  id: string;
+  status: BreakdownStatus;
+  issueType: IssueType;
+  etaNote: string | null;
+};
+export type VehicleAction = 'changeStatus' | 'report' | 'release';
+export type Vehicle = {
+  id: string;
+  regNo: string;
+  type: string;
+  officeId: string;
+  officeName: string;
+  driverId: string | null;
+  driverName: string | null;
+  driverPhone: string | null;
+  status: VehicleStatus;
+  statusChangedAt: string | null;
+  lastLat: number | null;
+  lastLng: number | null;
+  positionAt: string | null;
+  lastOdometer: number | null;
+  openBreakdown: OpenBreakdown | null;
+  updatedAt: string;
+  active: boolean;
+  allowedActions: VehicleAction[];
 };
 export type GrievanceCategory =
   'pay' | 'leave' | 'transfer' | 'facilities' | 'equipment' | 'safety' | 'conduct' | 'other';
@@ -1554,6 +1925,8 @@ export type ApprovalOverview = {
 };
 export type HomeSummary = {
   etp: EtpOverview | null;
+  fleet: FleetOverview | null;
+  ownVehicle: Vehicle | null;
   grievances: GrievanceOverview | null;
   inspections: InspectionOverview | null;
   leave: LeaveOverview | null;
@@ -1565,6 +1938,15 @@ export type NotificationType =
   | 'verificationReviewed'
   | 'pendingCheckFlagged'
   | 'pendingCheckNotFound'
+  | 'breakdownReported'
+  | 'breakdownAcknowledged'
+  | 'breakdownDispatched'
+  | 'breakdownHelperChanged'
+  | 'breakdownResolved'
+  | 'breakdownClosed'
+  | 'breakdownWithdrawn'
+  | 'breakdownMessage'
+  | 'vehicleReleased'
   | 'grievanceSubmitted'
   | 'grievanceAssigned'
   | 'grievanceAssignedToYou'
@@ -1607,7 +1989,7 @@ export type Photo = {
   /** Relative to the server address. */
   url: string;
 };
-export type PhotoRecordType = 'grievance' | 'inspection';
+export type PhotoRecordType = 'breakdown' | 'grievance' | 'inspection';
 export type PassReading = {
   text: string;
   /** Best first. The operator must confirm one. */
@@ -1954,6 +2336,75 @@ export type ImportResult = {
   /** The headings that match no column of the kind. */
   ignoredColumns: string[];
 };
+export type Landmark = {
+  id: string;
+  kind: 'office' | 'checkpost';
+  name: string;
+  lat: number;
+  lng: number;
+};
+export type FleetBoard = {
+  counts: {
+    Available: number;
+    OnDuty: number;
+    BrokenDown: number;
+    UnderRepair: number;
+  };
+  /** One office with its checkposts, or every office. */
+  landmarks: Landmark[];
+};
+export type BreakdownMessage = {
+  id: string;
+  authorId: string;
+  authorName: string;
+  text: string;
+  at: string;
+};
+export type Breakdown = {
+  id: string;
+  vehicleId: string;
+  vehicleRegNo: string;
+  driverId: string;
+  driverName: string;
+  driverPhone: string | null;
+  officeId: string;
+  issueType: IssueType;
+  description: string;
+  odometer: number;
+  lat: number | null;
+  lng: number | null;
+  locationText: string | null;
+  status: BreakdownStatus;
+  helperName: string | null;
+  helperPhone: string | null;
+  etaNote: string | null;
+  createdAt: string;
+  acknowledgedAt: string | null;
+  dispatchedAt: string | null;
+  /** Null in a Closed report that the driver withdrew. */
+  resolvedAt: string | null;
+  closedAt: string | null;
+  updatedAt: string;
+  allowedActions: BreakdownAction[];
+  officePhone: string | null;
+  /** In a straight line. */
+  officeDistanceKm: number | null;
+  photoUrls: string[];
+  /** Oldest first. */
+  messages: BreakdownMessage[];
+};
+export type BreakdownStatusFilter = 'Open' | 'Reported' | 'Acknowledged' | 'Dispatched' | 'Resolved' | 'Closed';
+export type AdminVehicle = {
+  id: string;
+  regNo: string;
+  type: string;
+  officeId: string;
+  officeName: string;
+  driverId: string | null;
+  driverName: string | null;
+  status: VehicleStatus;
+  active: boolean;
+};
 export type Role = 'employee' | 'driver' | 'official' | 'checkpost' | 'admin';
 export type Permission =
   | 'grievances.raise'
@@ -2054,6 +2505,15 @@ export type AuditAction =
   | 'leaveBalance.updated'
   | 'holiday.created'
   | 'holiday.updated'
+  | 'vehicle.created'
+  | 'vehicle.updated'
+  | 'vehicle.released'
+  | 'breakdown.reported'
+  | 'breakdown.acknowledged'
+  | 'breakdown.dispatched'
+  | 'breakdown.resolved'
+  | 'breakdown.closed'
+  | 'breakdown.withdrawn'
   | 'office.created'
   | 'office.updated'
   | 'office.passwordsIssued'

@@ -1,9 +1,11 @@
 import type { Services } from '../../../server/src/context.ts';
+import { seedFleet } from './fleet.ts';
 import { seedGrievances } from './grievances.ts';
 import { seedStaff } from './staff.ts';
 
 /** Creates every record through the real services, with dates relative to now. */
 export async function seedDemoData(services: Services): Promise<void> {
   const directorate = await seedStaff(services);
+  seedFleet(directorate);
   await seedGrievances(directorate);
 }

@@ -7,6 +7,8 @@ export const liveEventSchema = z
       'verification.updated',
       'grievance.updated',
       'leave.updated',
+      'breakdown.updated',
+      'vehicle.updated',
       'inspection.updated',
     ]),
     id: z.string(),

@@ -1,12 +1,16 @@
 import { z } from 'zod';
 import { etpOverviewSchema } from '../etp/schemas.ts';
+import { fleetOverviewSchema } from '../breakdowns/schemas.ts';
 import { grievanceOverviewSchema } from '../grievances/schemas.ts';
 import { inspectionOverviewSchema } from '../inspections/schemas.ts';
 import { approvalOverviewSchema, leaveOverviewSchema } from '../leave/schemas.ts';
+import { vehicleSchema } from '../vehicles/schemas.ts';
 
 export const homeSummarySchema = z
   .object({
     etp: etpOverviewSchema.nullable(),
+    fleet: fleetOverviewSchema.nullable(),
+    ownVehicle: vehicleSchema.nullable(),
     grievances: grievanceOverviewSchema.nullable(),
     inspections: inspectionOverviewSchema.nullable(),
     leave: leaveOverviewSchema.nullable(),

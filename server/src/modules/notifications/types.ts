@@ -9,6 +9,16 @@ export const MODULE_BY_NOTIFICATION_TYPE = {
   pendingCheckFlagged: 'etp',
   pendingCheckNotFound: 'etp',
 
+  breakdownReported: 'fleet',
+  breakdownAcknowledged: 'fleet',
+  breakdownDispatched: 'fleet',
+  breakdownHelperChanged: 'fleet',
+  breakdownResolved: 'fleet',
+  breakdownClosed: 'fleet',
+  breakdownWithdrawn: 'fleet',
+  breakdownMessage: 'fleet',
+  vehicleReleased: 'fleet',
+
   grievanceSubmitted: 'grievances',
   grievanceAssigned: 'grievances',
   grievanceAssignedToYou: 'grievances',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/fields.ts';
 
-const recordTypeSchema = z.enum(['grievance', 'inspection']).meta({ id: 'PhotoRecordType' });
+const recordTypeSchema = z.enum(['breakdown', 'grievance', 'inspection']).meta({ id: 'PhotoRecordType' });
 
 export const newPhotoSchema = z.object({ clientId: idSchema, recordType: recordTypeSchema, recordId: idSchema });
 export const photoSchema = z

@@ -1,4 +1,5 @@
 import type { RequestContext } from '../../context.ts';
+import { breakdownPhotoTarget } from '../breakdowns/photo-target.ts';
 import { grievancePhotoTarget } from '../grievances/photo-target.ts';
 import { inspectionPhotoTarget } from '../inspections/photo-target.ts';
 import type { PhotoRecordType } from './schemas.ts';
@@ -11,6 +12,7 @@ export interface PhotoTarget {
 }
 
 export const PHOTO_TARGETS: Record<PhotoRecordType, PhotoTarget> = {
+  breakdown: breakdownPhotoTarget,
   grievance: grievancePhotoTarget,
   inspection: inspectionPhotoTarget,
 };
