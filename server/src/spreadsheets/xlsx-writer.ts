@@ -1,11 +1,11 @@
+import { once } from 'node:events';
 import { PassThrough, type Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
-import type { CellValue } from 'exceljs';
+import { pipeline } from 'node:stream/promises';
+import { Worker } from 'node:worker_threads';
 
 export const XLSX_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-const NUMBER_FORMATS = { text: '@', number: 'General', date: 'dd-mm-yyyy', dateTime: 'dd-mm-yyyy hh:mm' };
-const DEFAULT_COLUMN_WIDTH = 20;
+const WORKER_URL = new URL('./xlsx-worker.js', import.meta.url);
 // ExcelJS ignores backpressure from its compressor, so a batch is kept smaller than what that takes in one turn.
 const BATCH_CHARACTER_COUNT = 32_000;
 const CELL_MARKUP_CHARACTER_COUNT = 60;
@@ -16,7 +16,7 @@ export type SpreadsheetCell = string | number | Date | null;
 export interface SpreadsheetColumn {
   header: string;
   /** Defaults to `text`. */
-  format?: keyof typeof NUMBER_FORMATS;
+  format?: 'text' | 'number' | 'date' | 'dateTime';
   /** In characters. */
   width?: number;
 }
@@ -29,61 +29,48 @@ export interface Spreadsheet {
   rows: Iterable<SpreadsheetCell[]>;
 }
 
-/** XML forbids U+FFFE and U+FFFF, and Excel decodes `_x0041_` as a character unless its underscore is escaped. */
-function escapeText(text: string): string {
-  return text.replace(/[\uFFFE\uFFFF]/g, '').replace(/_(?=x[\da-fA-F]{4}_)/g, '_x005F_');
-}
-
-/** Rich text is the one form that ExcelJS writes as an inline string, which needs no string table in memory. */
-function toCellValue(cell: SpreadsheetCell): CellValue {
-  return typeof cell === 'string' ? { richText: [{ text: escapeText(cell) }] } : cell;
-}
-
 function estimateCharacterCount(row: SpreadsheetCell[]): number {
   return row.length * CELL_MARKUP_CHARACTER_COUNT + row.filter((cell) => typeof cell === 'string').join('').length;
 }
 
-/** Lets other requests run, and waits while the reader of `output` is behind. */
-async function waitUntilWritable(output: PassThrough): Promise<void> {
-  await setImmediate();
-  if (!output.writableNeedDrain) return;
-  await new Promise<void>((resolve) => {
-    function resume(): void {
-      output.off('drain', resume).off('close', resume);
-      resolve();
-    }
-    output.on('drain', resume).on('close', resume);
-  });
-}
-
-async function writeWorkbook({ name, columns, rows }: Spreadsheet, output: PassThrough): Promise<void> {
-  // Loaded on first use, because it would add to the start time of the server and of every command.
-  const { default: ExcelJS } = await import('exceljs');
-  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream: output, useStyles: true });
-  const worksheet = workbook.addWorksheet(name, { views: [{ state: 'frozen', ySplit: 1 }] });
-  worksheet.columns = columns.map(({ format = 'text', width = DEFAULT_COLUMN_WIDTH }) => ({
-    width,
-    style: { numFmt: NUMBER_FORMATS[format] },
-  }));
-  const headerRow = worksheet.addRow(columns.map(({ header }) => toCellValue(header)));
-  headerRow.font = { name: 'Calibri', size: 11, bold: true };
-  headerRow.commit();
-
+function* generateBatches(rows: Spreadsheet['rows']): Generator<SpreadsheetCell[][], void> {
+  let batch: SpreadsheetCell[][] = [];
   let characterCount = 0;
   for (const row of rows) {
-    worksheet.addRow(row.map(toCellValue)).commit();
+    batch.push(row);
     characterCount += estimateCharacterCount(row);
     if (characterCount < BATCH_CHARACTER_COUNT) continue;
+    yield batch;
+    batch = [];
     characterCount = 0;
-    await waitUntilWritable(output);
-    if (output.destroyed) return;
   }
-  await workbook.commit();
+  yield batch;
 }
 
-/** Streams a one-sheet workbook at the pace of its reader. Destroying the stream stops the reading of `rows`. */
-export function createXlsxStream(spreadsheet: Spreadsheet): Readable {
+/**
+ * Streams a one-sheet workbook at the pace of its reader. Destroying the stream stops the reading of `rows`.
+ * A worker thread writes the file, because loading ExcelJS alone blocks the event loop for about 250 ms.
+ */
+export function createXlsxStream({ name, columns, rows }: Spreadsheet): Readable {
   const output = new PassThrough();
-  writeWorkbook(spreadsheet, output).catch((error: Error) => output.destroy(error));
+  const batches = generateBatches(rows);
+  const worker = new Worker(WORKER_URL, { workerData: { name, columns }, stdout: true, execArgv: [] });
+
+  worker.on('message', () => {
+    try {
+      worker.postMessage(batches.next().value ?? []);
+    } catch (error) {
+      output.destroy(error as Error);
+    }
+  });
+  output.on('close', () => {
+    batches.return();
+    void worker.terminate();
+  });
+  // The output ends only after a clean exit, so that a failed worker does not yield a truncated file.
+  Promise.all([once(worker, 'exit'), pipeline(worker.stdout, output, { end: false })]).then(
+    () => output.end(),
+    (error: Error) => output.destroy(error),
+  );
   return output;
 }
