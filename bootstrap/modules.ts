@@ -1,5 +1,6 @@
+import { dashboardModule } from '@/features/dashboard/module';
 import { grievancesModule } from '@/features/grievances/module';
 import type { AppModule } from '@/features/modules/types';
 
 /** Home shows the tiles in this order. */
-export const MODULES: AppModule[] = [grievancesModule];
+export const MODULES: AppModule[] = [grievancesModule, dashboardModule];

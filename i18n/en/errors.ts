@@ -22,6 +22,7 @@ export const errors = {
   TOO_MANY_REQUESTS: 'Too many attempts. Wait a few minutes and try again.',
   INTERNAL_ERROR: 'The server had a problem. Try again in a moment.',
   STORAGE_UNAVAILABLE: 'The server cannot save right now. Try again later.',
+  EXPORT_TOO_LARGE: 'This is {{rowCount}} rows, and one file holds {{limit}}. Choose a shorter date range.',
   PHOTO_LIMIT_REACHED: 'This record already has 3 photos.',
   PHOTO_UNREADABLE: 'The server could not read this photo.',
   OCR_BUSY: 'The server is busy reading other photos. Type the pass number.',

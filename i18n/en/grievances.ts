@@ -32,6 +32,9 @@ export const grievances = {
     Reopened: 'Reopened',
   },
   category: 'Category',
+  receivedIn: 'Received {{range}}',
+  resolvedIn: 'Resolved {{range}}',
+  anyDate: 'Any date',
   allCategories: 'All categories',
   categoryRequired: 'Choose a category',
   categories: {

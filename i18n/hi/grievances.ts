@@ -32,6 +32,9 @@ export const grievances = {
     Reopened: 'फिर खुली',
   },
   category: 'श्रेणी',
+  receivedIn: '{{range}} को मिलीं',
+  resolvedIn: '{{range}} को हल हुईं',
+  anyDate: 'सभी तारीख़ें',
   allCategories: 'सभी श्रेणियाँ',
   categoryRequired: 'श्रेणी चुनें',
   categories: {

@@ -4,8 +4,10 @@ import { auditRoutes } from './modules/audit/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { breakdownRoutes } from './modules/breakdowns/routes.ts';
 import { checkpostRoutes } from './modules/checkposts/routes.ts';
+import { dashboardRoutes } from './modules/dashboard/routes.ts';
 import { etpRoutes } from './modules/etp/routes.ts';
 import { checklistTemplateRoutes } from './modules/checklist-templates/routes.ts';
+import { exportRoutes } from './modules/exports/routes.ts';
 import { grievanceRoutes } from './modules/grievances/routes.ts';
 import { holidayRoutes } from './modules/holidays/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
@@ -41,6 +43,8 @@ export const routes: Route[] = [
   ...leaveTypeRoutes,
   ...leaveBalanceRoutes,
   ...holidayRoutes,
+  ...dashboardRoutes,
+  ...exportRoutes,
   ...officeRoutes,
   ...temporaryPasswordRoutes,
   ...importRoutes,

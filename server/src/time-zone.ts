@@ -1,7 +1,7 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import type { OperationContext } from './context.ts';
 import { getYear } from './domain/leave.ts';
-import { addDuration, MINUTE_MS } from './domain/time.ts';
+import { addDays, addDuration, MINUTE_MS } from './domain/time.ts';
 
 export function getUtcOffsetMinutes(instant: string, timeZone: string): number {
   return tzOffset(timeZone, new Date(instant));
@@ -20,4 +20,12 @@ export function getCurrentYear({ now, config }: OperationContext): number {
 export function getDayStart(date: string, timeZone: string): string {
   const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
   return new Date(new TZDate(year, month - 1, day, timeZone).getTime()).toISOString();
+}
+
+/** Converts inclusive local dates to instants: `startTime` is the first one in the range, `endTime` the first after it. */
+export function toInstantRange(
+  { from, to }: { from?: string; to?: string },
+  timeZone: string,
+): { startTime?: string; endTime?: string } {
+  return { startTime: from && getDayStart(from, timeZone), endTime: to && getDayStart(addDays(to, 1), timeZone) };
 }

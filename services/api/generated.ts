@@ -15,7 +15,9 @@ export const addTagTypes = [
   'Inspections',
   'ChecklistTemplates',
   'Leave',
+  'Dashboard',
   'Offices',
+  'Exports',
   'Users',
   'Imports',
   'Fleet',
@@ -217,6 +219,10 @@ const injectedRtkApi = api
             view: queryArg.view,
             officeId: queryArg.officeId,
             category: queryArg.category,
+            from: queryArg['from'],
+            to: queryArg.to,
+            resolvedFrom: queryArg.resolvedFrom,
+            resolvedTo: queryArg.resolvedTo,
             status: queryArg.status,
             search: queryArg.search,
           },
@@ -230,6 +236,10 @@ const injectedRtkApi = api
             view: queryArg.view,
             officeId: queryArg.officeId,
             category: queryArg.category,
+            from: queryArg['from'],
+            to: queryArg.to,
+            resolvedFrom: queryArg.resolvedFrom,
+            resolvedTo: queryArg.resolvedTo,
           },
         }),
         providesTags: ['Grievances'],
@@ -516,6 +526,42 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ['Leave'],
+      }),
+      getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+        query: (queryArg) => ({
+          url: `/dashboard`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            officeId: queryArg.officeId,
+          },
+        }),
+        providesTags: ['Dashboard'],
+      }),
+      listDashboardOffices: build.query<ListDashboardOfficesApiResponse, ListDashboardOfficesApiArg>({
+        query: () => ({ url: `/dashboard/offices` }),
+        providesTags: ['Offices'],
+      }),
+      getOfficeComparison: build.query<GetOfficeComparisonApiResponse, GetOfficeComparisonApiArg>({
+        query: (queryArg) => ({
+          url: `/dashboard/comparison`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['Dashboard'],
+      }),
+      getExport: build.query<GetExportApiResponse, GetExportApiArg>({
+        query: (queryArg) => ({
+          url: `/exports/${encodeURIComponent(String(queryArg.kind))}`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            officeId: queryArg.officeId,
+          },
+        }),
+        providesTags: ['Exports'],
       }),
       listOffices: build.query<ListOfficesApiResponse, ListOfficesApiArg>({
         query: (queryArg) => ({
@@ -1014,6 +1060,12 @@ export type ListGrievancesApiArg = {
   view?: GrievanceView;
   officeId?: string;
   category?: GrievanceCategory;
+  /** The first local date of creation to include. */
+  from?: string;
+  to?: string;
+  /** A resolution range also sorts by resolution time. */
+  resolvedFrom?: string;
+  resolvedTo?: string;
   status?: GrievanceStatusFilter;
   search?: string;
 };
@@ -1022,6 +1074,12 @@ export type GetGrievanceCountsApiArg = {
   view?: GrievanceView;
   officeId?: string;
   category?: GrievanceCategory;
+  /** The first local date of creation to include. */
+  from?: string;
+  to?: string;
+  /** A resolution range also sorts by resolution time. */
+  resolvedFrom?: string;
+  resolvedTo?: string;
 };
 export type GetGrievanceApiResponse = /** status 200 Success */ Grievance;
 export type GetGrievanceApiArg = {
@@ -1335,6 +1393,28 @@ export type UpdateHolidayApiArg = {
     active?: boolean;
   };
 };
+export type GetDashboardApiResponse = /** status 200 Success */ Dashboard;
+export type GetDashboardApiArg = {
+  from?: string;
+  to?: string;
+  officeId?: string;
+};
+export type ListDashboardOfficesApiResponse = /** status 200 Success */ {
+  items: DashboardOffice[];
+};
+export type ListDashboardOfficesApiArg = void;
+export type GetOfficeComparisonApiResponse = /** status 200 Success */ OfficeComparison;
+export type GetOfficeComparisonApiArg = {
+  from?: string;
+  to?: string;
+};
+export type GetExportApiResponse = /** status 200 File */ Blob;
+export type GetExportApiArg = {
+  kind: ExportKind;
+  from?: string;
+  to?: string;
+  officeId?: string;
+};
 export type ListOfficesApiResponse = /** status 200 Success */ {
   items: Office[];
   nextCursor: string | null;
@@ -1647,6 +1727,7 @@ export type ProblemCode =
   | 'TOO_MANY_REQUESTS'
   | 'INTERNAL_ERROR'
   | 'STORAGE_UNAVAILABLE'
+  | 'EXPORT_TOO_LARGE'
   | 'PHOTO_LIMIT_REACHED'
   | 'PHOTO_UNREADABLE'
   | 'IMPORT_INVALID'
@@ -2320,6 +2401,63 @@ export type Holiday = {
   /** False once the holiday is withdrawn. */
   active: boolean;
 };
+export type DateRange = {
+  from: string;
+  to: string;
+};
+export type DailyCount = {
+  date: string;
+  count: number;
+};
+export type Dashboard = {
+  range: DateRange;
+  verificationRange: DateRange;
+  openGrievanceCount: number;
+  overdueGrievanceCount: number;
+  resolvedGrievanceCount: number;
+  /** Rounded to one decimal. */
+  averageResolutionDays: number | null;
+  completedInspectionCount: number;
+  /** The mean of the scores that are not null. */
+  complianceRate: number | null;
+  validVerificationCount: number;
+  invalidVerificationCount: number;
+  openGrievancesByStatus: {
+    Submitted: number;
+    Assigned: number;
+    InProgress: number;
+    Reopened: number;
+  };
+  /** The requests that the caller can decide, whatever `officeId`. */
+  pendingLeaveCount: number;
+  activeBreakdownCount: number;
+  /** The last 30 days, oldest first. */
+  grievancesByDay: DailyCount[];
+};
+export type DashboardOffice = {
+  id: string;
+  name: string;
+};
+export type OfficeFigures = {
+  id: string;
+  name: string;
+  openGrievanceCount: number;
+  overdueGrievanceCount: number;
+  resolvedGrievanceCount: number;
+  /** Rounded to one decimal. */
+  averageResolutionDays: number | null;
+  completedInspectionCount: number;
+  /** The mean of the scores that are not null. */
+  complianceRate: number | null;
+  validVerificationCount: number;
+  invalidVerificationCount: number;
+};
+export type OfficeComparison = {
+  range: DateRange;
+  verificationRange: DateRange;
+  offices: OfficeFigures[];
+};
+export type ExportKind = 'grievances' | 'inspections' | 'breakdowns' | 'verifications';
 export type Office = {
   id: string;
   name: string;
@@ -2514,6 +2652,7 @@ export type AuditAction =
   | 'breakdown.resolved'
   | 'breakdown.closed'
   | 'breakdown.withdrawn'
+  | 'export.created'
   | 'office.created'
   | 'office.updated'
   | 'office.passwordsIssued'

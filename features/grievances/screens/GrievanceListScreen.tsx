@@ -16,6 +16,7 @@ import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { api, type GrievanceStatusFilter, type GrievanceView } from '@/services/api/generated';
+import { DateFilterNotice, type DateFilter } from '../components/DateFilterNotice';
 import { GrievanceFilters, type GrievanceFilter } from '../components/GrievanceFilters';
 import { GrievanceRow, QueuedGrievanceRow } from '../components/GrievanceRow';
 import { grievanceKind } from '../outboxKinds';
@@ -28,16 +29,27 @@ export function GrievanceListScreen(): ReactNode {
   const profile = useProfile();
   const isHandler = useHasPermission('grievances.handle');
   const {
-    status = isHandler ? 'Open' : 'all',
+    status,
     view = 'all',
     officeId,
     officeName,
-  } = useLocalSearchParams<ListParameters>();
-  const [filter, setFilter] = useState<GrievanceFilter>({ view, status, category: 'all' });
+    from,
+    to,
+    resolvedFrom,
+    resolvedTo,
+  } = useLocalSearchParams<ListParameters & DateFilter>();
+  const defaultStatus = isHandler && !from && !resolvedFrom ? 'Open' : 'all';
+  const [filter, setFilter] = useState<GrievanceFilter>({ view, status: status ?? defaultStatus, category: 'all' });
+  const [dateFilter, setDateFilter] = useState<DateFilter>({ from, to, resolvedFrom, resolvedTo });
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
 
-  const scope = { view: filter.view, officeId, category: filter.category === 'all' ? undefined : filter.category };
+  const scope = {
+    ...dateFilter,
+    view: filter.view,
+    officeId,
+    category: filter.category === 'all' ? undefined : filter.category,
+  };
   const counts = useCachedQuery(api.endpoints.getGrievanceCounts, scope);
   const grievances = usePagedQuery(api.endpoints.listGrievances, {
     ...scope,
@@ -74,6 +86,7 @@ export function GrievanceListScreen(): ReactNode {
         header={
           <>
             <OfflineBanner message={t('grievances.offlineMessage')} />
+            <DateFilterNotice filter={dateFilter} onClear={() => setDateFilter({})} />
             {isBlank ? (
               lastUpdated
             ) : (

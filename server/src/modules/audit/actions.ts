@@ -32,6 +32,8 @@ export const AUDIT_ACTIONS = [
   'breakdown.closed',
   'breakdown.withdrawn',
 
+  'export.created',
+
   'office.created',
   'office.updated',
   'office.passwordsIssued',

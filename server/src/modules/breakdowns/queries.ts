@@ -5,7 +5,11 @@ import type { VehicleStatus } from '../vehicles/schemas.ts';
 import type { BreakdownMessage, BreakdownQuery, BreakdownSummary, NewBreakdown } from './schemas.ts';
 
 export type BreakdownRow = Omit<BreakdownSummary, 'allowedActions'> & { previousVehicleStatus: VehicleStatus };
-export type BreakdownFilter = Pick<BreakdownQuery, 'status' | 'officeId' | 'vehicleId'> & { driverId?: string };
+export type BreakdownFilter = Pick<BreakdownQuery, 'status' | 'officeId' | 'vehicleId'> & {
+  driverId?: string;
+  startTime?: string;
+  endTime?: string;
+};
 
 const BREAKDOWN_COLUMNS = `
   breakdowns.id, breakdowns.vehicle_id AS vehicleId, reg_no AS vehicleRegNo, driver_id AS driverId,
@@ -18,7 +22,7 @@ const BREAKDOWN_COLUMNS = `
 const BREAKDOWN_TABLES = `
   breakdowns CROSS JOIN vehicles ON vehicles.id = breakdowns.vehicle_id CROSS JOIN users ON users.id = driver_id`;
 
-function toConditions({ status, officeId, vehicleId, driverId }: BreakdownFilter): string {
+function toConditions({ status, officeId, vehicleId, driverId, startTime, endTime }: BreakdownFilter): string {
   // The unary plus keeps the planner on the narrower index, because nearly all reports are Closed.
   const statusColumn = officeId || vehicleId || driverId ? '+breakdowns.status' : 'breakdowns.status';
   return joinConditions([
@@ -26,6 +30,8 @@ function toConditions({ status, officeId, vehicleId, driverId }: BreakdownFilter
     officeId && 'breakdowns.office_id = @officeId',
     vehicleId && 'breakdowns.vehicle_id = @vehicleId',
     driverId && 'driver_id = @driverId',
+    startTime && 'created_at >= @startTime',
+    endTime && 'created_at < @endTime',
   ]);
 }
 
@@ -37,7 +43,7 @@ export function selectBreakdownPage(database: Database, query: BreakdownFilter &
   const cursorCondition = query.cursor && '(created_at, sequence) < (@cursorValue, @cursorSequence)';
   const rows = database.listRows<BreakdownRow & { sequence: number }>(
     `SELECT sequence, ${BREAKDOWN_COLUMNS} FROM ${BREAKDOWN_TABLES}
-     WHERE ${joinConditions([toConditions(query), cursorCondition])}
+     WHERE ${joinConditions([cursorCondition, toConditions(query)])}
      ORDER BY created_at DESC, sequence DESC LIMIT @rowLimit`,
     { ...query, ...toPageParameters(query) },
   );

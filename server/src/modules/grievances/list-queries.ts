@@ -4,6 +4,7 @@ import { canUseTrigramIndex, joinConditions, toSearchPhrase } from '../../databa
 import { GRIEVANCE_DUE_DAYS } from '../../domain/grievances.ts';
 import { normalizeDigits } from '../../domain/text.ts';
 import { addDuration, DAY_MS } from '../../domain/time.ts';
+import { toInstantRange } from '../../time-zone.ts';
 import { hasPermission } from '../auth/permissions.ts';
 import { SUMMARY_COLUMNS, type GrievanceSummaryRow } from './queries.ts';
 import type { GrievanceFilter, GrievanceQuery, GrievanceStatus } from './schemas.ts';
@@ -37,6 +38,10 @@ function getSearchCondition(search: string): string {
     : '(instr(lower(subject), lower(@search)) OR instr(ref_no, upper(@search)))';
 }
 
+function getSortColumn({ resolvedFrom, resolvedTo }: GrievanceFilter): 'resolved_at' | 'created_at' {
+  return resolvedFrom || resolvedTo ? 'resolved_at' : 'created_at';
+}
+
 /** Returns a compound SELECT of `columns` from the grievances that match `filter` in the caller's scope. */
 export function buildGrievanceSelection(
   context: RequestContext,
@@ -45,12 +50,20 @@ export function buildGrievanceSelection(
   extraCondition?: string,
 ): { sql: string; parameters: object } {
   const { search = '' } = filter;
+  const { timeZone } = context.config;
+  const creation = toInstantRange(filter, timeZone);
+  const resolution = toInstantRange({ from: filter.resolvedFrom, to: filter.resolvedTo }, timeZone);
   const conditions = joinConditions([
+    // SQLite seeks by the first upper bound on a column, and a cursor is the tightest one.
+    extraCondition,
     getStatusCondition(filter.status),
     filter.officeId && 'office_id = @officeId',
     filter.category && 'category = @category',
+    filter.from && 'created_at >= @startTime',
+    filter.to && 'created_at < @endTime',
+    filter.resolvedFrom && 'resolved_at >= @resolvedStartTime',
+    filter.resolvedTo && 'resolved_at < @resolvedEndTime',
     search && getSearchCondition(search),
-    extraCondition,
   ]);
   return {
     sql: getScopeConditions(context, filter.view)
@@ -58,6 +71,9 @@ export function buildGrievanceSelection(
       .join(' UNION ALL '),
     parameters: {
       ...filter,
+      ...creation,
+      resolvedStartTime: resolution.startTime,
+      resolvedEndTime: resolution.endTime,
       userId: context.user.id,
       userOfficeId: context.user.officeId,
       overdueBefore: addDuration(context.now, -GRIEVANCE_DUE_DAYS * DAY_MS),
@@ -71,16 +87,22 @@ export function selectGrievancePage(
   query: GrievanceQuery,
   direction: 'ASC' | 'DESC' = 'DESC',
 ): Page<GrievanceSummaryRow> {
-  const cursorCondition = query.cursor && '(created_at, sequence) < (@cursorValue, @cursorSequence)';
-  const { sql, parameters } = buildGrievanceSelection(context, 'sequence, created_at', query, cursorCondition);
+  const sortColumn = getSortColumn(query);
+  const cursorCondition = query.cursor && `(${sortColumn}, sequence) < (@cursorValue, @cursorSequence)`;
+  const { sql, parameters } = buildGrievanceSelection(
+    context,
+    `sequence, ${sortColumn} AS sort_value`,
+    query,
+    cursorCondition,
+  );
   const rows = context.database.listRows<GrievanceSummaryRow & { sequence: number }>(
     `SELECT sequence, ${SUMMARY_COLUMNS}
-     FROM (${sql} ORDER BY created_at ${direction}, sequence ${direction} LIMIT @rowLimit) AS page
+     FROM (${sql} ORDER BY sort_value ${direction}, sequence ${direction} LIMIT @rowLimit) AS page
      CROSS JOIN grievances USING (sequence)
-     ORDER BY page.created_at ${direction}, sequence ${direction}`,
+     ORDER BY sort_value ${direction}, sequence ${direction}`,
     { ...parameters, ...toPageParameters(query) },
   );
-  return toPage(rows, query, (row) => row.createdAt);
+  return toPage(rows, query, (row) => (sortColumn === 'resolved_at' && row.resolvedAt) || row.createdAt);
 }
 
 export function countGrievances(context: RequestContext, filter: GrievanceFilter): number {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { GRIEVANCE_DESCRIPTION_LENGTH, GRIEVANCE_SUBJECT_LENGTH } from '../../domain/grievances.ts';
 import {
   createTextSchema,
+  dateSchema,
   idSchema,
   noteSchema,
   pageQuerySchema,
@@ -95,6 +96,10 @@ export const grievanceFilterSchema = z.object({
   view: z.enum(['all', 'assigned', 'mine']).meta({ id: 'GrievanceView' }).optional(),
   officeId: idSchema.optional(),
   category: categorySchema.optional(),
+  from: dateSchema.optional().meta({ description: 'The first local date of creation to include.' }),
+  to: dateSchema.optional(),
+  resolvedFrom: dateSchema.optional().meta({ description: 'A resolution range also sorts by resolution time.' }),
+  resolvedTo: dateSchema.optional(),
 });
 
 export const grievanceQuerySchema = pageQuerySchema.extend({

@@ -1,0 +1,1 @@
+export { OfficeComparisonScreen as default } from '@/features/dashboard/screens/OfficeComparisonScreen';
