@@ -3,25 +3,46 @@ import { createPipeline, renderGrayscale, type GrayscaleImage } from './grayscal
 const WHITE = 255;
 const DENOISE_SIGMA = 0.8;
 const BACKGROUND_SCALE = 1 / 8;
-const BACKGROUND_MEDIAN_SIZE = 7;
-/** A pixel with at least this share of its background's brightness is paper. */
-const PAPER_RATIO = 0.93;
-const INK_THRESHOLD = 200;
+const CLOSING_RADIUS = 2;
+/** A pixel within this many gray levels of its background is sensor noise, not ink. */
+const NOISE_FLOOR = 10;
+const INK_THRESHOLD = 215;
 const MAX_SKEW_DEGREES = 15;
 const SKEW_STEP_DEGREES = 0.25;
 const SKEW_SAMPLE_STRIDE = 3;
 
+/** Replaces each pixel by the maximum or minimum of the square around it. */
+function filterNeighborhood(image: GrayscaleImage, select: (...values: number[]) => number): GrayscaleImage {
+  const { width, height } = image;
+  const pixels = image.pixels.map((value, index) => {
+    const x = index % width;
+    const y = (index - x) / width;
+    let result = value;
+    for (let row = Math.max(0, y - CLOSING_RADIUS); row <= Math.min(height - 1, y + CLOSING_RADIUS); row += 1) {
+      const start = row * width + Math.max(0, x - CLOSING_RADIUS);
+      const end = row * width + Math.min(width, x + CLOSING_RADIUS + 1);
+      result = select(result, ...image.pixels.subarray(start, end));
+    }
+    return result;
+  });
+  return { pixels, width, height };
+}
+
+/** Estimates the image without its ink, by a morphological closing at reduced size. */
+async function estimateBackground(image: GrayscaleImage): Promise<GrayscaleImage> {
+  const reduced = await renderGrayscale(createPipeline(image).resize(Math.ceil(image.width * BACKGROUND_SCALE)));
+  const closed = filterNeighborhood(filterNeighborhood(reduced, Math.max), Math.min);
+  return renderGrayscale(createPipeline(closed).resize(image.width, image.height, { fit: 'fill' }));
+}
+
 /** Divides each pixel by the brightness of the paper around it, which removes shadows and uneven light. */
 export async function flattenIllumination(image: GrayscaleImage): Promise<GrayscaleImage> {
-  const { width, height } = image;
   const denoised = await renderGrayscale(createPipeline(image).blur(DENOISE_SIGMA));
-  const reduced = await renderGrayscale(createPipeline(image).resize(Math.ceil(width * BACKGROUND_SCALE)));
-  const filtered = await renderGrayscale(createPipeline(reduced).median(BACKGROUND_MEDIAN_SIZE));
-  const background = await renderGrayscale(createPipeline(filtered).resize(width, height, { fit: 'fill' }));
+  const background = await estimateBackground(image);
   const pixels = denoised.pixels.map((value, index) =>
-    Math.min(WHITE, (WHITE * value) / (PAPER_RATIO * (background.pixels[index] || 1))),
+    Math.min(WHITE, (WHITE * (value + NOISE_FLOOR)) / (background.pixels[index] || 1)),
   );
-  return { pixels, width, height };
+  return { ...image, pixels };
 }
 
 /** Returns the clockwise angle of the text lines: the one at which ink is most concentrated in few rows. */
