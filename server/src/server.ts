@@ -6,6 +6,7 @@ import { SECOND_MS } from './domain/time.ts';
 import { createHttpApp } from './http/app.ts';
 import { startJobs } from './jobs/scheduler.ts';
 import { attachLiveEndpoint } from './live/endpoint.ts';
+import { removeStagedFiles } from './modules/photos/storage.ts';
 import { routes } from './routes.ts';
 import { closeServices } from './services.ts';
 
@@ -24,6 +25,7 @@ export async function startServer(
   services: Services,
   listener: RequestListener = createHttpApp(services, routes),
 ): Promise<RunningServer> {
+  await removeStagedFiles(services.config.photoDirectory);
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
   httpServer.listen(services.config.port, services.config.host);
   await once(httpServer, 'listening');

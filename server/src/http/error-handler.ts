@@ -3,7 +3,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { PROBLEM_STATUSES, ProblemError, type Problem } from './problems.ts';
 
-const STORAGE_ERROR_PATTERN = /^(SQLITE_(FULL|BUSY|IOERR)|ENOSPC)/;
+const STORAGE_ERROR_PATTERN = /^(SQLITE_(FULL|BUSY|IOERR)|ENOSPC|EDQUOT|EIO|EROFS|EACCES|ENOTDIR)/;
 
 function toProblemError(error: unknown): ProblemError {
   if (error instanceof ProblemError) return error;

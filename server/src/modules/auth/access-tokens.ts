@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createSigner, createVerifier } from 'fast-jwt';
 import type { Role } from './permissions.ts';
@@ -21,7 +21,10 @@ export interface AccessTokens {
 
 export function loadSigningKey(dataDirectory: string): Buffer {
   const keyPath = path.join(dataDirectory, 'signing.key');
-  if (!existsSync(keyPath)) writeFileSync(keyPath, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
+  // A full disk or a crash during the first start can leave an empty file, which must never become the key.
+  if (!statSync(keyPath, { throwIfNoEntry: false })?.size) {
+    writeFileSync(keyPath, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
+  }
   return readFileSync(keyPath);
 }
 

@@ -40,6 +40,6 @@ export async function getPhotoFile(context: RequestContext, photoId: string, siz
   const { recordType, recordId } = requireRecord(findPhoto(context.database, photoId), 'Photo', photoId);
   // Throws unless the caller may read the record.
   PHOTO_TARGETS[recordType].getOwnerId(context, recordId);
-  const content = await readPhotoFile(context.config.photoDirectory, photoId);
+  const content = requireRecord(await readPhotoFile(context.config.photoDirectory, photoId), 'Photo file', photoId);
   return { content: size === 'thumbnail' ? await encodeThumbnail(content) : content };
 }

@@ -1,14 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { closeSync, fsyncSync, openSync, renameSync } from 'node:fs';
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-function getPhotoPath(photoDirectory: string, photoId: string): string {
+const STAGED_FILE_EXTENSION = '.tmp';
+
+export function getPhotoPath(photoDirectory: string, photoId: string): string {
   return path.join(photoDirectory, `${photoId}.jpg`);
 }
 
-export function readPhotoFile(photoDirectory: string, photoId: string): Promise<Buffer> {
-  return readFile(getPhotoPath(photoDirectory, photoId));
+/** Returns undefined for a missing file, which a restore with --allow-missing-photos can leave. */
+export async function readPhotoFile(photoDirectory: string, photoId: string): Promise<Buffer | undefined> {
+  try {
+    return await readFile(getPhotoPath(photoDirectory, photoId));
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
+    throw error;
+  }
+}
+
+/** Removes the temporary files that a killed server leaves. No upload may be in progress. */
+export async function removeStagedFiles(photoDirectory: string): Promise<void> {
+  const fileNames = (await readdir(photoDirectory)).filter((fileName) => fileName.endsWith(STAGED_FILE_EXTENSION));
+  await Promise.all(fileNames.map((fileName) => rm(path.join(photoDirectory, fileName), { force: true })));
 }
 
 /**
@@ -20,7 +34,7 @@ export async function stagePhotoFile<Result>(
   content: Buffer,
   operation: (commitFile: (photoId: string) => void) => Result,
 ): Promise<Result> {
-  const temporaryPath = path.join(photoDirectory, `${randomUUID()}.tmp`);
+  const temporaryPath = path.join(photoDirectory, `${randomUUID()}${STAGED_FILE_EXTENSION}`);
   try {
     await writeFile(temporaryPath, content, { flush: true });
     return operation((photoId) => {
@@ -33,7 +47,7 @@ export async function stagePhotoFile<Result>(
 }
 
 /** A rename survives a power cut only after its directory is synced. Windows cannot open a directory. */
-function syncDirectory(directory: string): void {
+export function syncDirectory(directory: string): void {
   if (process.platform === 'win32') return;
   const descriptor = openSync(directory, 'r');
   try {
