@@ -19,27 +19,37 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
-export interface Config {
-  host: string;
-  port: number;
+/** The layout of a data directory, which a backup shares. */
+export interface DataPaths {
   dataDirectory: string;
   databasePath: string;
   photoDirectory: string;
+}
+
+export interface Config extends DataPaths {
+  host: string;
+  port: number;
   timeZone: string;
   trustProxy: string;
   logLevel: string;
 }
 
-export function loadConfig(environment: Record<string, string | undefined>): Config {
-  const result = environmentSchema.safeParse(environment);
-  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
-  const dataDirectory = path.resolve(result.data.DATA_DIRECTORY);
+export function getDataPaths(directory: string): DataPaths {
+  const dataDirectory = path.resolve(directory);
   return {
-    host: result.data.HOST,
-    port: result.data.PORT,
     dataDirectory,
     databasePath: path.join(dataDirectory, 'kshetra.db'),
     photoDirectory: path.join(dataDirectory, 'photos'),
+  };
+}
+
+export function loadConfig(environment: Record<string, string | undefined>): Config {
+  const result = environmentSchema.safeParse(environment);
+  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  return {
+    host: result.data.HOST,
+    port: result.data.PORT,
+    ...getDataPaths(result.data.DATA_DIRECTORY),
     timeZone: result.data.TIME_ZONE,
     trustProxy: result.data.TRUST_PROXY,
     logLevel: result.data.LOG_LEVEL,

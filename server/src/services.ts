@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { pino, type Logger } from 'pino';
+import { assertNoPartialRestore } from './backup/service.ts';
 import type { Config } from './config.ts';
 import type { Clock, Services } from './context.ts';
 import { Database } from './database/database.ts';
@@ -24,6 +25,7 @@ export function openServices({
   logger = pino({ level: config.logLevel }),
   ocrEngine = tesseractEngine,
 }: ServiceOptions): Services {
+  assertNoPartialRestore(config);
   mkdirSync(config.photoDirectory, { recursive: true, mode: 0o700 });
   const database = new Database(config.databasePath);
   applyMigrations(database);
