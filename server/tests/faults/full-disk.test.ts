@@ -10,7 +10,9 @@ import { createTemporaryDirectory, type TestServer } from '../support/test-serve
 const MAX_ATTEMPT_COUNT = 200;
 
 function dumpTables({ services: { database } }: TestServer) {
-  const tables = database.listRows<{ name: string }>("SELECT name FROM sqlite_schema WHERE type = 'table'");
+  const tables = database.listRows<{ name: string }>(
+    "SELECT name FROM pragma_table_list WHERE type IN ('table', 'shadow')",
+  );
   return Object.fromEntries(tables.map(({ name }) => [name, database.listRows(`SELECT * FROM "${name}"`)]));
 }
 
