@@ -15,7 +15,8 @@ const DIGITS_BY_LOOKALIKE: Record<string, string> = { O: '0', Q: '0', D: '0', I:
 
 const BASE_SCORE = 1;
 const LABEL_SCORE = 3;
-const FORMAT_SCORE = 4;
+/** One reading in a known format outranks a labelled fragment that all three readings agree on. */
+const FORMAT_SCORE = 6;
 
 interface Candidate {
   passNo: string;

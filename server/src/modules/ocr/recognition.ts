@@ -11,9 +11,19 @@ const ALTERNATIVE_ROTATIONS_DEGREES = [90, 270, 180];
 const ROTATION_DEADLINE_MS = 5 * SECOND_MS;
 const MAX_REREAD_LINE_COUNT = 3;
 const LINE_MARGIN_PIXELS = 8;
-/** Stretching separates characters that blur has joined, and each factor tends to make different errors. */
-const LINE_STRETCH_FACTORS = [1, 1.3];
 const LINE_SCALE = 2;
+
+interface LineCrop {
+  /** The margin at the left and right, in line heights. */
+  sideMarginRatio: number;
+  stretchFactor: number;
+}
+
+/** The wide crop recovers characters that the page layout cut off. The stretched one separates blurred characters. */
+const LINE_CROPS: LineCrop[] = [
+  { sideMarginRatio: 5, stretchFactor: 1 },
+  { sideMarginRatio: 0.5, stretchFactor: 1.3 },
+];
 
 async function recognizeText(tesseract: Worker, pipeline: Sharp, segmentationMode: PSM): Promise<Page> {
   await tesseract.setParameters({ tessedit_pageseg_mode: segmentationMode });
@@ -21,10 +31,11 @@ async function recognizeText(tesseract: Worker, pipeline: Sharp, segmentationMod
   return (await tesseract.recognize(content, {}, { text: true, blocks: true })).data;
 }
 
-function cropLine(page: GrayscaleImage, { x0, y0, x1, y1 }: Bbox, stretchFactor: number): Sharp {
-  const left = Math.max(0, x0 - LINE_MARGIN_PIXELS);
+function cropLine(page: GrayscaleImage, { x0, y0, x1, y1 }: Bbox, { sideMarginRatio, stretchFactor }: LineCrop): Sharp {
+  const sideMargin = Math.ceil((y1 - y0) * sideMarginRatio);
+  const left = Math.max(0, x0 - sideMargin);
   const top = Math.max(0, y0 - LINE_MARGIN_PIXELS);
-  const width = Math.min(page.width, x1 + LINE_MARGIN_PIXELS) - left;
+  const width = Math.min(page.width, x1 + sideMargin) - left;
   const height = Math.min(page.height, y1 + LINE_MARGIN_PIXELS) - top;
   return createPipeline(page)
     .extract({ left, top, width, height })
@@ -48,8 +59,8 @@ async function readUprightImage(tesseract: Worker, image: GrayscaleImage): Promi
   const pageResult = await recognizeText(tesseract, createPipeline(page), PSM.SPARSE_TEXT);
   const readings = [pageResult.text.replace(/\n+/g, '\n')];
   for (const box of selectLineBoxes(pageResult)) {
-    for (const stretchFactor of LINE_STRETCH_FACTORS) {
-      readings.push((await recognizeText(tesseract, cropLine(page, box, stretchFactor), PSM.SINGLE_LINE)).text);
+    for (const crop of LINE_CROPS) {
+      readings.push((await recognizeText(tesseract, cropLine(page, box, crop), PSM.SINGLE_LINE)).text);
     }
   }
   return readings;
