@@ -60,7 +60,7 @@ export interface ErrorReport {
 export class CellError extends Error {
   constructor(
     override readonly cause: RowErrorCause,
-    readonly details: { field?: string } & Pick<RowError, 'limit' | 'problemCode'> = {},
+    readonly details: { field?: string } & Pick<RowError, 'value' | 'limit' | 'problemCode'> = {},
   ) {
     super(CAUSE_DESCRIPTIONS[cause]);
   }

@@ -1,6 +1,8 @@
+import querystring from 'node:querystring';
 import type { OperationContext } from '../../context.ts';
 import type { Database } from '../../database/database.ts';
 import { getImportColumns, type ImportKind } from '../../domain/imports.ts';
+import { normalizeText } from '../../domain/text.ts';
 import { ProblemError } from '../../http/problems.ts';
 import type { FileResult, UploadedFile } from '../../http/route.ts';
 import { createXlsxStream } from '../../spreadsheets/xlsx-writer.ts';
@@ -34,14 +36,12 @@ async function saveRows<Kind extends ImportKind>(
 ): Promise<void> {
   await runInShortTransactions(context.database, {
     items: unpackRows<RowValues<Kind>>(file.batches),
-    isTrial: false,
     processItem: ({ values }) => importer.applyRow(context, values),
     onProgress,
   });
   if (!importer.linkRow) return;
   await runInShortTransactions(context.database, {
     items: unpackRows<RowValues<Kind>>(file.batches),
-    isTrial: false,
     processItem: ({ values }) => importer.linkRow?.(context, values),
   });
 }
@@ -60,7 +60,8 @@ async function runImport(context: OperationContext, request: ImportRequest): Pro
   const result = await validateRows(context, createJob('checking'));
   if (request.isDryRun) return result;
 
-  const targetLabel = request.file.name;
+  // React Native percent-encodes the name of an uploaded file.
+  const targetLabel = normalizeText(querystring.unescape(request.file.name));
   try {
     await saveRows(context, createJob('saving'));
   } catch (error) {

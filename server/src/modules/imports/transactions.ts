@@ -9,11 +9,21 @@ const ROLLBACK_SIGNAL = new Error('The trial transaction is rolled back.');
 
 interface TransactionRun<Item> {
   items: Iterator<Item>;
-  /** Rolls each transaction back. */
-  isTrial: boolean;
   processItem(item: Item): void;
   /** Receives the number of items so far, after each transaction. */
   onProgress?(itemCount: number): void;
+}
+
+/** Runs `operation` and rolls its writes back, together with the events that it would publish. */
+export function runTrial(database: Database, operation: () => void): void {
+  try {
+    database.runInTransaction(() => {
+      operation();
+      throw ROLLBACK_SIGNAL;
+    });
+  } catch (error) {
+    if (error !== ROLLBACK_SIGNAL) throw error;
+  }
 }
 
 /** Processes `items` in short transactions, so that neither the event loop nor the write lock is held for long. */
@@ -28,15 +38,10 @@ export async function runInShortTransactions<Item>(database: Database, run: Tran
       itemCount += 1;
       nextItem = run.items.next();
     }
-    if (run.isTrial) throw ROLLBACK_SIGNAL;
   }
 
   while (!nextItem.done) {
-    try {
-      database.runInTransaction(processUntilDeadline);
-    } catch (error) {
-      if (error !== ROLLBACK_SIGNAL) throw error;
-    }
+    database.runInTransaction(processUntilDeadline);
     run.onProgress?.(itemCount);
     await setTimeout(PAUSE_MS);
   }

@@ -7,7 +7,7 @@ import type { ParsedFile } from './parsing/parse-file.ts';
 import type { RowValues } from './parsing/row-formats.ts';
 import { addRowError, CellError, describeRowError, type ErrorReport, type RowError } from './row-errors.ts';
 import type { ImportResult } from './schemas.ts';
-import { runInShortTransactions } from './transactions.ts';
+import { runInShortTransactions, runTrial } from './transactions.ts';
 
 export interface ImportJob<Kind extends ImportKind> {
   kind: Kind;
@@ -38,7 +38,7 @@ function createInvalidFileProblem({ errorCount, rowErrors }: ErrorReport): Probl
 }
 
 /**
- * Applies every row in transactions that are rolled back, so that the rules of the owning module decide. Returns what
+ * Applies each row on its own and rolls it back, so that the rules of the owning module decide. Returns what
  * an import would change, or throws IMPORT_INVALID.
  */
 export async function validateRows<Kind extends ImportKind>(
@@ -52,17 +52,17 @@ export async function validateRows<Kind extends ImportKind>(
     if (report.errorCount > 0) throw createInvalidFileProblem(report);
     await runInShortTransactions(context.database, {
       items: unpackRows<RowValues<Kind>>(file.batches),
-      isTrial: true,
-      processItem: ({ values }) => importer.indexRow?.(context, values),
+      processItem: ({ values }) => importer.indexRow?.(values),
     });
   }
   await runInShortTransactions(context.database, {
     items: unpackRows<RowValues<Kind>>(file.batches),
-    isTrial: true,
     onProgress,
     processItem(parsedRow) {
       try {
-        result[`${importer.applyRow(context, parsedRow.values)}Count`] += 1;
+        runTrial(context.database, () => {
+          result[`${importer.applyRow(context, parsedRow.values)}Count`] += 1;
+        });
       } catch (error) {
         addRowError(report, toRowError(kind, parsedRow, error));
       }

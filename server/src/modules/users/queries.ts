@@ -39,6 +39,12 @@ export function findUser(database: Database, id: string): User | undefined {
   return row && toUser(row);
 }
 
+export function findUserByCode(database: Database, employeeCode: string): User | undefined {
+  const sql = `SELECT ${USER_COLUMNS} FROM ${USER_TABLES} WHERE users.employee_code = @employeeCode`;
+  const row = database.findRow<UserRow>(sql, { employeeCode });
+  return row && toUser(row);
+}
+
 export function selectUserPage(database: Database, query: UserQuery): Page<User> {
   const conditions = joinConditions([
     query.search && USER_SEARCH_CONDITION,
@@ -73,6 +79,11 @@ export function upsertUser(database: Database, user: UserFields & Pick<User, 'id
 
 export function hasActiveAdmin(database: Database): boolean {
   return database.findRow(`SELECT 1 FROM users WHERE active = 1 AND instr(roles, '"admin"')`) !== undefined;
+}
+
+export function listActiveAdminCodes(database: Database): string[] {
+  const sql = `SELECT employee_code AS code FROM users WHERE active = 1 AND instr(roles, '"admin"')`;
+  return database.listRows<{ code: string }>(sql).map((row) => row.code);
 }
 
 export function isActiveCheckpost(database: Database, id: string): boolean {

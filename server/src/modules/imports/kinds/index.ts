@@ -1,12 +1,20 @@
 import type { ImportKind } from '../../../domain/imports.ts';
-import { ProblemError } from '../../../http/problems.ts';
-import { createOfficeImporter } from './offices.ts';
+import { balanceImporter, holidayImporter } from './leave.ts';
+import { checkpostImporter, officeImporter, vehicleImporter } from './master-data.ts';
+import { passImporter } from './passes.ts';
 import type { Importer } from './types.ts';
+import { UserImporter } from './users.ts';
 
-const IMPORTER_FACTORIES: { [Kind in ImportKind]?: () => Importer<Kind> } = { offices: createOfficeImporter };
+const IMPORTER_FACTORIES: { [Kind in ImportKind]: () => Importer<Kind> } = {
+  offices: () => officeImporter,
+  checkposts: () => checkpostImporter,
+  vehicles: () => vehicleImporter,
+  users: () => new UserImporter(),
+  holidays: () => holidayImporter,
+  'leave-balances': () => balanceImporter,
+  passes: () => passImporter,
+};
 
 export function createImporter<Kind extends ImportKind>(kind: Kind): Importer<Kind> {
-  const importer = IMPORTER_FACTORIES[kind]?.();
-  if (!importer) throw new ProblemError('NOT_FOUND', `No importer exists for ${kind}.`);
-  return importer;
+  return IMPORTER_FACTORIES[kind]();
 }

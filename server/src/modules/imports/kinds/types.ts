@@ -7,7 +7,7 @@ export type Outcome = 'created' | 'updated' | 'unchanged';
 /** Stores the rows of one file. Each function runs inside a transaction, which is rolled back during validation. */
 export interface Importer<Kind extends ImportKind> {
   /** Sees every row before validation, for rules that span rows. */
-  indexRow?(context: OperationContext, values: RowValues<Kind>): void;
+  indexRow?(values: RowValues<Kind>): void;
   /** Upserts one record through its module's service. Throws `CellError` or `ProblemError` to refuse the row. */
   applyRow(context: OperationContext, values: RowValues<Kind>): Outcome;
   /** Runs after every row is stored, for references to later rows. */

@@ -1,6 +1,9 @@
 import { ROLES, type Role } from '../../auth/permissions.ts';
+import { passStatusSchema } from '../../etp/pass-schemas.ts';
 import { CellError } from '../row-errors.ts';
 import { readText, toKeyword, type Cell } from './cells.ts';
+
+type PassStatus = (typeof passStatusSchema.options)[number];
 
 const ROLE_ALIASES: Record<Role, string[]> = {
   employee: ['कर्मचारी'],
@@ -26,4 +29,11 @@ export function readRoles(cell: Cell): Role[] {
       if (!role) throw new CellError('UNKNOWN_ROLE');
       return role;
     });
+}
+
+export function readPassStatus(cell: Cell): PassStatus {
+  const keyword = toKeyword(readText(cell)).replace('canceled', 'cancelled');
+  const status = passStatusSchema.options.find((option) => option.toLowerCase() === keyword);
+  if (!status) throw new CellError('UNKNOWN_STATUS');
+  return status;
 }
