@@ -72,6 +72,7 @@ export function createFakeDevice() {
     photos: createPhotoLibrary(),
     DatePicker: jest.fn(() => null),
     createId: randomUUID,
+    pickDocument: jest.fn(async () => ({ name: 'data.csv', byteCount: 7, uploadPart: 'content' })),
     clearDownloads: jest.fn(async () => undefined),
   };
 }

@@ -1,5 +1,6 @@
 import type { DeviceServices, KeyValueStorage, NetworkMonitor } from '@/services/device/types';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { pickDocument } from './documents';
 import { fileSharing } from './files';
 import { locationProvider } from './location';
 import { photoLibrary } from './photos';
@@ -29,6 +30,7 @@ export const browserDevice: DeviceServices = {
   photos: photoLibrary,
   DatePicker: BrowserDatePicker,
   createId: () => crypto.randomUUID(),
+  pickDocument,
   // The server's responses are `no-store`, so the browser holds nothing.
   clearDownloads: async () => undefined,
 };

@@ -28,6 +28,8 @@ export const errors = {
   OCR_BUSY: 'The server is busy reading other photos. Type the pass number.',
   OCR_FAILED: 'The pass number could not be read from this photo. Type it instead.',
   NO_CHECKPOST: 'You are not posted to a checkpost. Ask your administrator to assign one.',
+  DOCUMENT_UNREADABLE: 'Could not open that file. Download it to this phone and try again.',
+  DOCUMENT_TOO_LARGE: 'The file is larger than {{limit}} MB. Split it into smaller files.',
   IMPORT_INVALID: 'The file has errors, so nothing was imported.',
   IMPORT_EMPTY: 'The file has no rows below its headings.',
   IMPORT_NOT_UTF8: 'The text in this file cannot be read safely. Save it as “Excel Workbook (.xlsx)” or “CSV UTF-8”.',

@@ -4,6 +4,7 @@ export * from './dashboard';
 export * from './errors';
 export * from './grievances';
 export * from './home';
+export * from './imports';
 export * from './location';
 export * from './notifications';
 export * from './outbox';

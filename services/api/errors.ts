@@ -10,10 +10,12 @@ export type ErrorCode =
   | 'SESSION_ENDED'
   | 'DEVICE_STORAGE_FAILED'
   | 'PHOTO_MISSING'
+  | 'DOCUMENT_UNREADABLE'
+  | 'DOCUMENT_TOO_LARGE'
   | 'FILE_SHARING_FAILED';
 
 /** A plain object, so that it can be kept in the store and in the outbox. */
-export interface ApiError extends Pick<Problem, 'errors' | 'parameters'> {
+export interface ApiError extends Pick<Problem, 'errors' | 'rowErrors' | 'parameters'> {
   code: ErrorCode;
   /** Absent when the server gave no answer. */
   status?: number;

@@ -34,6 +34,6 @@ export function createTransport(baseUrl: string, onServerTime: (serverTimeMs: nu
 export function toTransportError(error: unknown): ApiError {
   const response = isAxiosError(error) ? error.response : undefined;
   if (!response || !isServerResponse(response)) return { code: 'NETWORK_ERROR' };
-  const { code = 'INTERNAL_ERROR', errors, parameters } = response.data as Partial<Problem>;
-  return { code, status: response.status, errors, parameters };
+  const { code = 'INTERNAL_ERROR', errors, rowErrors, parameters } = response.data as Partial<Problem>;
+  return { code, status: response.status, errors, rowErrors, parameters };
 }

@@ -41,6 +41,14 @@ export interface LocationProvider {
   getFix(options: { canPrompt: boolean }): Promise<LocationResult>;
 }
 
+export interface PickedDocument {
+  name: string;
+  /** Some providers do not report it. */
+  byteCount?: number;
+  /** The `file` part of a multipart request. */
+  uploadPart: Blob;
+}
+
 export interface SharedFile {
   fileName: string;
   mimeType: string;
@@ -73,6 +81,8 @@ export interface DeviceServices {
   photos: PhotoLibrary;
   DatePicker: ComponentType<DatePickerProps>;
   createId(): string;
+  /** Opens the system's file picker. Yields undefined if the user cancels. */
+  pickDocument(): Promise<PickedDocument | undefined>;
   /** Deletes what the signed-in user downloaded. Queued photos stay. */
   clearDownloads(): Promise<void>;
 }

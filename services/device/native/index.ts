@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import type { AppConfig } from '../../config';
 import type { DeviceServices } from '../types';
+import { deletePickedDocuments, pickDocument } from './documents';
 import { deleteSharedFiles, fileSharing } from './files';
 import { locationProvider } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -20,8 +21,10 @@ export function createNativeDevice(config: AppConfig): DeviceServices {
     photos: photoLibrary,
     DatePicker: NativeDatePicker,
     createId: randomUUID,
+    pickDocument,
     async clearDownloads() {
       deleteSharedFiles();
+      deletePickedDocuments();
       await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
     },
   };
