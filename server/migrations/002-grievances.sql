@@ -12,6 +12,7 @@ CREATE TABLE grievances (
   assigned_to TEXT REFERENCES users,
   created_at TEXT NOT NULL,
   resolved_at TEXT,
+  resolution_seconds INTEGER GENERATED ALWAYS AS (unixepoch(resolved_at) - unixepoch(created_at)) STORED,
   updated_at TEXT NOT NULL,
   subject TEXT NOT NULL,
   description TEXT NOT NULL,

@@ -1,6 +1,7 @@
 import type { RequestContext } from '../../context.ts';
 import type { Database } from '../../database/database.ts';
 import { DAY_MS, SECOND_MS } from '../../domain/time.ts';
+import { getScopeCondition } from '../etp/access.ts';
 import { buildGrievanceSelection } from '../grievances/list-queries.ts';
 import { buildInspectionSelection } from '../inspections/list-queries.ts';
 import type { DashboardOffice, DashboardQuery, Figures } from './schemas.ts';
@@ -29,6 +30,21 @@ export function selectInspectionFigures(
   return context.database.getRow(
     `SELECT count(*) AS completedInspectionCount, round(avg(compliance_score)) AS complianceRate FROM (${sql})`,
     parameters,
+  );
+}
+
+/** Names every office, so that the primary key yields the dates of the range and no others. */
+export function selectVerificationFigures(
+  { database, user }: RequestContext,
+  query: DashboardQuery,
+): Pick<Figures, 'validVerificationCount' | 'invalidVerificationCount'> {
+  return database.getRow(
+    `SELECT coalesce(sum(valid_count), 0) AS validVerificationCount,
+       coalesce(sum(invalid_count), 0) AS invalidVerificationCount
+     FROM office_daily_verification_counts
+     WHERE ${getScopeCondition(user, 'scope')} AND local_date BETWEEN @from AND @to
+       AND office_id ${query.officeId ? '= @officeId' : 'IN (SELECT id FROM offices)'}`,
+    { ...query, userOfficeId: user.officeId },
   );
 }
 

@@ -4,12 +4,11 @@ import { addDays } from '../../domain/time.ts';
 import { ProblemError } from '../../http/problems.ts';
 import { toLocalDate } from '../../time-zone.ts';
 import { countBreakdowns } from '../breakdowns/queries.ts';
-import { countVerifications } from '../etp/list-queries.ts';
 import { countGrievances } from '../grievances/list-queries.ts';
 import { countPendingApprovals } from '../leave/list-service.ts';
 import { resolveOfficeFilter } from '../vehicles/access.ts';
 import { assertOfficeVisible, resolveRanges } from './filters.ts';
-import { selectInspectionFigures, selectOffices, selectResolutionFigures } from './queries.ts';
+import { selectInspectionFigures, selectOffices, selectResolutionFigures, selectVerificationFigures } from './queries.ts';
 import type {
   DailyCount,
   Dashboard,
@@ -26,14 +25,12 @@ const CHART_DAY_COUNT = 30;
 
 /** Each figure comes from the filter of the list that its tile opens, so the two cannot differ. */
 function computeFigures(context: RequestContext, ranges: DashboardRanges, officeId: string | undefined): Figures {
-  const verdictCounts = countVerifications(context, { ...ranges.verificationRange, officeId });
   return {
     openGrievanceCount: countGrievances(context, { status: 'Open', officeId }),
     overdueGrievanceCount: countGrievances(context, { status: 'Overdue', officeId }),
     ...selectResolutionFigures(context, { ...ranges.range, officeId }),
     ...selectInspectionFigures(context, { ...ranges.range, officeId }),
-    validVerificationCount: verdictCounts.Verified,
-    invalidVerificationCount: verdictCounts.Flagged + verdictCounts.NotFound,
+    ...selectVerificationFigures(context, { ...ranges.verificationRange, officeId }),
   };
 }
 

@@ -9,23 +9,36 @@ import { hasPermission } from '../auth/permissions.ts';
 import { SUMMARY_COLUMNS, type GrievanceSummaryRow } from './queries.ts';
 import type { GrievanceFilter, GrievanceQuery, GrievanceStatus } from './schemas.ts';
 
+// Without statistics, SQLite would read one user's grievances through the statewide index of a status.
+const ASSIGNED_ROWS = 'grievances INDEXED BY grievances_by_assignee WHERE assigned_to = @userId';
+const OWN_ROWS = 'grievances INDEXED BY grievances_by_complainant WHERE raised_by = @userId';
+
 /**
- * The SQL form of `canViewGrievance`. The conditions are disjoint and each has its own index, so a UNION ALL of them
- * reads only the rows of one page, where an OR would sort the whole office.
+ * The SQL form of `canViewGrievance`, as the text after FROM. The sets are disjoint and each has its own index, so a
+ * UNION ALL of them reads only the rows of one page, where an OR would sort the whole office.
  */
-function getScopeConditions({ user }: RequestContext, view: GrievanceFilter['view']): string[] {
+function getScopeSources({ user }: RequestContext, view: GrievanceFilter['view']): string[] {
   const isHandler = hasPermission(user, 'grievances.handle');
-  if (view === 'mine' || !isHandler) return ['raised_by = @userId'];
-  if (user.hasStatewideScope) return [view === 'assigned' ? 'assigned_to = @userId' : 'TRUE'];
-  if (view === 'assigned') return ['assigned_to = @userId AND is_confidential = 0'];
+  if (view === 'mine' || !isHandler) return [OWN_ROWS];
+  if (user.hasStatewideScope) return [view === 'assigned' ? ASSIGNED_ROWS : 'grievances WHERE TRUE'];
+  if (view === 'assigned') return [`${ASSIGNED_ROWS} AND is_confidential = 0`];
   return [
-    'office_id = @userOfficeId AND is_confidential = 0',
-    'assigned_to = @userId AND is_confidential = 0 AND office_id <> @userOfficeId',
-    'raised_by = @userId AND (is_confidential = 1 OR office_id <> @userOfficeId)',
+    'grievances WHERE office_id = @userOfficeId AND is_confidential = 0',
+    `${ASSIGNED_ROWS} AND is_confidential = 0 AND office_id <> @userOfficeId`,
+    `${OWN_ROWS} AND (is_confidential = 1 OR office_id <> @userOfficeId)`,
   ];
 }
 
-function getStatusCondition(status: GrievanceFilter['status']): string | undefined {
+function hasResolutionRange({ resolvedFrom, resolvedTo }: GrievanceFilter): boolean {
+  return Boolean(resolvedFrom || resolvedTo);
+}
+
+function getStatusCondition(filter: GrievanceFilter): string | undefined {
+  const { status } = filter;
+  // An open grievance has no resolution time. The unary plus keeps SQLite off the index of all Closed grievances.
+  if (hasResolutionRange(filter) && status && status !== 'Resolved') {
+    return status === 'Closed' ? '+status = @status' : 'FALSE';
+  }
   if (status === 'Open') return 'is_open = 1';
   if (status === 'Overdue') return 'is_open = 1 AND created_at < @overdueBefore';
   if (status === 'Unassigned') return "is_open = 1 AND status IN ('Submitted', 'Reopened') AND raised_by <> @userId";
@@ -36,10 +49,6 @@ function getSearchCondition(search: string): string {
   return canUseTrigramIndex(search)
     ? 'sequence IN (SELECT rowid FROM grievance_search WHERE grievance_search MATCH @searchQuery)'
     : '(instr(lower(subject), lower(@search)) OR instr(ref_no, upper(@search)))';
-}
-
-function getSortColumn({ resolvedFrom, resolvedTo }: GrievanceFilter): 'resolved_at' | 'created_at' {
-  return resolvedFrom || resolvedTo ? 'resolved_at' : 'created_at';
 }
 
 /** Returns a compound SELECT of `columns` from the grievances that match `filter` in the caller's scope. */
@@ -56,7 +65,7 @@ export function buildGrievanceSelection(
   const conditions = joinConditions([
     // SQLite seeks by the first upper bound on a column, and a cursor is the tightest one.
     extraCondition,
-    getStatusCondition(filter.status),
+    getStatusCondition(filter),
     filter.officeId && 'office_id = @officeId',
     filter.category && 'category = @category',
     filter.from && 'created_at >= @startTime',
@@ -66,8 +75,8 @@ export function buildGrievanceSelection(
     search && getSearchCondition(search),
   ]);
   return {
-    sql: getScopeConditions(context, filter.view)
-      .map((scopeCondition) => `SELECT ${columns} FROM grievances WHERE ${scopeCondition} AND ${conditions}`)
+    sql: getScopeSources(context, filter.view)
+      .map((source) => `SELECT ${columns} FROM ${source} AND ${conditions}`)
       .join(' UNION ALL '),
     parameters: {
       ...filter,
@@ -87,7 +96,7 @@ export function selectGrievancePage(
   query: GrievanceQuery,
   direction: 'ASC' | 'DESC' = 'DESC',
 ): Page<GrievanceSummaryRow> {
-  const sortColumn = getSortColumn(query);
+  const sortColumn = hasResolutionRange(query) ? 'resolved_at' : 'created_at';
   const cursorCondition = query.cursor && `(${sortColumn}, sequence) < (@cursorValue, @cursorSequence)`;
   const { sql, parameters } = buildGrievanceSelection(
     context,
