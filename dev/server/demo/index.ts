@@ -1,6 +1,7 @@
 import type { Services } from '../../../server/src/context.ts';
 import { seedFleet } from './fleet.ts';
 import { seedGrievances } from './grievances.ts';
+import { seedLeave } from './leave.ts';
 import { seedStaff } from './staff.ts';
 
 /** Creates every record through the real services, with dates relative to now. */
@@ -8,4 +9,5 @@ export async function seedDemoData(services: Services): Promise<void> {
   const directorate = await seedStaff(services);
   seedFleet(directorate);
   await seedGrievances(directorate);
+  seedLeave(directorate);
 }
