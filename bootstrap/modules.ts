@@ -1,6 +1,7 @@
+import { adminModule } from '@/features/admin/module';
 import { dashboardModule } from '@/features/dashboard/module';
 import { grievancesModule } from '@/features/grievances/module';
 import type { AppModule } from '@/features/modules/types';
 
 /** Home shows the tiles in this order. */
-export const MODULES: AppModule[] = [grievancesModule, dashboardModule];
+export const MODULES: AppModule[] = [grievancesModule, dashboardModule, adminModule];

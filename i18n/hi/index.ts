@@ -1,3 +1,5 @@
+export * from './admin';
+export * from './audit';
 export * from './auth';
 export * from './common';
 export * from './dashboard';

@@ -1,4 +1,5 @@
 import type { Route } from './http/route.ts';
+import { adminRoutes } from './modules/admin/routes.ts';
 import { apiKeyRoutes } from './modules/api-keys/routes.ts';
 import { auditRoutes } from './modules/audit/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
@@ -54,4 +55,5 @@ export const routes: Route[] = [
   ...adminVehicleRoutes,
   ...userRoutes,
   ...auditRoutes,
+  ...adminRoutes,
 ];

@@ -23,6 +23,7 @@ export const addTagTypes = [
   'Fleet',
   'Vehicles',
   'Audit',
+  'Admin',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -164,6 +165,7 @@ const injectedRtkApi = api
             limit: queryArg.limit,
             search: queryArg.search,
             officeId: queryArg.officeId,
+            active: queryArg.active,
           },
         }),
         providesTags: ['Checkposts'],
@@ -770,6 +772,7 @@ const injectedRtkApi = api
             role: queryArg.role,
             officeId: queryArg.officeId,
             active: queryArg.active,
+            missing: queryArg.missing,
           },
         }),
         providesTags: ['Users'],
@@ -813,6 +816,10 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['Audit'],
+      }),
+      getAdminOverview: build.query<GetAdminOverviewApiResponse, GetAdminOverviewApiArg>({
+        query: () => ({ url: `/admin/overview` }),
+        providesTags: ['Admin'],
       }),
     }),
     overrideExisting: false,
@@ -984,6 +991,7 @@ export type ListCheckpostsApiArg = {
   limit?: number;
   search?: string;
   officeId?: string;
+  active?: boolean;
 };
 export type CreateCheckpostApiResponse =
   /** status 200 Replay of an earlier request */ Checkpost | /** status 201 Created */ Checkpost;
@@ -1635,6 +1643,8 @@ export type ListUsersApiArg = {
   role?: Role;
   officeId?: string;
   active?: boolean;
+  /** Active users who lack this. */
+  missing?: 'approver' | 'password';
 };
 export type CreateUserApiResponse =
   /** status 200 Replay of an earlier request */ CreatedUser | /** status 201 Created */ CreatedUser;
@@ -1699,6 +1709,8 @@ export type ListAuditEventsApiArg = {
   /** The last local date to include. */
   to?: string;
 };
+export type GetAdminOverviewApiResponse = /** status 200 Success */ AdminOverview;
+export type GetAdminOverviewApiArg = void;
 export type LiveEvent = {
   type:
     | 'notification.created'
@@ -1827,6 +1839,35 @@ export type Problem = {
 export type Tokens = {
   accessToken: string;
   refreshToken: string;
+};
+export type SetupStep =
+  | 'offices'
+  | 'checkposts'
+  | 'vehicles'
+  | 'users'
+  | 'statewideOfficial'
+  | 'approvers'
+  | 'passwords'
+  | 'leaveTypes'
+  | 'holidays'
+  | 'passes';
+export type AdminOverview = {
+  /** Active records only. */
+  counts: {
+    users: number;
+    offices: number;
+    checkposts: number;
+    vehicles: number;
+    leaveTypes: number;
+    /** In the current year. */
+    holidays: number;
+    checklists: number;
+    apiKeys: number;
+  };
+  setupSteps: {
+    name: SetupStep;
+    isDone: boolean;
+  }[];
 };
 export type EtpOverview = {
   /** Null unless the caller is an operator. */
@@ -2005,6 +2046,7 @@ export type ApprovalOverview = {
   earliest: LeaveSummary | null;
 };
 export type HomeSummary = {
+  admin: AdminOverview | null;
   etp: EtpOverview | null;
   fleet: FleetOverview | null;
   ownVehicle: Vehicle | null;

@@ -25,6 +25,14 @@ it('names the records that a change refers to', async () => {
   });
 });
 
+it('gives checklist items as text', async () => {
+  const { admin, listEvents } = await startAudit();
+
+  await admin.patch('/admin/checklist-templates/other', { items: [{ item: 'Fenced', hindiItem: 'बाड़ है' }] });
+
+  expect((await listEvents())[0].details[0].value).toEqual(['Fenced / बाड़ है']);
+});
+
 it('pages through events of the same instant without a gap', async () => {
   const { admin, listActions } = await startAudit();
 

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { listNotificationTypes, lodgeGrievance, resolveGrievance } from '../support/grievances.ts';
+import { listIds, listNotificationTypes, lodgeGrievance, resolveGrievance } from '../support/grievances.ts';
 import { startTestServer, type TestUser } from '../support/test-server.ts';
 
 async function startHandover() {
@@ -130,7 +131,58 @@ describe('grievances', () => {
   });
 });
 
+it('gives scheduled inspections to the successor', async () => {
+  const { official, successor, updateOfficial } = await startHandover();
+  const inspection = { clientId: randomUUID(), siteName: 'Bhedaghat', siteType: 'quarry', scheduledDate: '2027-01-12' };
+  await official.post('/inspections', { ...inspection, inspectorId: official.id }).expect(201);
+  await updateOfficial({ active: false }).expect(409);
+
+  await updateOfficial({ active: false, successorId: successor.id }).expect(200);
+
+  expect((await successor.get(`/inspections/${inspection.clientId}`)).body.inspectorId).toBe(successor.id);
+});
+
+it('hands over nothing when the change is refused', async () => {
+  const { admin, official, successor, employee, assignNewGrievance, getGrievance } = await startHandover();
+  const id = await assignNewGrievance(employee);
+  await admin.patch(`/admin/users/${official.id}`, { roles: ['official', 'admin'] }).expect(200);
+  await admin.patch(`/admin/users/${admin.id}`, { active: false }).expect(200);
+
+  await official.patch(`/admin/users/${official.id}`, { active: false, successorId: successor.id }).expect(409);
+
+  expect((await getGrievance(id)).assignedTo).toBe(official.id);
+});
+
+it("frees a deactivated driver's vehicle", async () => {
+  const { server, admin } = await startHandover();
+  const vehicle = { clientId: randomUUID(), regNo: 'MP 20 HB 4821', type: 'Jeep', officeId: server.officeId };
+  await admin.post('/admin/vehicles', vehicle).expect(201);
+  const driver = server.addUser(['driver'], { vehicleId: vehicle.clientId });
+
+  await admin.patch(`/admin/users/${driver.id}`, { active: false }).expect(200);
+
+  expect((await admin.get(`/admin/vehicles/${vehicle.clientId}`)).body.driverId).toBeNull();
+});
+
 describe('reporting staff', () => {
+  it('take their pending leave requests to the successor', async () => {
+    const { server, admin, official, successor, updateOfficial } = await startHandover();
+    const leaveTypeId = randomUUID();
+    await admin.post('/admin/leave-types', {
+      clientId: leaveTypeId,
+      name: 'Casual',
+      annualQuota: 10,
+      allowHalfDay: true,
+    });
+    const dates = { startDate: '2027-02-08', endDate: '2027-02-08', halfDay: false };
+    const request = { clientId: randomUUID(), leaveTypeId, ...dates, reason: 'A family wedding' };
+    await server.addUser(['employee'], { approverId: official.id }).post('/leave-requests', request).expect(201);
+
+    await updateOfficial({ active: false, successorId: successor.id }).expect(200);
+
+    expect(await listIds(successor, '/leave-approvals')).toEqual([request.clientId]);
+  });
+
   it('report to the successor', async () => {
     const { server, official, successor, updateOfficial } = await startHandover();
     const clerk = server.addUser(['employee'], { approverId: official.id });

@@ -7,12 +7,17 @@ import { findReferencedName, selectAuditPage } from './list-queries.ts';
 import type { AuditDetail, AuditEvent, AuditQuery } from './schemas.ts';
 
 type AuditValue = AuditDetail['value'];
+type StoredValue = Exclude<AuditValue, string[]> | (string | object)[];
 /** An entry of `describeChanges`, or a plain value. */
-type StoredDetail = { from?: AuditValue; to?: AuditValue } | AuditValue;
+type StoredDetail = { from?: StoredValue; to?: StoredValue } | StoredValue;
 
 function toDetail(database: Database, field: string, detail: StoredDetail): AuditDetail {
-  const resolveValue = (value: AuditValue = null): AuditValue =>
-    typeof value === 'string' ? (findReferencedName(database, field, value) ?? value) : value;
+  function resolveValue(value: StoredValue = null): AuditValue {
+    // A checklist item is an object with one text per language.
+    if (Array.isArray(value))
+      return value.map((item) => (typeof item === 'string' ? item : Object.values(item).join(' / ')));
+    return typeof value === 'string' ? (findReferencedName(database, field, value) ?? value) : value;
+  }
   if (typeof detail !== 'object' || detail === null || Array.isArray(detail)) {
     return { field, value: resolveValue(detail) };
   }

@@ -29,12 +29,13 @@ export function selectCheckpostPage(database: Database, query: CheckpostQuery): 
   const conditions = joinConditions([
     query.officeId && 'office_id = @officeId',
     query.search && '(instr(name_key, @searchKey) OR instr(upper(district), @searchKey))',
+    query.active !== undefined && 'checkposts.active = @active',
     query.cursor && '(name, rowid) > (@cursorValue, @cursorSequence)',
   ]);
   const rows = database.listRows<CheckpostRow & { sequence: number }>(
     `SELECT rowid AS sequence, ${CHECKPOST_COLUMNS} FROM checkposts WHERE ${conditions}
      ORDER BY name, rowid LIMIT @rowLimit`,
-    { ...toPageParameters(query), officeId: query.officeId, searchKey: toNameKey(query.search ?? '') },
+    { ...query, ...toPageParameters(query), searchKey: toNameKey(query.search ?? '') },
   );
   return mapPage(
     toPage(rows, query, (row) => row.name),

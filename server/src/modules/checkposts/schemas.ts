@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  flagSchema,
   idSchema,
   latitudeSchema,
   longitudeSchema,
@@ -33,6 +34,7 @@ export const checkpostChangesSchema = checkpostFieldsSchema.extend({ active: z.b
 export const checkpostQuerySchema = pageQuerySchema.extend({
   search: searchSchema.optional(),
   officeId: idSchema.optional(),
+  active: flagSchema.optional(),
 });
 
 export type Checkpost = z.output<typeof checkpostSchema>;

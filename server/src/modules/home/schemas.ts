@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { adminOverviewSchema } from '../admin/schemas.ts';
 import { etpOverviewSchema } from '../etp/schemas.ts';
 import { fleetOverviewSchema } from '../breakdowns/schemas.ts';
 import { grievanceOverviewSchema } from '../grievances/schemas.ts';
@@ -8,6 +9,7 @@ import { vehicleSchema } from '../vehicles/schemas.ts';
 
 export const homeSummarySchema = z
   .object({
+    admin: adminOverviewSchema.nullable(),
     etp: etpOverviewSchema.nullable(),
     fleet: fleetOverviewSchema.nullable(),
     ownVehicle: vehicleSchema.nullable(),

@@ -1,4 +1,5 @@
 import type { RequestContext } from '../../context.ts';
+import { getAdminOverview } from '../admin/service.ts';
 import { hasPermission } from '../auth/permissions.ts';
 import { getEtpOverview } from '../etp/list-service.ts';
 import { getFleetOverview } from '../breakdowns/read-service.ts';
@@ -11,6 +12,7 @@ import type { HomeSummary } from './schemas.ts';
 export function getHomeSummary(context: RequestContext): HomeSummary {
   const { user } = context;
   return {
+    admin: hasPermission(user, 'admin.manage') ? getAdminOverview(context) : null,
     etp: getEtpOverview(context),
     fleet: hasPermission(user, 'fleet.manage') ? getFleetOverview(context) : null,
     ownVehicle: hasPermission(user, 'vehicle.drive') && user.vehicleId ? getVehicle(context, user.vehicleId) : null,

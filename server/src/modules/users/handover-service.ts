@@ -3,6 +3,8 @@ import { getHandoverNeed } from '../../domain/handover.ts';
 import { createFieldProblem, ProblemError } from '../../http/problems.ts';
 import { handOverGrievances } from '../grievances/handover-service.ts';
 import { listOpenAssignedGrievances } from '../grievances/queries.ts';
+import { countScheduledInspections } from '../inspections/queries.ts';
+import { reassignScheduledInspections } from '../inspections/service.ts';
 import { findActiveOfficial } from './official-queries.ts';
 import { listReportingStaffIds } from './queries.ts';
 import type { User } from './schemas.ts';
@@ -16,6 +18,7 @@ export interface ApproverChange {
 export function hasOpenWork({ database }: OperationContext, officialId: string): boolean {
   return (
     listReportingStaffIds(database, officialId).length > 0 ||
+    countScheduledInspections(database, officialId) > 0 ||
     listOpenAssignedGrievances(database, officialId).length > 0
   );
 }
@@ -38,6 +41,7 @@ export function assertValidSuccessor(
 export function handOverRecords(context: OperationContext, officialId: string, successorId: string | undefined): void {
   // Without a successor, this still releases confidential grievances after a loss of statewide scope.
   handOverGrievances(context, officialId, successorId ?? officialId);
+  if (successorId) reassignScheduledInspections(context, officialId, successorId);
 }
 
 /** Nobody approves their own leave, so a successor who reported to the official gets the official's approver. */

@@ -25,6 +25,13 @@ const USER_TABLES = `
 export const USER_SEARCH_CONDITION =
   '(instr(upper(users.full_name), @searchKey) OR instr(users.employee_code, @searchKey))';
 
+const CONDITION_BY_MISSING_PART = {
+  // The head of the directorate has no approver, so statewide officials are left out.
+  approver: `users.active = 1 AND instr(users.roles, '"employee"') AND NOT (users.is_official AND users.has_statewide_scope)
+    AND (users.approver_id IS NULL OR users.approver_id NOT IN (SELECT id FROM users WHERE is_official = 1 AND active = 1))`,
+  password: 'users.active = 1 AND users.auth_subject IN (SELECT id FROM accounts WHERE password_hash IS NULL)',
+};
+
 function toUser(row: UserRow): User {
   return {
     ...row,
@@ -51,6 +58,7 @@ export function selectUserPage(database: Database, query: UserQuery): Page<User>
     query.role && 'instr(users.roles, json_quote(@role))',
     query.officeId && 'users.office_id = @officeId',
     query.active !== undefined && 'users.active = @active',
+    query.missing && CONDITION_BY_MISSING_PART[query.missing],
     query.cursor && '(users.full_name, users.rowid) > (@cursorValue, @cursorSequence)',
   ]);
   const rows = database.listRows<UserRow & { sequence: number }>(
@@ -101,4 +109,8 @@ export function findActiveVehicle(database: Database, id: string): { driverId: s
 export function listReportingStaffIds(database: Database, approverId: string): string[] {
   const sql = 'SELECT id FROM users WHERE approver_id = @approverId AND active = 1';
   return database.listRows<{ id: string }>(sql, { approverId }).map((row) => row.id);
+}
+
+export function hasIncompleteUser(database: Database, missingPart: NonNullable<UserQuery['missing']>): boolean {
+  return database.findRow(`SELECT 1 FROM users WHERE ${CONDITION_BY_MISSING_PART[missingPart]} LIMIT 1`) !== undefined;
 }

@@ -90,6 +90,7 @@ export const userQuerySchema = pageQuerySchema.extend({
   role: roleSchema.optional(),
   officeId: idSchema.optional(),
   active: flagSchema.optional(),
+  missing: z.enum(['approver', 'password']).optional().meta({ description: 'Active users who lack this.' }),
 });
 
 export type User = z.output<typeof userSchema>;

@@ -1,0 +1,1 @@
+export { ApiKeyListScreen as default } from '@/features/admin/records/ApiKeyScreens';

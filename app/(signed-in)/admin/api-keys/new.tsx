@@ -1,0 +1,1 @@
+export { ApiKeyFormScreen as default } from '@/features/admin/records/ApiKeyScreens';

@@ -1,0 +1,1 @@
+export { ChecklistFormScreen as default } from '@/features/admin/records/ChecklistScreens';

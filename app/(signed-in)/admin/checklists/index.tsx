@@ -1,0 +1,1 @@
+export { ChecklistListScreen as default } from '@/features/admin/records/ChecklistScreens';

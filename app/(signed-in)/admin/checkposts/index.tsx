@@ -1,0 +1,1 @@
+export { CheckpostListScreen as default } from '@/features/admin/records/CheckpostScreens';

@@ -1,0 +1,1 @@
+export { CheckpostFormScreen as default } from '@/features/admin/records/CheckpostScreens';

@@ -1,0 +1,1 @@
+export { HolidayListScreen as default } from '@/features/admin/records/HolidayScreens';

@@ -1,0 +1,1 @@
+export { HolidayFormScreen as default } from '@/features/admin/records/HolidayScreens';

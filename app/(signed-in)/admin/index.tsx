@@ -1,0 +1,1 @@
+export { AdminHubScreen as default } from '@/features/admin/hub/AdminHubScreen';

@@ -1,0 +1,1 @@
+export { LeaveTypeListScreen as default } from '@/features/admin/records/LeaveTypeScreens';

@@ -1,0 +1,1 @@
+export { LeaveTypeFormScreen as default } from '@/features/admin/records/LeaveTypeScreens';

@@ -1,0 +1,1 @@
+export { OfficeListScreen as default } from '@/features/admin/records/OfficeScreens';

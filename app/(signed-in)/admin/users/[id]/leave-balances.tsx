@@ -1,0 +1,1 @@
+export { LeaveBalancesScreen as default } from '@/features/admin/users/LeaveBalancesScreen';

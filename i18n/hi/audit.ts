@@ -1,0 +1,114 @@
+export const audit = {
+  title: 'ऑडिट लॉग',
+  hint: 'किसने, क्या और कब बदला',
+  action: 'गतिविधि',
+  allActions: 'सब कुछ',
+  person: 'व्यक्ति',
+  everyone: 'सभी लोग',
+  untilToday: 'अब तक',
+  untilDate: '{{date}} तक',
+  byActor: '{{name}} द्वारा',
+  unknownLogin: 'अनजान कर्मचारी कोड',
+  reordered: 'क्रम बदला',
+  passCount_one: '{{count}} पास',
+  passCount_other: '{{count}} पास',
+  kinds: {
+    grievances: 'शिकायतें',
+    inspections: 'निरीक्षण',
+    breakdowns: 'खराबियाँ',
+    verifications: 'पास की जाँचें',
+    offices: 'कार्यालय',
+    checkposts: 'चेकपोस्ट',
+    vehicles: 'वाहन',
+    users: 'उपयोगकर्ता',
+    holidays: 'छुट्टियाँ',
+    'leave-balances': 'अवकाश शेष',
+    passes: 'ट्रांज़िट पास',
+  },
+  statuses: {
+    Reported: 'सूचित',
+    Acknowledged: 'देख लिया',
+    Dispatched: 'मदद रवाना',
+    Resolved: 'हल हुआ',
+    Closed: 'बंद',
+  },
+};
+
+export const auditActions = {
+  auth: {
+    signedIn: 'साइन इन किया',
+    signInFailed: 'साइन इन विफल',
+    passwordChanged: 'पासवर्ड बदला',
+    passwordReset: 'पासवर्ड रीसेट हुआ',
+    accountCreated: 'लॉगिन बना',
+  },
+  user: {
+    created: 'उपयोगकर्ता जोड़ा',
+    updated: 'उपयोगकर्ता में बदलाव',
+  },
+  office: {
+    created: 'कार्यालय जोड़ा',
+    updated: 'कार्यालय में बदलाव',
+    passwordsIssued: 'अस्थायी पासवर्ड जारी हुए',
+  },
+  import: {
+    completed: 'फ़ाइल इंपोर्ट हुई',
+    interrupted: 'इंपोर्ट अधूरा रहा',
+  },
+  export: {
+    created: 'रिकॉर्ड एक्सपोर्ट हुए',
+  },
+  leave: {
+    approved: 'अवकाश स्वीकृत',
+    rejected: 'अवकाश अस्वीकृत',
+    revoked: 'स्वीकृत अवकाश रद्द',
+  },
+  leaveBalance: {
+    updated: 'अवकाश शेष में बदलाव',
+  },
+  leaveType: {
+    created: 'अवकाश का प्रकार जोड़ा',
+    updated: 'अवकाश के प्रकार में बदलाव',
+  },
+  holiday: {
+    created: 'छुट्टी जोड़ी',
+    updated: 'छुट्टी में बदलाव',
+  },
+  checkpost: {
+    created: 'चेकपोस्ट जोड़ी',
+    updated: 'चेकपोस्ट में बदलाव',
+  },
+  apiKey: {
+    created: 'API कुंजी बनी',
+    updated: 'API कुंजी में बदलाव',
+    revoked: 'API कुंजी रद्द',
+  },
+  passes: {
+    received: 'पास मिले',
+  },
+  verification: {
+    reviewed: 'जाँच की समीक्षा हुई',
+  },
+  vehicle: {
+    created: 'वाहन जोड़ा',
+    updated: 'वाहन में बदलाव',
+    released: 'वाहन मरम्मत से लौटा',
+  },
+  breakdown: {
+    reported: 'खराबी की सूचना मिली',
+    acknowledged: 'खराबी की सूचना देखी',
+    dispatched: 'मदद भेजी',
+    resolved: 'खराबी हल हुई',
+    closed: 'खराबी की रिपोर्ट बंद',
+    withdrawn: 'खराबी की सूचना वापस ली',
+  },
+  inspection: {
+    scheduled: 'निरीक्षण तय हुआ',
+    reassigned: 'निरीक्षण दूसरे को सौंपा',
+    completed: 'निरीक्षण पूरा हुआ',
+    cancelled: 'निरीक्षण रद्द',
+  },
+  checklistTemplate: {
+    updated: 'जाँच-सूची में बदलाव',
+  },
+};
