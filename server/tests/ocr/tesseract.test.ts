@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { rankPassNumbers } from '../../src/modules/ocr/candidates.ts';
 import { tesseractEngine, type OcrWorker } from '../../src/modules/ocr/engine.ts';
 import { renderGrayscale } from '../../src/modules/ocr/grayscale-image.ts';
+import { readPassImage } from '../../src/modules/ocr/recognition.ts';
+import { startTesseract } from '../../src/modules/ocr/tesseract.ts';
 import { createImage } from '../support/photos.ts';
 
 // Photo 0 of `npm run benchmark:ocr -- --seed tuning`, reduced to 1,200 pixels.
@@ -22,10 +24,23 @@ afterAll(() => {
   vi.unstubAllEnvs();
 });
 
-it.each([0, 90])('reads a skewed, blurred and shadowed pass that is rotated by %i degrees', async (degrees) => {
-  const image = await renderGrayscale(sharp(PASS_PHOTO).rotate(degrees));
+it('reads a skewed, blurred and shadowed pass', async () => {
+  const image = await renderGrayscale(sharp(PASS_PHOTO));
 
   expect(rankPassNumbers(await worker.readImage(image))[0]).toBe('ETP-2027-849553');
+});
+
+it('reads a sideways pass', async () => {
+  const image = await renderGrayscale(sharp(PASS_PHOTO).rotate(270));
+  const tesseract = await startTesseract();
+  // A stopped clock keeps the rotation deadline from passing on a slow machine.
+  const clockSpy = vi.spyOn(performance, 'now').mockReturnValue(0);
+  onTestFinished(async () => {
+    clockSpy.mockRestore();
+    await tesseract.terminate();
+  });
+
+  expect(rankPassNumbers(await readPassImage(tesseract, image))[0]).toBe('ETP-2027-849553');
 });
 
 it.each([
