@@ -34,7 +34,7 @@ export const grievances = {
   category: 'Category',
   receivedIn: 'Received {{range}}',
   resolvedIn: 'Resolved {{range}}',
-  anyDate: 'Any date',
+  anyDate: 'Show all dates',
   allCategories: 'All categories',
   categoryRequired: 'Choose a category',
   categories: {

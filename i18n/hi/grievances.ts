@@ -34,7 +34,7 @@ export const grievances = {
   category: 'श्रेणी',
   receivedIn: '{{range}} को मिलीं',
   resolvedIn: '{{range}} को हल हुईं',
-  anyDate: 'सभी तारीख़ें',
+  anyDate: 'सभी तारीख़ें दिखाएँ',
   allCategories: 'सभी श्रेणियाँ',
   categoryRequired: 'श्रेणी चुनें',
   categories: {

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
+import { Text } from '@/components/display/Text';
+import { Row } from '@/components/layout/Stack';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { DailyCount } from '@/services/api/generated';
 import { useTheme } from '@/theme/ThemeContext';
@@ -24,9 +26,10 @@ export function DailyBarChart({ days, selectedDate, summary, onSelect }: DailyBa
   const { colors } = useTheme();
   const { formatDate } = useDateFormatter();
   const [width, setWidth] = useState(0);
-  const { fontFamily, fontSize } = getTextStyle('caption', formatDate(selectedDate));
+  const { fontFamily, fontSize } = getTextStyle('caption');
+  const labelledDays = days.filter((_, index) => [0, Math.floor(days.length / 2), days.length - 1].includes(index));
   return (
-    <View style={{ height: CHART_HEIGHT }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View testID="daily-chart" style={styles.frame} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
         <BarChart
           data={days}
@@ -37,7 +40,7 @@ export function DailyBarChart({ days, selectedDate, summary, onSelect }: DailyBa
           yDomain={{ min: 0, max: Math.max(MIN_AXIS_MAXIMUM, ...days.map(({ count }) => count)), nice: true }}
           yTickCount={3}
           barRadius={2}
-          formatXLabel={(date) => formatDate(String(date))}
+          showXAxisLabels={false}
           formatYLabel={formatCount}
           accessibilityLabel={summary}
           interaction={{ onSelect: ({ x }) => onSelect(String(x)) }}
@@ -63,6 +66,20 @@ export function DailyBarChart({ days, selectedDate, summary, onSelect }: DailyBa
           }}
         />
       )}
+      {/* The library centres its first label on the first bar, which clips it. */}
+      <Row aria-hidden justify="space-between" style={styles.dates}>
+        {labelledDays.map(({ date }) => (
+          <Text key={date} variant="caption" color="textTertiary">
+            {formatDate(date)}
+          </Text>
+        ))}
+      </Row>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { minHeight: CHART_HEIGHT, justifyContent: 'flex-end' },
+  // Matches the padding around the plot, and takes the space that the library keeps for its own labels.
+  dates: { marginTop: -28, minHeight: 28, paddingLeft: 24, paddingRight: 14 },
+});

@@ -34,7 +34,7 @@ export function FigureTile({ icon, tone, value, unit, title, note, onPress }: Fi
     >
       <Row>
         <IconBadge icon={icon} tone={tone} size="tile" isSolid />
-        <Row gap="none" align="baseline" isWrapping isFlexible style={styles.figure}>
+        <Row gap="xs" align="baseline" isWrapping isFlexible>
           <Text variant="headline">{value}</Text>
           <Text variant="bodySmall" color="textSecondary">
             {unit}
@@ -55,5 +55,4 @@ export function FigureTile({ icon, tone, value, unit, title, note, onPress }: Fi
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexShrink: 1, gap: spacing.sm, padding: spacing.md, borderRadius: radius.card },
-  figure: { columnGap: spacing.xs },
 });

@@ -27,7 +27,7 @@ export function OfficeRow({ office, sortMeasure, maxValue, onPress }: OfficeRowP
       <View aria-hidden style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
         <View style={{ flex: 1, width: `${barPercentage}%`, backgroundColor: colors.chartBar }} />
       </View>
-      <Row gap="xs" isWrapping>
+      <Row justify="space-between" isWrapping>
         {MEASURES.map((measure) => (
           <Column key={measure} gap="none" style={styles.figure}>
             <Text variant="titleSmall" color={measure === sortMeasure ? 'primary' : 'textPrimary'}>
@@ -46,5 +46,5 @@ export function OfficeRow({ office, sortMeasure, maxValue, onPress }: OfficeRowP
 const styles = StyleSheet.create({
   track: { height: 6, marginVertical: spacing.xs, overflow: 'hidden', borderRadius: radius.round },
   // Equal widths line the figures up from row to row, and large text can still wrap.
-  figure: { minWidth: '18%' },
+  figure: { minWidth: '15%' },
 });

@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import ArrowRightSLine from 'react-native-remix-icon/src/icons/ArrowRightSLine';
 import { Icon } from '@/components/display/Icon';
+import { IconText } from '@/components/display/IconText';
 import { Text } from '@/components/display/Text';
 import { Touchable } from '@/components/forms/Touchable';
 import { Card, CardSection } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
 import { MODULE_APPEARANCE, OVERDUE_APPEARANCE, STATUS_APPEARANCES } from '@/features/grievances/appearances';
 import type { Dashboard } from '@/services/api/generated';
-import { MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
+import { layout, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
 import { useTheme } from '@/theme/ThemeContext';
 import { joinDetails } from '@/utils/text';
 import { formatCount } from '../figures';
@@ -16,12 +18,11 @@ import { openList, type OfficeFilter } from '../openList';
 import { TotalRow } from './TotalRow';
 
 const OPEN_STATUSES = ['Submitted', 'Assigned', 'InProgress', 'Reopened'] as const;
-const APPEARANCES = { ...STATUS_APPEARANCES, Overdue: OVERDUE_APPEARANCE };
 
 export function OpenGrievancesCard({ dashboard, office }: { dashboard: Dashboard; office: OfficeFilter }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const counts = { ...dashboard.openGrievancesByStatus, Overdue: dashboard.overdueGrievanceCount };
+  const { openGrievancesByStatus: counts, overdueGrievanceCount } = dashboard;
   return (
     <Card>
       <CardSection style={styles.section}>
@@ -33,11 +34,14 @@ export function OpenGrievancesCard({ dashboard, office }: { dashboard: Dashboard
         />
         <Row aria-hidden gap="xxs" align="stretch" style={[styles.bar, { backgroundColor: colors.surfaceMuted }]}>
           {OPEN_STATUSES.filter((status) => counts[status] > 0).map((status) => (
-            <View key={status} style={{ flex: counts[status], backgroundColor: colors[APPEARANCES[status].tone] }} />
+            <View
+              key={status}
+              style={{ flex: counts[status], backgroundColor: colors[STATUS_APPEARANCES[status].tone] }}
+            />
           ))}
         </Row>
         <Row gap="xs" isWrapping>
-          {[...OPEN_STATUSES, 'Overdue' as const].map((status) => (
+          {OPEN_STATUSES.map((status) => (
             <Touchable
               key={status}
               aria-label={joinDetails(t(`grievances.statuses.${status}`), formatCount(counts[status]))}
@@ -45,7 +49,7 @@ export function OpenGrievancesCard({ dashboard, office }: { dashboard: Dashboard
               style={styles.status}
             >
               <Row gap="xs">
-                <Icon icon={APPEARANCES[status].icon} size="inline" color={APPEARANCES[status].tone} />
+                <Icon icon={STATUS_APPEARANCES[status].icon} size="inline" color={STATUS_APPEARANCES[status].tone} />
                 <Text variant="titleSmall">{formatCount(counts[status])}</Text>
               </Row>
               <Text variant="caption" color="textTertiary">
@@ -55,6 +59,16 @@ export function OpenGrievancesCard({ dashboard, office }: { dashboard: Dashboard
           ))}
         </Row>
       </CardSection>
+      {overdueGrievanceCount > 0 && (
+        <Touchable onPress={() => openList('/grievances', { status: 'Overdue', ...office })}>
+          <Row justify="space-between" style={styles.overdue}>
+            <IconText icon={OVERDUE_APPEARANCE.icon} color={OVERDUE_APPEARANCE.tone} weight="semibold">
+              {t('dashboard.overdueCount', { total: formatCount(overdueGrievanceCount) })}
+            </IconText>
+            <Icon icon={ArrowRightSLine} color="textTertiary" />
+          </Row>
+        </Touchable>
+      )}
     </Card>
   );
 }
@@ -62,5 +76,6 @@ export function OpenGrievancesCard({ dashboard, office }: { dashboard: Dashboard
 const styles = StyleSheet.create({
   section: { gap: spacing.xs, paddingVertical: spacing.sm },
   bar: { height: 8, overflow: 'hidden', borderRadius: radius.round },
+  overdue: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: layout.rowPaddingHorizontal },
   status: { flexGrow: 1, minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
 });

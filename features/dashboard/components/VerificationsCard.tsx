@@ -28,7 +28,7 @@ export function VerificationsCard({ dashboard, office }: { dashboard: Dashboard;
           count={validVerificationCount + invalidVerificationCount}
           onPress={() => openList('/verifications', filter)}
         />
-        <Row gap="none" isWrapping style={styles.verdicts}>
+        <Row isWrapping style={styles.verdicts}>
           <CountChip
             icon={ShieldCheckLine}
             tone="success"
@@ -50,5 +50,5 @@ export function VerificationsCard({ dashboard, office }: { dashboard: Dashboard;
 const styles = StyleSheet.create({
   section: { gap: spacing.none, paddingTop: spacing.sm, paddingBottom: spacing.none },
   // Aligns the chips with the title, after the icon.
-  verdicts: { columnGap: spacing.sm, marginLeft: 48 },
+  verdicts: { marginLeft: 48 },
 });

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/forms/IconButton';
 import { TextButton } from '@/components/forms/TextButton';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
-import { Row } from '@/components/layout/Stack';
+import { Column, Row } from '@/components/layout/Stack';
 import { useProfile } from '@/features/auth/useProfile';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -61,11 +61,13 @@ export function DashboardScreen(): ReactNode {
         <OfflineBanner />
         <PeriodFilter period={period} onChange={setPeriod} />
         {hasStatewideScope && (
-          <Row gap="none" justify="space-between" isWrapping style={{ marginVertical: -spacing.sm }}>
-            <OfficeSelector office={office} onChange={setOffice} />
+          <Row gap="none" style={{ marginVertical: -spacing.sm }}>
+            <Column isFlexible>
+              <OfficeSelector office={office} onChange={setOffice} />
+            </Column>
             <TextButton
               icon={BarChartHorizontalLine}
-              label={t('dashboard.compareOffices')}
+              label={t('dashboard.compare')}
               onPress={() => router.push({ pathname: '/dashboard/offices', params: period })}
             />
           </Row>

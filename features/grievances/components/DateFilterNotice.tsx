@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Calendar2Line from 'react-native-remix-icon/src/icons/Calendar2Line';
 import CloseLine from 'react-native-remix-icon/src/icons/CloseLine';
 import { IconText } from '@/components/display/IconText';
-import { TextButton } from '@/components/forms/TextButton';
+import { IconButton } from '@/components/forms/IconButton';
 import { Row } from '@/components/layout/Stack';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { spacing } from '@/theme/dimensions';
@@ -17,11 +17,11 @@ export function DateFilterNotice({ filter, onClear }: { filter: DateFilter; onCl
   const { resolvedFrom, resolvedTo, from = resolvedFrom, to = resolvedTo } = filter;
   if (!from || !to) return null;
   return (
-    <Row justify="space-between" isWrapping style={{ marginVertical: -spacing.sm }}>
+    <Row justify="space-between" style={{ marginVertical: -spacing.sm }}>
       <IconText icon={Calendar2Line} color="textPrimary" weight="semibold">
         {t(filter.from ? 'grievances.receivedIn' : 'grievances.resolvedIn', { range: formatDateRange(from, to) })}
       </IconText>
-      <TextButton icon={CloseLine} label={t('grievances.anyDate')} onPress={onClear} />
+      <IconButton icon={CloseLine} size="control" color="primary" label={t('grievances.anyDate')} onPress={onClear} />
     </Row>
   );
 }

@@ -8,7 +8,12 @@ import { countGrievances } from '../grievances/list-queries.ts';
 import { countPendingApprovals } from '../leave/list-service.ts';
 import { resolveOfficeFilter } from '../vehicles/access.ts';
 import { assertOfficeVisible, resolveRanges } from './filters.ts';
-import { selectInspectionFigures, selectOffices, selectResolutionFigures, selectVerificationFigures } from './queries.ts';
+import {
+  selectInspectionFigures,
+  selectOffices,
+  selectResolutionFigures,
+  selectVerificationFigures,
+} from './queries.ts';
 import type {
   DailyCount,
   Dashboard,
