@@ -75,7 +75,7 @@ function ItemActions({ item, kind }: Omit<OutboxCardProps, 'photoCount'>): React
             variant="outline"
             isCompact
             icon={EditLine}
-            label={t('outbox.edit')}
+            label={(item.lastError && kind.getEditLabel?.(item.lastError, t)) ?? t('outbox.edit')}
             onPress={() => router.push({ pathname: editPath, params: { edit: item.id } })}
           />
         )}

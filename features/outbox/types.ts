@@ -50,6 +50,8 @@ export interface OutboxKind<Payload = unknown, Result = unknown> extends Appeara
   describeResult?(result: Result, t: TFunction): { message: string; href?: Href } & Partial<Appearance>;
   /** Returns the form that edits a refused item. It receives the item's id as the `edit` parameter. */
   getEditPath?(payload: Payload): string;
+  /** Names the edit button after what the refusal asks for. */
+  getEditLabel?(error: ApiError, t: TFunction): string;
   /** Returns the id of the record that the item refers to, which may itself be queued. */
   getParentId?(payload: Payload): string;
   getPhotos?(payload: Payload, itemId: string): PhotoAttachment;

@@ -43,7 +43,7 @@ export const errors = {
   BREAKDOWN_ALREADY_OPEN: 'This vehicle already has an open breakdown report.',
   VEHICLE_HAS_OPEN_BREAKDOWN: 'This vehicle has an open breakdown report. Resolve that first.',
   REOPEN_PERIOD_ENDED: 'The 15 days for reopening are over. Raise a new grievance instead.',
-  LEAVE_OVERLAP: 'Dates overlap. You already have leave on these dates.',
+  LEAVE_OVERLAP: 'Dates overlap. You already have leave on {{dateRange}}.',
   INSUFFICIENT_BALANCE: 'Not enough leave left in {{year}}. Days needed: {{days}}, days left: {{available}}.',
   NO_WORKING_DAYS: 'These dates are all Sundays or holidays, so you need no leave.',
   NO_APPROVER: 'You have no leave approver yet. Ask your administrator to set one.',

@@ -7,6 +7,7 @@ export * from './errors';
 export * from './grievances';
 export * from './home';
 export * from './imports';
+export * from './leave';
 export * from './location';
 export * from './notifications';
 export * from './outbox';

@@ -1,0 +1,1 @@
+export { LeaveHomeScreen as default } from '@/features/leave/screens/LeaveHomeScreen';
