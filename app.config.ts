@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const BRAND_COLOR = '#014F8F';
 const CAMERA_PURPOSE = 'Kshetra uses the camera to photograph what you report and to scan transit passes.';
+const androidMapsKey = process.env.KSHETRA_ANDROID_MAPS_KEY;
 
 const config: ExpoConfig = {
   name: 'Kshetra',
@@ -40,10 +41,12 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
     'expo-localization',
   ],
   extra: {
     apiUrl: process.env.KSHETRA_API_URL,
+    hasAndroidMapsKey: Boolean(androidMapsKey),
     organisationName: {
       en: process.env.KSHETRA_ORGANISATION_NAME ?? 'Directorate of Geology and Mining',
       hi: process.env.KSHETRA_ORGANISATION_NAME_HI ?? 'भौमिकी तथा खनिकर्म संचालनालय',

@@ -1,8 +1,9 @@
 import { adminModule } from '@/features/admin/module';
 import { dashboardModule } from '@/features/dashboard/module';
+import { fleetModule } from '@/features/fleet/module';
 import { grievancesModule } from '@/features/grievances/module';
 import { leaveModule } from '@/features/leave/module';
 import type { AppModule } from '@/features/modules/types';
 
 /** Home shows the tiles in this order. */
-export const MODULES: AppModule[] = [grievancesModule, leaveModule, dashboardModule, adminModule];
+export const MODULES: AppModule[] = [grievancesModule, leaveModule, fleetModule, dashboardModule, adminModule];

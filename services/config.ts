@@ -5,6 +5,7 @@ export interface AppConfig {
   /** The server's address, without a trailing slash. */
   apiUrl: string;
   version: string;
+  hasAndroidMapsKey: boolean;
   organisationName: Record<Language, string>;
 }
 
@@ -12,5 +13,10 @@ export interface AppConfig {
 export function readAppConfig(): AppConfig {
   const { version = '', extra = {} } = Constants.expoConfig ?? {};
   if (typeof extra.apiUrl !== 'string') throw new Error('KSHETRA_API_URL was not set when the app was built.');
-  return { apiUrl: extra.apiUrl.replace(/\/$/, ''), version, organisationName: extra.organisationName };
+  return {
+    apiUrl: extra.apiUrl.replace(/\/$/, ''),
+    version,
+    hasAndroidMapsKey: extra.hasAndroidMapsKey === true,
+    organisationName: extra.organisationName,
+  };
 }

@@ -15,6 +15,7 @@ export const borderWidth = { default: 1, emphasis: 1.5, focus: 2 };
 export const controlHeight = {
   button: 52,
   buttonCompact: 48,
+  buttonEmergency: 88,
   input: 52,
   search: 48,
   segment: 48,

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { borderWidth, layout, spacing, type Spacing } from '@/theme/dimensions';
@@ -32,15 +32,17 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
 }
 
 interface ScrollBodyProps {
+  ref?: Ref<ScrollView>;
   /** `xl` separates form fields. */
   gap?: Spacing;
   onRefresh?(): Promise<unknown>;
   children: ReactNode;
 }
 
-export function ScrollBody({ gap = 'md', onRefresh, children }: ScrollBodyProps): ReactNode {
+export function ScrollBody({ ref, gap = 'md', onRefresh, children }: ScrollBodyProps): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}

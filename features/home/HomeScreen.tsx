@@ -10,6 +10,8 @@ import { Section } from '@/components/layout/Section';
 import { Row } from '@/components/layout/Stack';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { api } from '@/services/api/generated';
+import { useProfile } from '../auth/useProfile';
+import { DriverHome } from '../fleet/driver/DriverHome';
 import { DestinationRow } from '../modules/DestinationRow';
 import { useModules } from '../modules/ModulesContext';
 import type { Destination } from '../modules/types';
@@ -22,7 +24,7 @@ function compareUrgency(left: Destination, right: Destination): number {
   return Number(right.tone === 'danger') - Number(left.tone === 'danger');
 }
 
-export function HomeScreen(): ReactNode {
+function ModulesHome(): ReactNode {
   const { t } = useTranslation();
   const summary = useCachedQuery(api.endpoints.getHomeSummary, undefined);
   const unreadCounts = useCachedQuery(api.endpoints.getUnreadCounts, undefined);
@@ -64,4 +66,10 @@ export function HomeScreen(): ReactNode {
       </ScrollBody>
     </Screen>
   );
+}
+
+export function HomeScreen(): ReactNode {
+  const { permissions } = useProfile();
+  const isDriverOnly = permissions.length === 1 && permissions[0] === 'vehicle.drive';
+  return isDriverOnly ? <DriverHome header={<HomeHeader />} /> : <ModulesHome />;
 }

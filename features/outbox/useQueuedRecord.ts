@@ -18,7 +18,9 @@ export function useQueuedRecord<Payload, Entity>(
   id: string,
 ): QueuedRecord<Payload, Entity> {
   const queuedItem = useAppSelector(selectOwnItems).find((item) => item.id === id && item.kind === kind.name);
-  const delivery = useAppSelector((state) => state.outbox.recentDeliveries.find(({ item }) => item.id === id));
+  const delivery = useAppSelector((state) =>
+    state.outbox.recentDeliveries.find(({ item }) => item.id === id && item.kind === kind.name),
+  );
   const query = useCachedQuery(endpoint, queuedItem ? skipToken : { id });
   return {
     queuedItem: queuedItem as DisplayedItem<Payload> | undefined,

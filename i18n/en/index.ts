@@ -4,6 +4,7 @@ export * from './auth';
 export * from './common';
 export * from './dashboard';
 export * from './errors';
+export * from './fleet';
 export * from './grievances';
 export * from './home';
 export * from './imports';

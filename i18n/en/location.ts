@@ -10,6 +10,8 @@ export const location = {
     servicesOff: 'Location is switched off on this phone.',
     noFix: 'Your location could not be found. GPS works best under open sky.',
   },
+  north: 'N',
+  kilometres: '{{distance}} km',
   openInMaps: 'Open in maps',
   noApp: 'This phone has no app that can open this.',
 };

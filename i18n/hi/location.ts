@@ -10,6 +10,8 @@ export const location = {
     servicesOff: 'इस फ़ोन में लोकेशन बंद है।',
     noFix: 'आपकी लोकेशन नहीं मिली। खुले आसमान के नीचे GPS बेहतर काम करता है।',
   },
+  north: 'उ',
+  kilometres: '{{distance}} किमी',
   openInMaps: 'नक्शे में खोलें',
   noApp: 'इस फ़ोन में इसे खोलने वाला कोई ऐप नहीं है।',
 };

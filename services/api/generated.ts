@@ -1925,6 +1925,8 @@ export type Vehicle = {
   type: string;
   officeId: string;
   officeName: string;
+  officeLat: number | null;
+  officeLng: number | null;
   driverId: string | null;
   driverName: string | null;
   driverPhone: string | null;
@@ -2567,8 +2569,8 @@ export type Breakdown = {
   updatedAt: string;
   allowedActions: BreakdownAction[];
   officePhone: string | null;
-  /** In a straight line. */
-  officeDistanceKm: number | null;
+  officeLat: number | null;
+  officeLng: number | null;
   photoUrls: string[];
   /** Oldest first. */
   messages: BreakdownMessage[];

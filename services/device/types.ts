@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Coordinates } from '@domain/geography';
+import type { IconComponent } from '@/components/display/Icon';
+import type { Appearance } from '@/components/display/StatusChip';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -26,6 +28,34 @@ export interface PhotoLibrary {
   getUploadPart(photoId: string): Blob | undefined;
   listPhotoIds(): string[];
   deletePhoto(photoId: string): void;
+}
+
+export interface MapMarker extends Coordinates, Appearance {
+  id: string;
+  title: string;
+  caption: string;
+  /** Replaces `caption` where there is room for more. */
+  description?: string;
+  isStale?: boolean;
+  onPress?(): void;
+}
+
+export interface MapLandmark extends Coordinates {
+  id: string;
+  name: string;
+  icon: IconComponent;
+  /** Distances are drawn from this landmark. */
+  isOrigin?: boolean;
+}
+
+/** The map fills its parent. */
+export interface MapProps {
+  label: string;
+  /** At least one, the most important first. */
+  markers: MapMarker[];
+  landmarks: MapLandmark[];
+  /** Allows panning and zooming. */
+  isInteractive?: boolean;
 }
 
 export const LOCATION_TIMEOUT_MS = 15_000;
@@ -78,6 +108,8 @@ export interface DeviceServices {
   files: FileSharing;
   network: NetworkMonitor;
   location: LocationProvider;
+  /** Absent where map tiles cannot be shown. */
+  TileMap?: ComponentType<MapProps>;
   photos: PhotoLibrary;
   DatePicker: ComponentType<DatePickerProps>;
   createId(): string;

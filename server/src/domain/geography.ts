@@ -21,3 +21,13 @@ export function measureDistanceKm(origin: Coordinates, point: Coordinates): numb
 export function toCoordinates({ lat, lng }: { lat?: number | null; lng?: number | null }): Coordinates | undefined {
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : undefined;
 }
+
+/** Expects at least one position. */
+export function findBounds(positions: Coordinates[]): Record<'southWest' | 'northEast' | 'centre', Coordinates> {
+  const lats = positions.map(({ lat }) => lat);
+  const lngs = positions.map(({ lng }) => lng);
+  const southWest = { lat: Math.min(...lats), lng: Math.min(...lngs) };
+  const northEast = { lat: Math.max(...lats), lng: Math.max(...lngs) };
+  const centre = { lat: (southWest.lat + northEast.lat) / 2, lng: (southWest.lng + northEast.lng) / 2 };
+  return { southWest, northEast, centre };
+}

@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 import type { AppConfig } from '../../config';
 import type { DeviceServices } from '../types';
 import { deletePickedDocuments, pickDocument } from './documents';
 import { deleteSharedFiles, fileSharing } from './files';
 import { locationProvider } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
+import { NativeMap } from './NativeMap';
 import { createNetworkMonitor } from './network';
 import { photoLibrary } from './photos';
 import { secureStorage } from './secureStorage';
@@ -18,6 +20,8 @@ export function createNativeDevice(config: AppConfig): DeviceServices {
     files: fileSharing,
     network: createNetworkMonitor(config.apiUrl),
     location: locationProvider,
+    // Google's map view crashes when it mounts without a key. Apple's needs none.
+    TileMap: Platform.OS === 'ios' || config.hasAndroidMapsKey ? NativeMap : undefined,
     photos: photoLibrary,
     DatePicker: NativeDatePicker,
     createId: randomUUID,

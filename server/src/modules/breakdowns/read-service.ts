@@ -1,6 +1,5 @@
 import type { RequestContext } from '../../context.ts';
 import { mapPage, type Page } from '../../database/paging.ts';
-import { measureDistanceKm, toCoordinates } from '../../domain/geography.ts';
 import { hasPermission } from '../auth/permissions.ts';
 import { getOffice } from '../offices/service.ts';
 import { listPhotoUrls } from '../photos/queries.ts';
@@ -18,12 +17,11 @@ function toBreakdownSummary({ user }: RequestContext, row: BreakdownRow): Breakd
 export function getBreakdown(context: RequestContext, id: string): Breakdown {
   const row = getVisibleBreakdown(context, id);
   const office = getOffice(context, row.officeId);
-  const officePosition = toCoordinates(office);
-  const position = toCoordinates(row);
   return {
     ...toBreakdownSummary(context, row),
     officePhone: office.phone,
-    officeDistanceKm: officePosition && position ? Math.round(measureDistanceKm(officePosition, position)) : null,
+    officeLat: office.lat,
+    officeLng: office.lng,
     photoUrls: listPhotoUrls(context.database, id),
     messages: listMessages(context.database, id),
   };

@@ -61,7 +61,8 @@ export const breakdownSummarySchema = z
 export const breakdownSchema = breakdownSummarySchema
   .extend({
     officePhone: z.string().nullable(),
-    officeDistanceKm: z.number().nullable().meta({ description: 'In a straight line.' }),
+    officeLat: z.number().nullable(),
+    officeLng: z.number().nullable(),
     photoUrls: z.array(z.string()),
     messages: z.array(breakdownMessageSchema).meta({ description: 'Oldest first.' }),
   })

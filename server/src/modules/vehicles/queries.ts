@@ -12,6 +12,7 @@ type VehicleRow = Omit<StoredRow<VehicleRecord>, 'openBreakdown'> & { openBreakd
 
 const VEHICLE_COLUMNS = `
   vehicles.id, reg_no AS regNo, type, vehicles.office_id AS officeId, offices.name AS officeName,
+  offices.lat AS officeLat, offices.lng AS officeLng,
   users.id AS driverId, users.full_name AS driverName, users.phone AS driverPhone, vehicles.status,
   status_changed_at AS statusChangedAt, last_lat AS lastLat, last_lng AS lastLng, position_at AS positionAt,
   last_odometer AS lastOdometer, vehicles.updated_at AS updatedAt, vehicles.active,

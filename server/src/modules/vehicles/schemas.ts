@@ -31,6 +31,8 @@ export const vehicleSchema = z
     type: z.string(),
     officeId: z.string(),
     officeName: z.string(),
+    officeLat: z.number().nullable(),
+    officeLng: z.number().nullable(),
     driverId: z.string().nullable(),
     driverName: z.string().nullable(),
     driverPhone: z.string().nullable(),

@@ -1,0 +1,1 @@
+export { BreakdownDetailScreen as default } from '@/features/fleet/screens/BreakdownDetailScreen';

@@ -1,0 +1,1 @@
+export { BreakdownListScreen as default } from '@/features/fleet/screens/BreakdownListScreen';

@@ -1,0 +1,1 @@
+export { ReportBreakdownScreen as default } from '@/features/fleet/screens/ReportBreakdownScreen';

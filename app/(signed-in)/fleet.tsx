@@ -1,0 +1,1 @@
+export { FleetBoardScreen as default } from '@/features/fleet/screens/FleetBoardScreen';

@@ -1,0 +1,1 @@
+export { MyVehicleScreen as default } from '@/features/fleet/screens/MyVehicleScreen';

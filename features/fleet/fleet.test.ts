@@ -1,0 +1,58 @@
+import { Linking } from 'react-native';
+import { i18n } from '@/i18n';
+import { advanceTime, startTestRuntime } from '@/testing/testRuntime';
+import { enqueueItem } from '../outbox/outboxThunks';
+import { composeSms } from './contactLinks';
+import { parseOdometer } from './odometer';
+import { breakdownKind, describeReport, messageKind } from './outboxKinds';
+
+const REPORT = {
+  vehicleId: 'vehicle-1',
+  vehicleRegNo: 'MP 20 HB 4821',
+  issueType: 'tyre',
+  description: 'Burst tyre & no spare #2',
+  odometer: '62410',
+  position: { lat: 23.34, lng: 80.04 },
+  locationText: '',
+  photoIds: [],
+};
+
+it.each([
+  ['84312', 84312],
+  ['१२३४५', 12345],
+  ['1,52,870', 152870],
+  ['84312.6', 84312],
+  ['84.312', undefined],
+  ['843,1', undefined],
+  ['-5', undefined],
+  ['10000000', undefined],
+  ['', undefined],
+])('reads the odometer text "%s" as %s', (text, expected) => {
+  expect(parseOdometer(text)).toBe(expected);
+});
+
+it("keeps the user's text inside the body of the SMS", () => {
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+
+  composeSms('0761 000-0101', describeReport(i18n.t, REPORT));
+
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    'sms:07610000101?body=Tyre%20problem%0A23.34000%2C%2080.04000%0ABurst%20tyre%20%26%20no%20spare%20%232',
+  );
+});
+
+it('sends a report before older queued items, and before its own photo', async () => {
+  const { server, device, dispatch } = await startTestRuntime();
+  const lines = ['POST /breakdowns', 'POST /breakdowns/earlier/messages', 'POST /uploads'];
+  lines.forEach((line) => server.respond(line, { body: { id: 'any' } }));
+  device.network.setOnline(false);
+  void dispatch(enqueueItem(messageKind, 'message-1', { breakdownId: 'earlier', text: 'Thank you' }));
+  await advanceTime(1000);
+  void dispatch(enqueueItem(breakdownKind, 'report-1', { ...REPORT, photoIds: [device.photos.addPhoto()] }));
+  await advanceTime(1000);
+
+  device.network.setOnline(true);
+  await advanceTime(1000);
+
+  expect(server.requests.map(({ line }) => line).filter((line) => lines.includes(line))).toEqual(lines);
+});

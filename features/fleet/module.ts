@@ -1,0 +1,109 @@
+import type { Appearance } from '@/components/display/StatusChip';
+import { api, type IssueType, type Notification, type NotificationType } from '@/services/api/generated';
+import { prefetchReferenceData } from '@/store/referenceData';
+import { joinDetails } from '@/utils/text';
+import type { AppModule, Destination, HomeContext, HomeTile, TextContext } from '../modules/types';
+import { BREAKDOWN_APPEARANCES, MODULE_APPEARANCE, VEHICLE_APPEARANCES } from './appearances';
+import { FleetBackground } from './background/FleetBackground';
+import { describeProgress } from './components/StatusChips';
+import { UnsentReportActions } from './components/UnsentReport';
+import { breakdownKind, messageKind } from './outboxKinds';
+import { getOwnVehicleId } from './useOwnVehicle';
+
+type BreakdownNotificationType = Extract<NotificationType, `breakdown${string}`>;
+
+function createDescriber(appearance: Appearance) {
+  return ({ type, recordId, parameters }: Notification, { t }: TextContext): Destination => {
+    const { regNo, issueType, helperName, etaNote, text } = parameters;
+    const details =
+      etaNote && appearance === BREAKDOWN_APPEARANCES.Dispatched
+        ? [helperName, etaNote]
+        : [t(`fleet.issues.${issueType as IssueType}`)];
+    return {
+      ...appearance,
+      title: t(`fleet.notifications.${type as BreakdownNotificationType}`, { replace: parameters }),
+      subtitle: [regNo, ...(text ? [`“${text}”`] : details)].join(' · '),
+      href: `/breakdowns/${recordId}`,
+    };
+  };
+}
+
+function getHomeTiles({ t, profile, summary }: HomeContext): HomeTile[] {
+  const vehicle = summary?.ownVehicle;
+  return [
+    {
+      ...MODULE_APPEARANCE,
+      title: t('fleet.title'),
+      subtitle: summary?.fleet ? t('fleet.vehicleCount', { count: summary.fleet.vehicleCount }) : t('fleet.tileHint'),
+      href: '/fleet',
+      notificationModule: 'fleet',
+    },
+    {
+      icon: VEHICLE_APPEARANCES.OnDuty.icon,
+      tone: 'secondary',
+      title: t('fleet.driver.title'),
+      subtitle: vehicle
+        ? t(`fleet.vehicleStatus.${vehicle.status}`)
+        : (profile.vehicleRegNo ?? t('fleet.driver.noVehicleTitle')),
+      href: '/vehicle',
+      notificationModule: profile.permissions.includes('fleet.manage') ? undefined : 'fleet',
+    },
+  ];
+}
+
+function getAttentionItems({ t, summary }: HomeContext): Destination[] {
+  const items: Destination[] = [];
+  const { ownVehicle, fleet } = summary ?? {};
+  if (ownVehicle?.openBreakdown) {
+    items.push({
+      ...VEHICLE_APPEARANCES.BrokenDown,
+      title: t('fleet.attention.ownVehicle'),
+      subtitle: describeProgress(t, ownVehicle.openBreakdown),
+      href: `/breakdowns/${ownVehicle.openBreakdown.id}`,
+    });
+  }
+  if (fleet?.latestBreakdown) {
+    const { latestBreakdown, openBreakdownCount: count } = fleet;
+    items.push({
+      ...VEHICLE_APPEARANCES.BrokenDown,
+      title: t('fleet.attention.brokenDown', { count }),
+      subtitle: joinDetails(latestBreakdown.vehicleRegNo, describeProgress(t, latestBreakdown)),
+      href: count === 1 ? `/breakdowns/${latestBreakdown.id}` : '/breakdowns?status=Open',
+    });
+  }
+  return items;
+}
+
+export const fleetModule: AppModule = {
+  routePermissions: {
+    fleet: ['fleet.manage'],
+    vehicle: ['vehicle.drive'],
+    breakdowns: ['vehicle.drive', 'fleet.manage'],
+    'breakdowns/new': ['vehicle.drive'],
+  },
+  getHomeTiles,
+  getAttentionItems,
+  notifications: {
+    breakdownReported: createDescriber(BREAKDOWN_APPEARANCES.Reported),
+    breakdownAcknowledged: createDescriber(BREAKDOWN_APPEARANCES.Acknowledged),
+    breakdownDispatched: createDescriber(BREAKDOWN_APPEARANCES.Dispatched),
+    breakdownHelperChanged: createDescriber(BREAKDOWN_APPEARANCES.Dispatched),
+    breakdownResolved: createDescriber(BREAKDOWN_APPEARANCES.Resolved),
+    breakdownClosed: createDescriber(MODULE_APPEARANCE),
+    breakdownWithdrawn: createDescriber(MODULE_APPEARANCE),
+    breakdownMessage: createDescriber(MODULE_APPEARANCE),
+    vehicleReleased: ({ parameters }, { t }) => ({
+      ...MODULE_APPEARANCE,
+      title: t('fleet.notifications.vehicleReleased'),
+      subtitle: `${parameters.regNo}`,
+      href: '/vehicle',
+    }),
+  },
+  outboxKinds: [{ ...breakdownKind, Details: UnsentReportActions }, messageKind],
+  liveEventTags: { 'breakdown.updated': ['Fleet'], 'vehicle.updated': ['Fleet'] },
+  prefetchData: (profile) => (dispatch) => {
+    const id = getOwnVehicleId(profile);
+    return id && dispatch(prefetchReferenceData(api.endpoints.getVehicle, { id }));
+  },
+  Background: FleetBackground,
+};

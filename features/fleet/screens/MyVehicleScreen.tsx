@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header } from '@/components/layout/Header';
+import { useProfile } from '@/features/auth/useProfile';
+import { DriverHome } from '../driver/DriverHome';
+
+export function MyVehicleScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <DriverHome header={<Header title={t('roles.driver')} subtitle={useProfile().officeName} />} />;
+}
