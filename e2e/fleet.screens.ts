@@ -4,7 +4,7 @@ import { inspectScreen } from './support/inspectScreen';
 
 test('fleet screens of an official', async ({ openApp }) => {
   const page = await openApp('official');
-  await clickButton(page, /^Fleet/);
+  await clickButton(page, /Fleet/);
   await expect(findText(page, 'MP 20 BA 5508')).toBeVisible();
   await inspectScreen(page, 'fleet-board');
   await clickButton(page, /^MP 20 BA 5508/);

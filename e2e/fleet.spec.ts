@@ -9,7 +9,7 @@ function findVehicleRow(page: Page, regNo = 'MP 20 HB 4821') {
 }
 
 async function openFleetBoard(page: Page) {
-  await clickButton(page, /^Fleet/);
+  await clickButton(page, /Fleet/);
   await expect(findText(page, 'Live', { exact: true })).toBeVisible();
 }
 

@@ -3,7 +3,7 @@ import BarricadeLine from 'react-native-remix-icon/src/icons/BarricadeLine';
 import Building4Line from 'react-native-remix-icon/src/icons/Building4Line';
 import CarLine from 'react-native-remix-icon/src/icons/CarLine';
 import CheckboxCircleLine from 'react-native-remix-icon/src/icons/CheckboxCircleLine';
-import DiscLine from 'react-native-remix-icon/src/icons/DiscLine';
+import RecordCircleLine from 'react-native-remix-icon/src/icons/RecordCircleLine';
 import EyeLine from 'react-native-remix-icon/src/icons/EyeLine';
 import FirstAidKitLine from 'react-native-remix-icon/src/icons/FirstAidKitLine';
 import FlashlightLine from 'react-native-remix-icon/src/icons/FlashlightLine';
@@ -37,7 +37,7 @@ export const BREAKDOWN_APPEARANCES: Record<BreakdownStatus, Appearance> = {
 
 export const ISSUE_ICONS: Record<IssueType, IconComponent> = {
   engine: TempHotLine,
-  tyre: DiscLine,
+  tyre: RecordCircleLine,
   electrical: FlashlightLine,
   accident: FirstAidKitLine,
   other: ToolsLine,

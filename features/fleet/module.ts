@@ -12,19 +12,29 @@ import { getOwnVehicleId } from './useOwnVehicle';
 
 type BreakdownNotificationType = Extract<NotificationType, `breakdown${string}`>;
 
-function createDescriber(appearance: Appearance) {
-  return ({ type, recordId, parameters }: Notification, { t }: TextContext): Destination => {
-    const { regNo, issueType, helperName, etaNote, text } = parameters;
-    const details =
-      etaNote && appearance === BREAKDOWN_APPEARANCES.Dispatched
-        ? [helperName, etaNote]
-        : [t(`fleet.issues.${issueType as IssueType}`)];
-    return {
-      ...appearance,
-      title: t(`fleet.notifications.${type as BreakdownNotificationType}`, { replace: parameters }),
-      subtitle: [regNo, ...(text ? [`“${text}”`] : details)].join(' · '),
-      href: `/breakdowns/${recordId}`,
-    };
+const NOTIFICATION_APPEARANCES: Record<BreakdownNotificationType, Appearance> = {
+  breakdownReported: BREAKDOWN_APPEARANCES.Reported,
+  breakdownAcknowledged: BREAKDOWN_APPEARANCES.Acknowledged,
+  breakdownDispatched: BREAKDOWN_APPEARANCES.Dispatched,
+  breakdownHelperChanged: BREAKDOWN_APPEARANCES.Dispatched,
+  breakdownResolved: BREAKDOWN_APPEARANCES.Resolved,
+  breakdownClosed: MODULE_APPEARANCE,
+  breakdownWithdrawn: MODULE_APPEARANCE,
+  breakdownMessage: MODULE_APPEARANCE,
+};
+
+function describeNotification(notification: Notification, { t }: TextContext): Destination {
+  const type = notification.type as BreakdownNotificationType;
+  const { regNo, issueType, helperName, etaNote, text } = notification.parameters;
+  const isAboutHelper = type === 'breakdownDispatched' || type === 'breakdownHelperChanged';
+  const details = isAboutHelper
+    ? joinDetails(`${helperName}`, `${etaNote}`)
+    : t(`fleet.issues.${issueType as IssueType}`);
+  return {
+    ...NOTIFICATION_APPEARANCES[type],
+    title: t(`fleet.notifications.${type}`, { replace: notification.parameters }),
+    subtitle: joinDetails(`${regNo}`, text ? `“${text}”` : details),
+    href: `/breakdowns/${notification.recordId}`,
   };
 }
 
@@ -84,14 +94,7 @@ export const fleetModule: AppModule = {
   getHomeTiles,
   getAttentionItems,
   notifications: {
-    breakdownReported: createDescriber(BREAKDOWN_APPEARANCES.Reported),
-    breakdownAcknowledged: createDescriber(BREAKDOWN_APPEARANCES.Acknowledged),
-    breakdownDispatched: createDescriber(BREAKDOWN_APPEARANCES.Dispatched),
-    breakdownHelperChanged: createDescriber(BREAKDOWN_APPEARANCES.Dispatched),
-    breakdownResolved: createDescriber(BREAKDOWN_APPEARANCES.Resolved),
-    breakdownClosed: createDescriber(MODULE_APPEARANCE),
-    breakdownWithdrawn: createDescriber(MODULE_APPEARANCE),
-    breakdownMessage: createDescriber(MODULE_APPEARANCE),
+    ...Object.fromEntries(Object.keys(NOTIFICATION_APPEARANCES).map((type) => [type, describeNotification])),
     vehicleReleased: ({ parameters }, { t }) => ({
       ...MODULE_APPEARANCE,
       title: t('fleet.notifications.vehicleReleased'),
