@@ -2,8 +2,16 @@ import { adminModule } from '@/features/admin/module';
 import { dashboardModule } from '@/features/dashboard/module';
 import { fleetModule } from '@/features/fleet/module';
 import { grievancesModule } from '@/features/grievances/module';
+import { inspectionsModule } from '@/features/inspections/module';
 import { leaveModule } from '@/features/leave/module';
 import type { AppModule } from '@/features/modules/types';
 
 /** Home shows the tiles in this order. */
-export const MODULES: AppModule[] = [grievancesModule, leaveModule, fleetModule, dashboardModule, adminModule];
+export const MODULES: AppModule[] = [
+  grievancesModule,
+  inspectionsModule,
+  leaveModule,
+  fleetModule,
+  dashboardModule,
+  adminModule,
+];

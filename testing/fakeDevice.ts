@@ -69,6 +69,7 @@ export function createFakeDevice() {
     location: {
       getFix: jest.fn(async () => ({ status: 'found', fix: { lat: 23.28, lng: 79.69, accuracyMetres: 8 } })),
     },
+    pdf: { createPdf: jest.fn(async () => 'file:///report.pdf') },
     photos: createPhotoLibrary(),
     DatePicker: jest.fn(() => null),
     createId: randomUUID,

@@ -3,6 +3,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { pickDocument } from './documents';
 import { fileSharing } from './files';
 import { locationProvider } from './location';
+import { pdfPrinter, renamePdfDownloads } from './pdf';
 import { photoLibrary } from './photos';
 
 const storage: KeyValueStorage = {
@@ -24,9 +25,10 @@ const network: NetworkMonitor = {
 export const browserDevice: DeviceServices = {
   storage,
   secureStorage: storage,
-  files: fileSharing,
+  files: renamePdfDownloads(fileSharing),
   network,
   location: locationProvider,
+  pdf: pdfPrinter,
   photos: photoLibrary,
   DatePicker: BrowserDatePicker,
   createId: () => crypto.randomUUID(),

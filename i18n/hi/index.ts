@@ -7,6 +7,7 @@ export * from './errors';
 export * from './fleet';
 export * from './grievances';
 export * from './home';
+export * from './inspections';
 export * from './imports';
 export * from './leave';
 export * from './location';

@@ -91,6 +91,13 @@ export interface FileSharing {
   shareLocalFile(uri: string, file: SharedFile): Promise<void>;
 }
 
+export const PDF_MARGIN_POINTS = 36;
+
+export interface PdfPrinter {
+  /** Renders a self-contained document on A4 pages, and returns the URI of a temporary file. */
+  createPdf(html: string): Promise<string>;
+}
+
 /** Dates are `YYYY-MM-DD`. The picker is open while it is mounted. */
 export interface DatePickerProps {
   label: string;
@@ -110,6 +117,7 @@ export interface DeviceServices {
   location: LocationProvider;
   /** Absent where map tiles cannot be shown. */
   TileMap?: ComponentType<MapProps>;
+  pdf: PdfPrinter;
   photos: PhotoLibrary;
   DatePicker: ComponentType<DatePickerProps>;
   createId(): string;

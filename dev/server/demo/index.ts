@@ -2,6 +2,7 @@ import type { Services } from '../../../server/src/context.ts';
 import { seedFleet } from './fleet.ts';
 import { seedGrievances } from './grievances.ts';
 import { seedLeave } from './leave.ts';
+import { seedInspections } from './inspections.ts';
 import { seedStaff } from './staff.ts';
 
 /** Creates every record through the real services, with dates relative to now. */
@@ -10,4 +11,5 @@ export async function seedDemoData(services: Services): Promise<void> {
   seedFleet(directorate);
   await seedGrievances(directorate);
   seedLeave(directorate);
+  await seedInspections(directorate);
 }

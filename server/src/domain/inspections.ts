@@ -8,6 +8,8 @@ export const INSPECTION_REMARKS_LENGTH: LengthLimit = { min: 0, max: 2000 };
 export const MAX_TEMPLATE_ITEM_COUNT = 40;
 /** A template's items and those that the inspector adds. */
 export const MAX_CHECKLIST_ITEM_COUNT = 60;
+/** How many of an inspector's Scheduled inspections the phone keeps offline, earliest first. */
+export const MAX_SCHEDULE_LENGTH = 200;
 
 export type ResultCounts = Record<(typeof CHECKLIST_RESULTS)[number], number>;
 

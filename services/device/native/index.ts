@@ -10,6 +10,7 @@ import { locationProvider } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMap } from './NativeMap';
 import { createNetworkMonitor } from './network';
+import { pdfPrinter } from './pdf';
 import { photoLibrary } from './photos';
 import { secureStorage } from './secureStorage';
 
@@ -22,6 +23,7 @@ export function createNativeDevice(config: AppConfig): DeviceServices {
     location: locationProvider,
     // Google's map view crashes when it mounts without a key. Apple's needs none.
     TileMap: Platform.OS === 'ios' || config.hasAndroidMapsKey ? NativeMap : undefined,
+    pdf: pdfPrinter,
     photos: photoLibrary,
     DatePicker: NativeDatePicker,
     createId: randomUUID,

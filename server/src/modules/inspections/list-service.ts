@@ -1,5 +1,6 @@
 import type { RequestContext } from '../../context.ts';
 import { mapPage, type Page } from '../../database/paging.ts';
+import { MAX_SCHEDULE_LENGTH } from '../../domain/inspections.ts';
 import { toLocalDate } from '../../time-zone.ts';
 import { searchOfficials } from '../users/official-queries.ts';
 import type { Official } from '../users/schemas.ts';
@@ -16,8 +17,6 @@ import type {
   InspectionSummary,
 } from './schemas.ts';
 import { listOfficeSites } from './site-queries.ts';
-
-const MAX_SCHEDULE_LENGTH = 200;
 
 export function listInspections(context: RequestContext, query: InspectionQuery): Page<InspectionSummary> {
   return mapPage(selectInspectionPage(context, query), (row) => toInspectionSummary(context, row));

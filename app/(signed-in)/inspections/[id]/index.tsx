@@ -1,0 +1,1 @@
+export { InspectionDetailScreen as default } from '@/features/inspections/screens/InspectionDetailScreen';

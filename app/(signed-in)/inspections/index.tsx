@@ -1,0 +1,1 @@
+export { InspectionListScreen as default } from '@/features/inspections/screens/InspectionListScreen';

@@ -1,0 +1,1 @@
+export { NewInspectionScreen as default } from '@/features/inspections/screens/NewInspectionScreen';

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowFrame } from '@/components/display/ListRow';
+import { Text } from '@/components/display/Text';
+import { Column, Row } from '@/components/layout/Stack';
+import { useProfile } from '@/features/auth/useProfile';
+import { SyncChip } from '@/features/outbox/SyncChip';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { InspectionSummary } from '@/services/api/generated';
+import { joinDetails } from '@/utils/text';
+import type { QueuedRow } from '../useInspectionList';
+import { InspectionStatusChip } from './InspectionStatusChip';
+import { ScoreRing } from './ScoreRing';
+
+interface RowLayoutProps {
+  id: string;
+  siteName: string;
+  details: string;
+  chip: ReactNode;
+  date: string | undefined;
+  /** Undefined hides the ring. */
+  score: number | null | undefined;
+  isPending?: boolean;
+}
+
+function RowLayout({ id, siteName, details, chip, date, score, isPending }: RowLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatWeekdayDate, getToday } = useDateFormatter();
+  return (
+    <RowFrame isPending={isPending} onPress={() => router.push(`/inspections/${id}`)}>
+      <Row gap="md">
+        <Column gap="xxs" isFlexible>
+          <Row isWrapping>
+            {chip}
+            {date ? (
+              <Text variant="bodySmall" weight="medium" color="textSecondary">
+                {date === getToday() ? t('common.today') : formatWeekdayDate(date)}
+              </Text>
+            ) : null}
+          </Row>
+          <Text variant="titleSmall" numberOfLines={2}>
+            {siteName}
+          </Text>
+          <Text variant="bodySmall" color="textTertiary">
+            {details}
+          </Text>
+        </Column>
+        {score !== undefined && <ScoreRing score={score} size="row" />}
+      </Row>
+    </RowFrame>
+  );
+}
+
+export const InspectionRow = memo(function InspectionRow({ inspection }: { inspection: InspectionSummary }): ReactNode {
+  const { id, siteName, siteType, inspectorId, inspectorName, followUpOf, completedAt } = inspection;
+  const { t } = useTranslation();
+  const { toDate } = useDateFormatter();
+  const isOwn = inspectorId === useProfile().id;
+  return (
+    <RowLayout
+      id={id}
+      siteName={siteName}
+      details={joinDetails(
+        t(`inspections.siteTypes.${siteType}`),
+        followUpOf && t('inspections.followUp'),
+        isOwn ? t('common.you') : inspectorName,
+      )}
+      chip={<InspectionStatusChip inspection={inspection} />}
+      date={completedAt ? toDate(completedAt) : inspection.scheduledDate}
+      score={completedAt ? inspection.complianceScore : undefined}
+    />
+  );
+});
+
+export function QueuedInspectionRow({ row }: { row: QueuedRow }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowLayout
+      isPending
+      id={row.id}
+      siteName={row.siteName}
+      details={t(row.complianceScore === undefined ? 'inspections.queuedInspection' : 'inspections.queuedFindings')}
+      chip={<SyncChip status={row.status} />}
+      date={row.scheduledDate}
+      score={row.complianceScore}
+    />
+  );
+}

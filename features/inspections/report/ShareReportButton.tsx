@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import ShareLine from 'react-native-remix-icon/src/icons/ShareLine';
+import { showErrorToast, showToast } from '@/components/feedback/toast';
+import { Button } from '@/components/forms/Button';
+import { selectOwnItems } from '@/features/outbox/outboxSlice';
+import { photoKind, type PhotoPayload } from '@/features/outbox/photoKind';
+import { SYNC_APPEARANCES } from '@/features/outbox/SyncChip';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { Language } from '@/i18n';
+import type { Inspection } from '@/services/api/generated';
+import { useServices } from '@/services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { shareReport } from './shareReport';
+
+export function ShareReportButton({ inspection }: { inspection: Inspection }): ReactNode {
+  const { t, i18n } = useTranslation();
+  const dispatch = useAppDispatch();
+  const dates = useDateFormatter();
+  const language = i18n.language as Language;
+  const organisationName = useServices().config.organisationName[language];
+  const [isBusy, setIsBusy] = useState(false);
+  const hasQueuedPhotos = useAppSelector(selectOwnItems).some(
+    ({ kind, payload }) => kind === photoKind.name && (payload as PhotoPayload).recordId === inspection.id,
+  );
+
+  async function sharePdf(): Promise<void> {
+    if (hasQueuedPhotos) return showToast({ ...SYNC_APPEARANCES.queued, message: t('inspections.photosPending') });
+    setIsBusy(true);
+    const error = await dispatch(shareReport(inspection, { t, dates, language, organisationName }));
+    setIsBusy(false);
+    if (error) showErrorToast(error);
+  }
+
+  return <Button icon={ShareLine} label={t('inspections.sharePdf')} isBusy={isBusy} onPress={sharePdf} />;
+}

@@ -1,0 +1,79 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createProblem } from '@/testing/fakeServer';
+import { buildInspection } from '@/testing/inspections';
+import { advanceScreenTime, prepareApp } from '@/testing/renderApp';
+
+const FINDINGS_LINE = 'POST /inspections/inspection-1/findings';
+const TEMPLATE = { id: 'quarry', siteType: 'quarry', items: [{ item: 'Fenced', hindiItem: 'बाड़ लगी है' }] };
+
+async function pressControl(role: 'button' | 'radio', name: string) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceScreenTime();
+}
+
+async function prepareInspector(fields = {}) {
+  const app = await prepareApp({ permissions: ['inspections.manage'] });
+  app.server.respond('GET /checklist-templates', { body: { items: [TEMPLATE], nextCursor: null } });
+  app.server.respond('GET /inspections/inspection-1', { body: buildInspection(fields) });
+  app.server.respond(FINDINGS_LINE, () => new Promise(() => undefined));
+  return { ...app, openForm: () => app.openScreen('/inspections/inspection-1/findings') };
+}
+
+it('sends nothing while an item has no answer', async () => {
+  const app = await prepareInspector();
+  await app.openForm();
+
+  await pressControl('button', 'Complete inspection');
+
+  expect(screen.getByText('1 checklist item has no answer')).toBeOnTheScreen();
+  expect(app.server.listRequests(FINDINGS_LINE)).toEqual([]);
+});
+
+it('sends both texts of each item and the position', async () => {
+  const app = await prepareInspector();
+  await app.openForm();
+  await pressControl('radio', 'Fail');
+
+  await pressControl('button', 'Complete inspection');
+
+  expect(app.server.listRequests(FINDINGS_LINE)[0].body).toMatchObject({
+    checklist: [{ item: 'Fenced', hindiItem: 'बाड़ लगी है', result: 'fail' }],
+    lat: 23.28,
+    lng: 79.69,
+    accuracyMetres: 8,
+  });
+});
+
+it('completes without a position when location is denied', async () => {
+  const app = await prepareInspector();
+  app.device.location.getFix.mockResolvedValue({ status: 'denied' });
+  await app.openForm();
+  await pressControl('radio', 'Pass');
+
+  await pressControl('button', 'Complete inspection');
+
+  expect(app.server.listRequests(FINDINGS_LINE)[0].body).not.toHaveProperty('lat');
+});
+
+it('keeps the answers when the server refuses', async () => {
+  const app = await prepareInspector();
+  app.server.respond(FINDINGS_LINE, createProblem(403, 'FORBIDDEN'));
+  await app.openForm();
+  await pressControl('radio', 'Pass');
+
+  await pressControl('button', 'Complete inspection');
+
+  expect(screen.getByText('You do not have access')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Pass' })).toBeChecked();
+});
+
+it.each([
+  [{ inspectorId: 'anjali' }, 'You do not have access'],
+  [{ status: 'Completed' }, 'This inspection is complete'],
+])('shows no form for %j', async (fields, expectedText) => {
+  const app = await prepareInspector(fields);
+
+  await app.openForm();
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
