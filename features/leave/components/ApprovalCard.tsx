@@ -6,7 +6,7 @@ import type { LeaveApproval } from '@/services/api/generated';
 import { useLatestRequest } from '../useLatestRequest';
 import { ApprovalImpact } from './ApprovalImpact';
 import { DecisionActions } from './DecisionActions';
-import { RemarkBubble } from './LeaveRow';
+import { RemarkBubble } from './RemarkBubble';
 import { RequestSummary } from './RequestSummary';
 
 export const ApprovalCard = memo(function ApprovalCard(props: { request: LeaveApproval }): ReactNode {

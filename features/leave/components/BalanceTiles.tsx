@@ -11,7 +11,7 @@ import { createStyleHook, useTheme } from '@/theme/ThemeContext';
 import { joinDetails } from '@/utils/text';
 
 const TILE_TONES: Tone[] = ['primary', 'accent', 'success', 'secondary', 'warning', 'neutral'];
-const MIN_TILE_WIDTH = 104;
+const MIN_TILE_WIDTH = 100;
 
 function BalanceTile({ balance, tone }: { balance: LeaveBalance; tone: Tone }): ReactNode {
   const { t } = useTranslation();

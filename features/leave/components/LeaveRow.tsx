@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Bubble } from '@/components/display/Bubble';
 import { RowFrame } from '@/components/display/ListRow';
 import { Text } from '@/components/display/Text';
 import { Column, Row } from '@/components/layout/Stack';
@@ -19,6 +18,7 @@ import { useLatestRequest } from '../useLatestRequest';
 import { CancelAction } from './CancelAction';
 import { DATE_BADGE_WIDTH, DateBadge } from './DateBadge';
 import { LeaveStatusChip } from './LeaveStatusChip';
+import { RemarkBubble } from './RemarkBubble';
 
 interface RowContentProps {
   leave: DescribedLeave;
@@ -43,15 +43,6 @@ function RowContent({ leave, chip, children }: RowContentProps): ReactNode {
         {children}
       </Column>
     </Row>
-  );
-}
-
-export function RemarkBubble({ remark }: { remark: string | null }): ReactNode {
-  if (!remark) return null;
-  return (
-    <Bubble>
-      <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>{`“${remark}”`}</Text>
-    </Bubble>
   );
 }
 

@@ -11,7 +11,7 @@ import {
   selectOwnRows,
   selectPendingRows,
 } from './list-queries.ts';
-import { toLeaveApproval, toLeaveSummary } from './presentation.ts';
+import { listRelevantAbsences, toLeaveApproval, toLeaveSummary } from './presentation.ts';
 import { listPendingRequests, type LeaveRow } from './queries.ts';
 import type {
   ApprovalOverview,
@@ -42,7 +42,8 @@ function getDecidedPage({ database, config, user, now }: RequestContext, page: P
 
 export function listLeaveApprovals(context: RequestContext, query: ApprovalQuery): Page<LeaveApproval> {
   const page = query.view === 'decided' ? getDecidedPage(context, query) : getPendingPage(context, query);
-  return mapPage(page, (row) => toLeaveApproval(context, row));
+  const absences = listRelevantAbsences(context, page.items);
+  return mapPage(page, (row) => toLeaveApproval(context, row, absences));
 }
 
 /** Counts the Pending requests that the caller can decide, which is the length of their approvals list. */
