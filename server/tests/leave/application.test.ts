@@ -84,9 +84,9 @@ describe('applying for leave', () => {
     expect((await sendApplication('2027-02-08', '2027-02-08', {}, approver).expect(422)).body.code).toBe('NO_APPROVER');
   });
 
-  it('refuses a user whose approver was deactivated', async () => {
-    const { admin, approver, sendApplication } = await startLeaveOffice();
-    await admin.patch(`/admin/users/${approver.id}`, { active: false }).expect(200);
+  it('refuses a user whose approver is inactive', async () => {
+    const { server, approver, sendApplication } = await startLeaveOffice();
+    server.services.database.run('UPDATE users SET active = 0 WHERE id = @id', approver);
 
     expect((await sendApplication('2027-02-08', '2027-02-08').expect(422)).body.code).toBe('NO_APPROVER');
   });

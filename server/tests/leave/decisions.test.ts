@@ -210,6 +210,15 @@ describe('a change of approver', () => {
     await approver.post(`${path}/approve`).expect(403);
   });
 
+  it("moves Pending requests to a deactivated approver's successor", async () => {
+    const { server, admin, approver, id } = await startWithRequest();
+    const successor = server.addUser(['official']);
+
+    await admin.patch(`/admin/users/${approver.id}`, { active: false, successorId: successor.id }).expect(200);
+
+    expect(await listIds(successor, '/leave-approvals')).toEqual([id]);
+  });
+
   it('leaves Pending requests with the previous approver when there is no new one', async () => {
     const { admin, approver, employee, id } = await startWithRequest();
 

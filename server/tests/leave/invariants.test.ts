@@ -23,7 +23,7 @@ const SUNDAYS = ['2026-12-20', '2026-12-27', '2027-01-03', '2027-01-10', '2027-0
 
 const applicationArbitrary = fc.record({
   type: fc.constant('apply' as const),
-  leaveTypeIndex: fc.nat(1),
+  isMedical: fc.boolean(),
   startDate: fc.constantFrom(...DATES.slice(0, -7)),
   extraDayCount: fc.nat(7),
   halfDay: fc.boolean(),
@@ -74,14 +74,14 @@ function assertInvariants(requester: RequestContext, holidayDates: string[]) {
 
 it('keeps every balance consistent through random sequences of operations', async () => {
   const { server, employee, approver, leaveTypeId, addLeaveType } = await startLeaveOffice();
-  const leaveTypeIds = [leaveTypeId, await addLeaveType({ name: 'Medical leave' })];
+  const medicalTypeId = await addLeaveType({ name: 'Medical leave' });
   const actAs = (user: TestUser) => ({
     ...server.getContext(),
     user: { ...user, permissions: getPermissions(user.roles) },
   });
   const [requester, decider] = [actAs(employee), actAs(approver)];
   for (const year of YEARS) {
-    for (const id of leaveTypeIds) {
+    for (const id of [leaveTypeId, medicalTypeId]) {
       setBalance(decider, { userId: employee.id, leaveTypeId: id, year, quota: 8, openingUsedDays: OPENING_USED_DAYS });
     }
   }
@@ -91,7 +91,7 @@ it('keeps every balance consistent through random sequences of operations', asyn
     if (step.type === 'apply') {
       return createLeaveRequest(requester, {
         clientId: randomUUID(),
-        leaveTypeId: leaveTypeIds[step.leaveTypeIndex]!,
+        leaveTypeId: step.isMedical ? medicalTypeId : leaveTypeId,
         startDate: step.startDate,
         endDate: addDays(step.startDate, step.extraDayCount),
         halfDay: step.halfDay && step.extraDayCount === 0,
