@@ -21,7 +21,7 @@ export function normalizeCode(code: string): string {
   return normalizeDigits(normalizeText(code.replace(ZERO_WIDTH_PATTERN, ''))).toUpperCase();
 }
 
-/** Returns the uniqueness key of a name: letter case and repeated white space are ignored. */
+/** Returns the uniqueness key of a name: letter case, repeated white space and autocorrected punctuation are ignored. */
 export function toNameKey(name: string): string {
-  return normalizeCode(name).replace(/\s+/g, ' ');
+  return normalizeCode(name).replace(/\s+/g, ' ').replace(/[‘’]/g, "'").replace(/[–—]/g, '-');
 }

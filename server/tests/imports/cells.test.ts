@@ -85,6 +85,7 @@ describe('numbers', () => {
     ['1.375,5', 1375.5],
     ['1,23,456', 123456],
     ['−3', -3],
+    ['2.458E+01', 24.58],
     [20.400000000000002, 20.4],
     ['1,375', 'AMBIGUOUS_NUMBER'],
     ['12 13', 'INVALID_NUMBER'],
@@ -100,6 +101,9 @@ describe('codes', () => {
     ["'007", '007'],
     ['dgm-१२\u200B', 'DGM-12'],
     [999999999999999, '999999999999999'],
+    ['DGM–12', 'DGM-12'],
+    ['10420.0', '10420'],
+    ['1912027011000012288.0', 'ROUNDED_NUMBER'],
     ['1.91E+18', 'ROUNDED_NUMBER'],
     [1e15, 'ROUNDED_NUMBER'],
     [new Date('2027-01-02'), 'UNEXPECTED_DATE'],
@@ -114,6 +118,7 @@ describe('text', () => {
     ['=1+1', '=1+1'],
     ['??? ?????', 'GARBLED_TEXT'],
     ['à¤†à¤¶à¤¾', 'GARBLED_TEXT'],
+    ['\u001B[32mAsha', 'GARBLED_TEXT'],
     ['#N/A', 'FORMULA_ERROR'],
   ])('reads %j as %s', (cell, expected) => {
     expect(getCause(() => readText(cell))).toBe(expected);

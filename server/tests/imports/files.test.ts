@@ -38,6 +38,7 @@ describe('CSV', () => {
     ['Name,District\nMining Office, Katni,Katni', { row: 2, cause: 'TOO_MANY_CELLS' }],
     ['Name,District\n"Katni,Katni\nRewa,Rewa', { row: 2, cause: 'UNBALANCED_QUOTE' }],
     ['Name,District\nKatni,Katni\nKATNI,Rewa', { row: 3, column: 'Name', cause: 'DUPLICATE', otherRow: 2 }],
+    ["Name,District\nDirector's,Katni\nDirector’s,Rewa", { row: 3, column: 'Name', cause: 'DUPLICATE' }],
     ['Name,District\nKatni,', { row: 2, column: 'District', cause: 'REQUIRED' }],
     ['Name,District,Lat\nKatni,Katni,91', { row: 2, column: 'Lat', cause: 'TOO_LARGE', limit: 90 }],
   ])('reports the error in %j', async (text, expected) => {

@@ -7,11 +7,12 @@ export type Cell = string | number | Date;
 // Spreadsheets keep 15 significant digits.
 const MAX_EXACT_NUMBER = 1e15 - 1;
 const SCIENTIFIC_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$/;
-// A replacement character, Hindi saved in a Western code page, or UTF-8 that was read in one and saved again.
-const GARBLED_PATTERN = /\uFFFD|\?\?|à[¤¥]|â€|Ã[\u0080-\u00BF]/;
+// A control or replacement character, Hindi saved in a Western code page, or UTF-8 that was read in one.
+const GARBLED_PATTERN = /\p{Cc}|\uFFFD|\?\?|à[¤¥]|â€|Ã[\u0080-\u00BF]/u;
 const FORMULA_ERROR_PATTERN = /^#(?:N\/A|(?:REF|VALUE|NUM|NULL|DIV\/0)!|NAME\?|#+)$/;
 // `="007"` and `'007` are how people stop a spreadsheet from reading a code as a number.
 const TEXT_MARKER_PATTERN = /^="(.*)"$|^'(.*)$/;
+const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
 const PLACEHOLDER_PATTERN = /^(?:[-–—]+|n\.?\/?a\.?|nil|none|null|nan)$/i;
 const INVISIBLE_EDGE_PATTERN = /^[\s\u200B-\u200F\u2060]+|[\u200B-\u200F\u2060]$/g;
 
@@ -38,9 +39,17 @@ export function readText(cell: Cell): string {
   return text;
 }
 
+/** Returns the text in upper case, with ASCII digits and hyphens. */
+export function readSymbols(cell: Cell): string {
+  return normalizeCode(readText(cell).replace(TEXT_MARKER_PATTERN, '$1$2')).replace(DASH_PATTERN, '-');
+}
+
 export function readCode(cell: Cell): string {
-  const code = normalizeCode(readText(cell).replace(TEXT_MARKER_PATTERN, '$1$2'));
-  if (SCIENTIFIC_PATTERN.test(code) || (typeof cell === 'number' && cell > MAX_EXACT_NUMBER)) {
+  const text = readSymbols(cell);
+  // A program that holds a code as a floating-point number writes it as 1042.0.
+  const code = text.replace(/^(\d+)\.0+$/, '$1');
+  const isNumeric = typeof cell === 'number' || code !== text;
+  if (SCIENTIFIC_PATTERN.test(code) || (isNumeric && Number(code) > MAX_EXACT_NUMBER)) {
     throw new CellError('ROUNDED_NUMBER');
   }
   return code;

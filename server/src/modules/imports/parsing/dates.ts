@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time.ts';
 import { CellError } from '../row-errors.ts';
-import { readCode, type Cell } from './cells.ts';
+import { readSymbols, type Cell } from './cells.ts';
 
 const MONTH_NAMES = [
   ['JANUARY', 'जनवरी'],
@@ -21,6 +21,10 @@ const MIN_YEAR = 1990;
 const MAX_YEAR = 2099;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 const INDIA_OFFSET_MS = 330 * MINUTE_MS;
+// Every zone changes its offset on a quarter of an hour.
+const OFFSET_CHANGE_STEP_MS = 15 * MINUTE_MS;
+
+const zoneOffsets = new Map<string, number>();
 
 const SERIAL_PATTERN = /^\d{5}(?:\.\d+)?$/;
 const WEEKDAY_PATTERN = /\(?(?:\b(?:MON|TUE|WED|THU|FRI|SAT|SUN)[A-Z]*|[\u0900-\u097F]+वार)\)?/;
@@ -36,7 +40,7 @@ interface WallClock {
 }
 
 function findMonth(word: string): number {
-  return word.length < 2 ? 0 : MONTH_NAMES.findIndex((names) => names.some((name) => isAbbreviation(word, name))) + 1;
+  return MONTH_NAMES.findIndex((names) => names.some((name) => isAbbreviation(word, name))) + 1;
 }
 
 function isAbbreviation(word: string, name: string): boolean {
@@ -48,7 +52,7 @@ function splitDate(text: string): string[] {
     .replace(WEEKDAY_PATTERN, '')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
     .replace(/(?<=\d)(?:ST|ND|RD|TH)\b/, '')
-    .split(/[\s,./–-]+|(?<=\d)(?=[A-Z])|(?<=[A-Z])(?=\d)/)
+    .split(/[\s,./-]+|(?<=\d)(?=[A-Z])|(?<=[A-Z])(?=\d)/)
     .filter(Boolean);
 }
 
@@ -56,11 +60,9 @@ function parseDate(text: string): number {
   const parts = splitDate(text);
   const [first = '', second = '', third = ''] = parts;
   const isYearFirst = /^\d{4}$/.test(first);
-  const [yearText, monthText, dayText] = isYearFirst
-    ? [first, second, third]
-    : /^\d/.test(first)
-      ? [third, second, first]
-      : [third, first, second];
+  const [yearText, otherEndText] = isYearFirst ? [first, third] : [third, first];
+  const startsWithMonthName = !/^\d/.test(first);
+  const [monthText, dayText] = startsWithMonthName ? [first, second] : [second, otherEndText];
   if (parts.length !== 3 || !/^(?:\d\d){1,2}$/.test(yearText) || !/^\d\d?$/.test(dayText)) {
     throw new CellError('INVALID_DATE');
   }
@@ -106,17 +108,18 @@ function parseWallClock(text: string): WallClock {
 }
 
 function readWallClock(cell: Cell): WallClock {
-  const wallClock =
-    cell instanceof Date
-      ? fromSpreadsheetTime(cell.getTime())
-      : parseWallClock(typeof cell === 'number' ? String(cell) : readCode(cell));
+  const wallClock = cell instanceof Date ? fromSpreadsheetTime(cell.getTime()) : parseWallClock(readSymbols(cell));
   const year = new Date(wallClock.timeMs).getUTCFullYear();
   if (!(year >= MIN_YEAR && year <= MAX_YEAR)) throw new CellError('INVALID_DATE');
   return wallClock;
 }
 
+/** Caches the offset, because a lookup costs more than the rest of a cell. */
 function getZoneOffsetMs(timeZone: string, timeMs: number): number {
-  return tzOffset(timeZone, new Date(timeMs)) * MINUTE_MS;
+  const key = `${timeZone} ${Math.floor(timeMs / OFFSET_CHANGE_STEP_MS)}`;
+  const offsetMs = zoneOffsets.get(key) ?? tzOffset(timeZone, new Date(timeMs)) * MINUTE_MS;
+  zoneOffsets.set(key, offsetMs);
+  return offsetMs;
 }
 
 function toInstant({ timeMs, offsetMs }: WallClock, timeZone: string): string {

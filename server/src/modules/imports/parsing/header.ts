@@ -19,7 +19,7 @@ const ALIASES: Record<string, string[]> = {
   roles: ['role', 'भूमिका'],
   checkpost: ['checkpost name', 'चेकपोस्ट'],
   vehicle: ['vehicle no', 'vehicle reg no', 'वाहन'],
-  approver: ['approver employee code', 'अनुमोदक कोड'],
+  approver: ['approver employee code', 'स्वीकृतकर्ता कोड'],
   date: ['दिनांक', 'तारीख'],
   year: ['वर्ष'],
   used: ['used days', 'days used'],

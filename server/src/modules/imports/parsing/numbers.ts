@@ -1,7 +1,7 @@
 import { CellError } from '../row-errors.ts';
-import { readCode, type Cell } from './cells.ts';
+import { readSymbols, type Cell } from './cells.ts';
 
-const POINT_DECIMAL_PATTERN = /^(?:\d+\.?\d*|\.\d+)$/;
+const POINT_DECIMAL_PATTERN = /^(?:\d+\.?\d*|\.\d+)(?:E[-+]?\d\d?)?$/;
 const COMMA_DECIMAL_PATTERN = /^\d*,\d+$|^[1-9]\d{0,2}(?:\.\d{3})+,\d+$/;
 // Western (123,456) or Indian (1,23,456) grouping.
 const GROUPED_PATTERN = /^[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}(?:\.\d+)?$/;
@@ -19,8 +19,8 @@ function parseMagnitude(digits: string): number {
 export function readNumber(cell: Cell, unitPattern?: RegExp): number {
   // The binary fraction of a computed cell, as in 20.400000000000002, is not part of what the sheet shows.
   if (typeof cell === 'number') return Number(cell.toPrecision(15));
-  const code = readCode(cell);
-  const text = (unitPattern ? code.replace(unitPattern, '') : code).trim();
-  const magnitude = parseMagnitude(text.replace(/^[-−+]/, ''));
-  return /^[-−]/.test(text) ? -magnitude : magnitude;
+  const symbols = readSymbols(cell);
+  const text = (unitPattern ? symbols.replace(unitPattern, '') : symbols).trim();
+  const magnitude = parseMagnitude(text.replace(/^[-+]/, ''));
+  return text.startsWith('-') ? -magnitude : magnitude;
 }
