@@ -20,28 +20,27 @@ function needsUpdate(storedRow: PassRow, row: PassRow): boolean {
 }
 
 /**
- * Upserts `passes` by `passNo` in one transaction. It validates nothing: each pass must already have the normalized
- * form that `passFieldsSchema` yields. A pass without `status` keeps its stored one, or starts as Active.
+ * Upserts `pass` by `passNo`. It validates nothing: the pass must already have the normalized form that
+ * `passFieldsSchema` yields. A pass without `status` keeps its stored one, or starts as Active.
  */
-export function upsertPasses(
-  { database, now }: OperationContext,
-  passes: PassFields[],
+export function upsertPass(
+  { database }: OperationContext,
+  pass: PassFields,
   { isDryRun = false }: { isDryRun?: boolean } = {},
-): PassUpsertCounts {
-  return database.runInTransaction(() => {
+): 'created' | 'updated' | 'unchanged' {
+  const storedRow = findPassRow(database, pass.passNo);
+  const status = pass.status ?? storedRow?.status ?? 'Active';
+  const row = { ...pass, status, quantityKg: toKilograms(pass.quantityTonnes) };
+  if (storedRow && !needsUpdate(storedRow, row)) return 'unchanged';
+  if (!isDryRun) replacePassRow(database, row);
+  return storedRow ? 'updated' : 'created';
+}
+
+export function upsertPasses(context: OperationContext, passes: PassFields[]): PassUpsertCounts {
+  return context.database.runInTransaction(() => {
     const counts = { createdCount: 0, updatedCount: 0, unchangedCount: 0 };
-    for (const pass of passes) {
-      const storedRow = findPassRow(database, pass.passNo);
-      const status = pass.status ?? storedRow?.status ?? 'Active';
-      const row = { ...pass, status, quantityKg: toKilograms(pass.quantityTonnes) };
-      if (storedRow && !needsUpdate(storedRow, row)) {
-        counts.unchangedCount += 1;
-        continue;
-      }
-      counts[storedRow ? 'updatedCount' : 'createdCount'] += 1;
-      if (!isDryRun) replacePassRow(database, row);
-    }
-    if (!isDryRun && passes.length > 0) updateLastIntakeTime(database, now);
+    for (const pass of passes) counts[`${upsertPass(context, pass)}Count`] += 1;
+    if (passes.length > 0) updateLastIntakeTime(context.database, context.now);
     return counts;
   });
 }

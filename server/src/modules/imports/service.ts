@@ -12,7 +12,7 @@ import { parseInChildProcess } from './parser-process.ts';
 import { unpackRows } from './parsing/batches.ts';
 import type { RowValues } from './parsing/row-formats.ts';
 import type { ImportResult } from './schemas.ts';
-import { runInShortTransactions } from './transactions.ts';
+import { runInTimeSlices } from './transactions.ts';
 import { validateRows, type ImportJob } from './validation.ts';
 
 export interface ImportProgress {
@@ -34,13 +34,13 @@ async function saveRows<Kind extends ImportKind>(
   context: OperationContext,
   { file, importer, onProgress }: ImportJob<Kind>,
 ): Promise<void> {
-  await runInShortTransactions(context.database, {
+  await runInTimeSlices(context.database, {
     items: unpackRows<RowValues<Kind>>(file.batches),
     processItem: ({ values }) => importer.applyRow(context, values),
     onProgress,
   });
   if (!importer.linkRow) return;
-  await runInShortTransactions(context.database, {
+  await runInTimeSlices(context.database, {
     items: unpackRows<RowValues<Kind>>(file.batches),
     processItem: ({ values }) => importer.linkRow?.(context, values),
   });
@@ -63,14 +63,17 @@ async function runImport(context: OperationContext, request: ImportRequest): Pro
   // React Native percent-encodes the name of an uploaded file.
   const targetLabel = normalizeText(querystring.unescape(request.file.name));
   try {
-    await saveRows(context, createJob('saving'));
+    if (result.createdCount + result.updatedCount > 0) await saveRows(context, createJob('saving'));
   } catch (error) {
     context.logger.error({ err: error }, 'Import interrupted');
     recordAuditEvent(context, { action: 'import.interrupted', targetLabel, details: { kind } });
     throw new ProblemError('IMPORT_INTERRUPTED', 'Only part of the file was saved. Import it again to save the rest.');
   }
   const { ignoredColumns, ...counts } = result;
-  recordAuditEvent(context, { action: 'import.completed', targetLabel, details: { kind, ...counts } });
+  context.database.runInTransaction(() => {
+    importer.completeImport?.(context);
+    recordAuditEvent(context, { action: 'import.completed', targetLabel, details: { kind, ...counts } });
+  });
   return result;
 }
 

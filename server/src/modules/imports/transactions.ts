@@ -1,16 +1,18 @@
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import type { Database } from '../../database/database.ts';
 
-const TRANSACTION_DURATION_MS = 20;
+const TIME_SLICE_MS = 20;
 // SQLite's lock is not fair: a writer in another process polls for it, and gets it only during a pause.
-const PAUSE_MS = 8;
+const LOCK_PAUSE_MS = 8;
 
 const ROLLBACK_SIGNAL = new Error('The trial transaction is rolled back.');
 
-interface TransactionRun<Item> {
+interface SlicedRun<Item> {
   items: Iterator<Item>;
+  /** Takes no write lock. */
+  isReadOnly?: boolean;
   processItem(item: Item): void;
-  /** Receives the number of items so far, after each transaction. */
+  /** Receives the number of items so far, after each time slice. */
   onProgress?(itemCount: number): void;
 }
 
@@ -26,13 +28,13 @@ export function runTrial(database: Database, operation: () => void): void {
   }
 }
 
-/** Processes `items` in short transactions, so that neither the event loop nor the write lock is held for long. */
-export async function runInShortTransactions<Item>(database: Database, run: TransactionRun<Item>): Promise<void> {
+/** Processes `items` in one transaction per time slice, so that neither the event loop nor the write lock is held long. */
+export async function runInTimeSlices<Item>(database: Database, run: SlicedRun<Item>): Promise<void> {
   let nextItem = run.items.next();
   let itemCount = 0;
 
-  function processUntilDeadline(): void {
-    const deadline = performance.now() + TRANSACTION_DURATION_MS;
+  function processSlice(): void {
+    const deadline = performance.now() + TIME_SLICE_MS;
     while (!nextItem.done && performance.now() < deadline) {
       run.processItem(nextItem.value);
       itemCount += 1;
@@ -41,8 +43,9 @@ export async function runInShortTransactions<Item>(database: Database, run: Tran
   }
 
   while (!nextItem.done) {
-    database.runInTransaction(processUntilDeadline);
+    if (run.isReadOnly) database.connection.transaction(processSlice).deferred();
+    else database.runInTransaction(processSlice);
     run.onProgress?.(itemCount);
-    await setTimeout(PAUSE_MS);
+    await (run.isReadOnly ? setImmediate() : setTimeout(LOCK_PAUSE_MS));
   }
 }

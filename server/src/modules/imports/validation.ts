@@ -1,13 +1,13 @@
 import type { OperationContext } from '../../context.ts';
 import { getImportColumns, type ImportKind } from '../../domain/imports.ts';
 import { ProblemError } from '../../http/problems.ts';
-import type { Importer } from './kinds/types.ts';
+import type { Importer, Outcome } from './kinds/types.ts';
 import { unpackRows, type ParsedRow } from './parsing/batches.ts';
 import type { ParsedFile } from './parsing/parse-file.ts';
 import type { RowValues } from './parsing/row-formats.ts';
 import { addRowError, CellError, describeRowError, type ErrorReport, type RowError } from './row-errors.ts';
 import type { ImportResult } from './schemas.ts';
-import { runInShortTransactions, runTrial } from './transactions.ts';
+import { runInTimeSlices, runTrial } from './transactions.ts';
 
 export interface ImportJob<Kind extends ImportKind> {
   kind: Kind;
@@ -47,22 +47,27 @@ export async function validateRows<Kind extends ImportKind>(
 ): Promise<ImportResult> {
   const { report, ignoredColumns } = file;
   const result: ImportResult = { createdCount: 0, updatedCount: 0, unchangedCount: 0, ignoredColumns };
+  function countOutcome(outcome: Outcome): void {
+    result[`${outcome}Count`] += 1;
+  }
+
   if (importer.indexRow) {
     // A reference to a row with an invalid cell would be reported as a second, misleading error.
     if (report.errorCount > 0) throw createInvalidFileProblem(report);
-    await runInShortTransactions(context.database, {
+    await runInTimeSlices(context.database, {
       items: unpackRows<RowValues<Kind>>(file.batches),
+      isReadOnly: true,
       processItem: ({ values }) => importer.indexRow?.(values),
     });
   }
-  await runInShortTransactions(context.database, {
+  await runInTimeSlices(context.database, {
     items: unpackRows<RowValues<Kind>>(file.batches),
+    isReadOnly: importer.previewRow !== undefined,
     onProgress,
     processItem(parsedRow) {
       try {
-        runTrial(context.database, () => {
-          result[`${importer.applyRow(context, parsedRow.values)}Count`] += 1;
-        });
+        if (importer.previewRow) countOutcome(importer.previewRow(context, parsedRow.values));
+        else runTrial(context.database, () => countOutcome(importer.applyRow(context, parsedRow.values)));
       } catch (error) {
         addRowError(report, toRowError(kind, parsedRow, error));
       }

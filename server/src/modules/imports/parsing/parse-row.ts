@@ -2,7 +2,7 @@ import { getImportColumns, type ImportColumn, type ImportKind } from '../../../d
 import { addRowError, CellError, type ErrorReport } from '../row-errors.ts';
 import { formatCell, isBlank, isPlaceholder, type Cell } from './cells.ts';
 import type { Header } from './header.ts';
-import type { CellReader } from './readers.ts';
+import { cacheReader, type CellReader } from './readers.ts';
 import { CELL_READERS, toComparisonKey } from './row-formats.ts';
 import type { TableRow } from './table.ts';
 
@@ -26,7 +26,7 @@ function listPresentColumns(kind: ImportKind, header: Header): PresentColumn[] {
   return Object.entries(getImportColumns(kind)).flatMap(([field, column]) => {
     const index = header.indexesByField.get(field)?.[0];
     const readCell = readers[field];
-    return index === undefined || !readCell ? [] : [{ ...column, field, index, readCell }];
+    return index === undefined || !readCell ? [] : [{ ...column, field, index, readCell: cacheReader(readCell) }];
   });
 }
 

@@ -3,6 +3,8 @@ import { toFieldError } from '../../../http/validation.ts';
 import { CellError } from '../row-errors.ts';
 import type { Cell } from './cells.ts';
 
+const MAX_CACHED_CELL_COUNT = 5000;
+
 /** Converts a cell that is not blank, or throws `CellError`. */
 export type CellReader<Value> = (cell: Cell, timeZone: string) => Value;
 
@@ -24,5 +26,15 @@ export function createReader<Schema extends z.ZodType>(
       default:
         throw new CellError('INVALID');
     }
+  };
+}
+
+/** Remembers the first distinct cells of a column, since most columns repeat a few values. */
+export function cacheReader<Value>(readCell: CellReader<Value>): CellReader<Value> {
+  const valuesByCell = new Map<Cell, Value>();
+  return (cell, timeZone) => {
+    const value = valuesByCell.get(cell) ?? readCell(cell, timeZone);
+    if (valuesByCell.size < MAX_CACHED_CELL_COUNT) valuesByCell.set(cell, value);
+    return value;
   };
 }
