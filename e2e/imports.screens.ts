@@ -1,12 +1,12 @@
 import { clickButton, expect, findText, test } from './support/fixtures';
-import { chooseImportFile } from './support/imports';
+import { chooseImportFile, openImports } from './support/imports';
 import { inspectScreen } from './support/inspectScreen';
 
 const HEADER = 'Employee code,Full name,Roles,Office,Designation';
 
 test('import screens', async ({ openApp }) => {
   const page = await openApp('admin');
-  await page.goto('/admin/imports');
+  await openImports(page);
   await expect(findText(page, 'Transit passes')).toBeVisible();
   await inspectScreen(page, 'import-kinds');
   await clickButton(page, 'Users');

@@ -1,9 +1,9 @@
 import { clickButton, expect, findText, test } from './support/fixtures';
-import { chooseImportFile } from './support/imports';
+import { chooseImportFile, openImports } from './support/imports';
 
 test('an administrator corrects a file, previews it and imports it', async ({ openApp }) => {
   const page = await openApp('admin');
-  await page.goto('/admin/imports');
+  await openImports(page);
   await clickButton(page, 'Holidays');
 
   await chooseImportFile(page, 'Choose file', ['Date,Name', '01/26/2040,गणतंत्र दिवस']);
@@ -21,7 +21,8 @@ test('an administrator corrects a file, previews it and imports it', async ({ op
 
 test('an administrator shares a template', async ({ openApp }) => {
   const page = await openApp('admin');
-  await page.goto('/admin/imports?kind=users');
+  await openImports(page);
+  await clickButton(page, 'Users');
 
   const download = page.waitForEvent('download');
   await clickButton(page, 'Share a blank template');

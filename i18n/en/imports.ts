@@ -1,7 +1,7 @@
 import type { RowError } from '@/services/api/generated';
 
 export const imports = {
-  title: 'Import from a file',
+  title: 'Import from a spreadsheet',
   formats: 'Excel (.xlsx) or CSV',
   orderHint: 'On a new installation, go from top to bottom. You see what will change before anything is saved.',
   kinds: {
@@ -56,7 +56,7 @@ export const imports = {
   chooseFile: 'Choose file',
   chooseCorrectedFile: 'Choose the corrected file',
   changeFile: 'Tap to choose another file',
-  keepOpen: 'A large file can take a minute.',
+  waitHint: 'A large file can take a minute.',
   checking: 'Checking the file',
   checkAgain: 'Check again',
   confirm_one: 'Import {{count}} row',

@@ -64,7 +64,7 @@ export function FileImportScreen({ kind }: { kind: ImportKind }): ReactNode {
           <Card>
             <ListRow
               title={state.document.name}
-              subtitle={t(isBusy ? 'imports.keepOpen' : 'imports.changeFile')}
+              subtitle={t(isBusy ? 'imports.waitHint' : 'imports.changeFile')}
               leading={<IconBadge icon={FileExcel2Line} tone="success" />}
               onPress={isBusy ? undefined : chooseFile}
             />

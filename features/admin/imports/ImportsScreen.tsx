@@ -1,12 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import BarricadeLine from 'react-native-remix-icon/src/icons/BarricadeLine';
-import Building4Line from 'react-native-remix-icon/src/icons/Building4Line';
-import Calendar2Line from 'react-native-remix-icon/src/icons/Calendar2Line';
-import CalendarEventLine from 'react-native-remix-icon/src/icons/CalendarEventLine';
-import CarLine from 'react-native-remix-icon/src/icons/CarLine';
-import TeamLine from 'react-native-remix-icon/src/icons/TeamLine';
 import TruckLine from 'react-native-remix-icon/src/icons/TruckLine';
 import { IMPORT_KINDS, type ImportKind } from '@domain/imports';
 import { IconBadge } from '@/components/display/IconBadge';
@@ -16,15 +10,16 @@ import { Banner } from '@/components/feedback/Banner';
 import { Card } from '@/components/layout/Card';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
+import { RECORD_KINDS } from '../recordKinds';
 import { FileImportScreen } from './FileImportScreen';
 
 const APPEARANCES: Record<ImportKind, Appearance> = {
-  offices: { icon: Building4Line, tone: 'neutral' },
-  checkposts: { icon: BarricadeLine, tone: 'warning' },
-  vehicles: { icon: CarLine, tone: 'secondary' },
-  users: { icon: TeamLine, tone: 'primary' },
-  holidays: { icon: CalendarEventLine, tone: 'accent' },
-  'leave-balances': { icon: Calendar2Line, tone: 'accent' },
+  offices: RECORD_KINDS.offices,
+  checkposts: RECORD_KINDS.checkposts,
+  vehicles: RECORD_KINDS.vehicles,
+  users: RECORD_KINDS.users,
+  holidays: RECORD_KINDS.holidays,
+  'leave-balances': RECORD_KINDS.leaveTypes,
   passes: { icon: TruckLine, tone: 'success' },
 };
 
