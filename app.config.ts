@@ -24,6 +24,7 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-camera', { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',
       {

@@ -71,6 +71,8 @@ export function createFakeDevice() {
     },
     pdf: { createPdf: jest.fn(async () => 'file:///report.pdf') },
     photos: createPhotoLibrary(),
+    camera: { requestPermission: jest.fn(async () => true), Viewfinder: jest.fn(() => null) },
+    haptics: { playFeedback: jest.fn() },
     DatePicker: jest.fn(() => null),
     createId: randomUUID,
     pickDocument: jest.fn(async () => ({ name: 'data.csv', byteCount: 7, uploadPart: 'content' })),

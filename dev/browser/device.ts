@@ -1,6 +1,7 @@
 import type { DeviceServices, KeyValueStorage, NetworkMonitor } from '@/services/device/types';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { pickDocument } from './documents';
+import { scannerCamera } from './camera';
 import { fileSharing } from './files';
 import { locationProvider } from './location';
 import { pdfPrinter, renamePdfDownloads } from './pdf';
@@ -30,6 +31,8 @@ export const browserDevice: DeviceServices = {
   location: locationProvider,
   pdf: pdfPrinter,
   photos: photoLibrary,
+  camera: scannerCamera,
+  haptics: { playFeedback: () => undefined },
   DatePicker: BrowserDatePicker,
   createId: () => crypto.randomUUID(),
   pickDocument,

@@ -5,6 +5,7 @@ export * from './common';
 export * from './dashboard';
 export * from './errors';
 export * from './fleet';
+export * from './etp';
 export * from './grievances';
 export * from './home';
 export * from './inspections';

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 import type { Coordinates } from '@domain/geography';
 import type { IconComponent } from '@/components/display/Icon';
 import type { Appearance } from '@/components/display/StatusChip';
@@ -56,6 +56,29 @@ export interface MapProps {
   landmarks: MapLandmark[];
   /** Allows panning and zooming. */
   isInteractive?: boolean;
+}
+
+export interface ViewfinderHandle {
+  /** Returns the id of the photo in the `PhotoLibrary`, or undefined if none was taken. */
+  takePhoto(): Promise<string | undefined>;
+}
+
+export interface ViewfinderProps {
+  ref: Ref<ViewfinderHandle>;
+  isTorchOn: boolean;
+  /** Called repeatedly while a QR code or barcode is in view. */
+  onCodeScanned(text: string): void;
+  onError(): void;
+}
+
+export interface ScannerCamera {
+  requestPermission(): Promise<boolean>;
+  /** Fills its parent, and holds the camera while it is mounted. */
+  Viewfinder: ComponentType<ViewfinderProps>;
+}
+
+export interface Haptics {
+  playFeedback(type: 'success' | 'warning' | 'error'): void;
 }
 
 export const LOCATION_TIMEOUT_MS = 15_000;
@@ -119,6 +142,8 @@ export interface DeviceServices {
   TileMap?: ComponentType<MapProps>;
   pdf: PdfPrinter;
   photos: PhotoLibrary;
+  camera: ScannerCamera;
+  haptics: Haptics;
   DatePicker: ComponentType<DatePickerProps>;
   createId(): string;
   /** Opens the system's file picker. Yields undefined if the user cancels. */

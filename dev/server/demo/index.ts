@@ -1,4 +1,5 @@
 import type { Services } from '../../../server/src/context.ts';
+import { seedEtp } from './etp.ts';
 import { seedFleet } from './fleet.ts';
 import { seedGrievances } from './grievances.ts';
 import { seedLeave } from './leave.ts';
@@ -9,6 +10,7 @@ import { seedStaff } from './staff.ts';
 export async function seedDemoData(services: Services): Promise<void> {
   const directorate = await seedStaff(services);
   seedFleet(directorate);
+  seedEtp(directorate);
   await seedGrievances(directorate);
   seedLeave(directorate);
   await seedInspections(directorate);

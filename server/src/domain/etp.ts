@@ -2,6 +2,8 @@ export const QUANTITY_TOLERANCE_PERCENT = 5;
 /** Quantities are stored as integer kilograms. */
 export const MIN_QUANTITY_TONNES = 0.001;
 export const MAX_QUANTITY_TONNES = 100_000;
+/** After this delay the app stops waiting for the verdict and shows "Pending check". */
+export const PENDING_CHECK_DELAY_MS = 2000;
 
 export function toKilograms(tonnes: number): number {
   return Math.round(tonnes * 1000);

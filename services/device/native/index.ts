@@ -4,8 +4,10 @@ import { Image } from 'expo-image';
 import { Platform } from 'react-native';
 import type { AppConfig } from '../../config';
 import type { DeviceServices } from '../types';
+import { scannerCamera } from './camera';
 import { deletePickedDocuments, pickDocument } from './documents';
 import { deleteSharedFiles, fileSharing } from './files';
+import { haptics } from './haptics';
 import { locationProvider } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMap } from './NativeMap';
@@ -25,6 +27,8 @@ export function createNativeDevice(config: AppConfig): DeviceServices {
     TileMap: Platform.OS === 'ios' || config.hasAndroidMapsKey ? NativeMap : undefined,
     pdf: pdfPrinter,
     photos: photoLibrary,
+    camera: scannerCamera,
+    haptics,
     DatePicker: NativeDatePicker,
     createId: randomUUID,
     pickDocument,

@@ -10,6 +10,8 @@ const INITIAL_QUALITY = 0.7;
 const FALLBACK_QUALITIES = [0.5, 0.35, 0.2];
 const EXTENSION = '.jpg';
 
+type SourceImage = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'width' | 'height'>;
+
 // The system may empty the cache directory, and iOS moves the document directory on upgrade, so only ids are stored.
 function getPhotoDirectory(): Directory {
   const directory = new Directory(Paths.document, 'photos');
@@ -21,7 +23,7 @@ function getPhotoFile(photoId: string): File {
   return new File(getPhotoDirectory(), photoId + EXTENSION);
 }
 
-async function compressPhoto({ uri, width, height }: ImagePicker.ImagePickerAsset): Promise<File> {
+async function compressPhoto({ uri, width, height }: SourceImage): Promise<File> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_PHOTO_EDGE_PIXELS) {
     context.resize(width >= height ? { width: MAX_PHOTO_EDGE_PIXELS } : { height: MAX_PHOTO_EDGE_PIXELS });
@@ -42,7 +44,7 @@ async function compressPhoto({ uri, width, height }: ImagePicker.ImagePickerAsse
 }
 
 /** Decodes one photo at a time, because a full-size bitmap can take most of a cheap phone's memory. */
-async function storePhotos(assets: ImagePicker.ImagePickerAsset[]): Promise<string[]> {
+export async function storePhotos(assets: SourceImage[]): Promise<string[]> {
   const photoIds: string[] = [];
   for (const asset of assets) {
     const photoId = randomUUID();

@@ -31,8 +31,7 @@ const assessmentSchema = z
     computedVerdict: verdictSchema.meta({ description: "The verdict before the operator's flag." }),
     verdict: verdictSchema,
     reasons: z.array(verdictReasonSchema),
-  })
-  .meta({ id: 'Assessment' });
+  });
 
 const recentFlagSchema = z.object({ checkpostName: z.string(), at: z.string() }).meta({ id: 'RecentFlag' });
 

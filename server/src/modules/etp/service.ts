@@ -1,5 +1,6 @@
 import type { RequestContext } from '../../context.ts';
-import { addDuration, clampCaptureTime, DAY_MS, SECOND_MS } from '../../domain/time.ts';
+import { PENDING_CHECK_DELAY_MS } from '../../domain/etp.ts';
+import { addDuration, clampCaptureTime, DAY_MS } from '../../domain/time.ts';
 import { createFieldProblem, ProblemError } from '../../http/problems.ts';
 import { toLocalDate } from '../../time-zone.ts';
 import { recordAuditEvent } from '../audit/service.ts';
@@ -11,9 +12,6 @@ import { findLastIntakeTime, findPass, markPassUsed } from './pass-queries.ts';
 import { findLatestFlag, hasFlagOnPass, insertVerification, markReviewClosed } from './queries.ts';
 import type { NewVerification, Observation, VerdictPreview, Verification } from './schemas.ts';
 import { assessObservation, listReviewReasons } from './verdict.ts';
-
-/** After this delay the operator is no longer waiting for the response. */
-const PENDING_CHECK_DELAY_MS = 15 * SECOND_MS;
 
 export function previewVerdict({ database, now }: RequestContext, observation: Observation): VerdictPreview {
   const pass = findPass(database, observation.passNo);

@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { normalizeCode } from '@domain/text';
+import { RowFrame } from '@/components/display/ListRow';
+import { StatusChip } from '@/components/display/StatusChip';
+import { Text } from '@/components/display/Text';
+import { Row } from '@/components/layout/Stack';
+import { isActionRequired } from '@/features/outbox/outboxSlice';
+import type { DisplayedItem } from '@/features/outbox/types';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { Verification } from '@/services/api/generated';
+import type { ColorName } from '@/theme/colors';
+import { joinDetails } from '@/utils/text';
+import { VERDICT_APPEARANCES, type DisplayedVerdict } from '../appearances';
+import { summarizeReasons } from '../checks';
+import type { VerificationValues } from '../outboxKinds';
+import { formatQuantity } from '../quantity';
+
+interface RowContentProps {
+  id: string;
+  registration: string;
+  verdict: DisplayedVerdict;
+  details: string;
+  at: string;
+  note: string;
+  noteColor: ColorName;
+}
+
+function RowContent({ id, registration, verdict, details, at, note, noteColor }: RowContentProps): ReactNode {
+  const { t } = useTranslation();
+  const { countDaysSince, formatTime, formatDateTime } = useDateFormatter();
+  return (
+    <RowFrame isPending={verdict === 'Pending'} onPress={() => router.push(`/verifications/${id}`)}>
+      <Row justify="space-between" isWrapping>
+        <Text variant="titleSmall">{registration}</Text>
+        <StatusChip label={t(`etp.verdicts.${verdict}`)} {...VERDICT_APPEARANCES[verdict]} />
+      </Row>
+      <Row align="flex-start">
+        <Text variant="bodySmall" color="textTertiary" isFlexible>
+          {details}
+        </Text>
+        <Text variant="bodySmall" color="textTertiary">
+          {countDaysSince(at) === 0 ? formatTime(at) : formatDateTime(at)}
+        </Text>
+      </Row>
+      {note ? (
+        <Text variant="bodySmall" weight="medium" color={noteColor}>
+          {note}
+        </Text>
+      ) : null}
+    </RowFrame>
+  );
+}
+
+interface VerificationRowProps {
+  verification: Verification;
+  /** An official's row names the checkpost instead of the load, and says why a Verified result needs review. */
+  isOfficialView: boolean;
+}
+
+export const VerificationRow = memo(function VerificationRow({ verification, isOfficialView }: VerificationRowProps) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const { id, pass, passNo, verdict, at, checkpostName, reviewReasons } = verification;
+  const load = pass && t('etp.load', { mineral: pass.mineral, quantity: formatQuantity(pass.quantityTonnes) });
+  const needsExplanation = isOfficialView && verdict === 'Verified';
+  const note = needsExplanation
+    ? joinDetails(...reviewReasons.map((reason) => t(`etp.review.reasons.${reason}`)))
+    : summarizeReasons(verification, { t, dates });
+  return (
+    <RowContent
+      id={id}
+      registration={verification.seenVehicleRegNo}
+      verdict={verdict}
+      details={joinDetails(passNo, isOfficialView ? checkpostName : load)}
+      at={at}
+      note={note}
+      noteColor={needsExplanation ? 'warning' : 'danger'}
+    />
+  );
+});
+
+export function PendingCheckRow({ item }: { item: DisplayedItem<VerificationValues> }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowContent
+      id={item.id}
+      registration={normalizeCode(item.payload.seenVehicleRegNo)}
+      verdict="Pending"
+      details={normalizeCode(item.payload.passNo)}
+      at={item.createdAt}
+      note={t(isActionRequired(item) ? `outbox.status.${item.status}` : 'etp.pendingHint')}
+      noteColor={item.status === 'refused' ? 'danger' : 'warning'}
+    />
+  );
+}
