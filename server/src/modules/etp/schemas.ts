@@ -21,17 +21,16 @@ const reviewReasonSchema = z
   .meta({ id: 'ReviewReason' });
 const reviewStatusSchema = z.enum(['Open', 'Closed']).meta({ id: 'ReviewStatus' });
 
-const assessmentSchema = z
-  .object({
-    passNo: z.string(),
-    seenVehicleRegNo: z.string(),
-    observedQuantityTonnes: z.number().nullable(),
-    at: z.string().meta({ description: 'The capture time, at which expiry is judged.' }),
-    pass: transitPassSchema.nullable().meta({ description: 'The pass as it stood before this check.' }),
-    computedVerdict: verdictSchema.meta({ description: "The verdict before the operator's flag." }),
-    verdict: verdictSchema,
-    reasons: z.array(verdictReasonSchema),
-  });
+const assessmentSchema = z.object({
+  passNo: z.string(),
+  seenVehicleRegNo: z.string(),
+  observedQuantityTonnes: z.number().nullable(),
+  at: z.string().meta({ description: 'The capture time, at which expiry is judged.' }),
+  pass: transitPassSchema.nullable().meta({ description: 'The pass as it stood before this check.' }),
+  computedVerdict: verdictSchema.meta({ description: "The verdict before the operator's flag." }),
+  verdict: verdictSchema,
+  reasons: z.array(verdictReasonSchema),
+});
 
 const recentFlagSchema = z.object({ checkpostName: z.string(), at: z.string() }).meta({ id: 'RecentFlag' });
 
