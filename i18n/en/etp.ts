@@ -39,7 +39,7 @@ export const etp = {
   notFoundHint: 'Compare the number with the paper. A newly issued pass may not have arrived yet.',
   passesLastReceived: 'Passes last received: {{time}}',
   passesNeverReceived: 'No passes have been received yet. Tell your administrator.',
-  recentFlag: 'This vehicle was flagged in the last 24 hours',
+  recentFlag: 'Vehicle flagged in the last 24 hours',
   flag: 'Flag',
   verdicts: {
     Verified: 'Verified',

@@ -104,13 +104,13 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/etp/passes`, method: 'PUT', body: queryArg.body }),
         invalidatesTags: ['Passes'],
       }),
-      getPass: build.query<GetPassApiResponse, GetPassApiArg>({
-        query: (queryArg) => ({ url: `/etp/passes/${encodeURIComponent(String(queryArg.passNo))}` }),
-        providesTags: ['Passes'],
+      getPass: build.mutation<GetPassApiResponse, GetPassApiArg>({
+        query: (queryArg) => ({ url: `/etp/passes/${encodeURIComponent(String(queryArg.passNo))}`, method: 'GET' }),
+        invalidatesTags: ['Passes'],
       }),
-      previewVerdict: build.query<PreviewVerdictApiResponse, PreviewVerdictApiArg>({
+      previewVerdict: build.mutation<PreviewVerdictApiResponse, PreviewVerdictApiArg>({
         query: (queryArg) => ({ url: `/etp/verdicts`, method: 'POST', body: queryArg.body }),
-        providesTags: ['Verdicts'],
+        invalidatesTags: ['Verdicts'],
       }),
       createVerification: build.mutation<CreateVerificationApiResponse, CreateVerificationApiArg>({
         query: (queryArg) => ({ url: `/verifications`, method: 'POST', body: queryArg.body }),

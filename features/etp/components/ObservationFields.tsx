@@ -14,7 +14,7 @@ import { spacing } from '@/theme/dimensions';
 import type { VerificationValues } from '../outboxKinds';
 import { parseQuantity } from '../quantity';
 
-const REGISTRATION_WIDTH = 200;
+const REGISTRATION_WIDTH = 185;
 const QUANTITY_WIDTH = 130;
 
 interface ObservationFieldsProps {

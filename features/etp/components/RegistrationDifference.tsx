@@ -33,8 +33,8 @@ export function RegistrationDifference({ onPass, seen }: CharacterPair): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row accessible role="img" aria-label={t('etp.checks.registrations', { onPass, seen })} align="stretch">
-      <Column justify="space-around">
+    <Row accessible role="img" aria-label={t('etp.checks.registrations', { onPass, seen })} align="flex-start">
+      <Column gap="xs" justify="space-around" style={styles.labels}>
         <Text variant="caption" color="textTertiary">
           {t('etp.checks.onPass')}
         </Text>
@@ -42,7 +42,7 @@ export function RegistrationDifference({ onPass, seen }: CharacterPair): ReactNo
           {t('etp.checks.seen')}
         </Text>
       </Column>
-      <Row isFlexible isWrapping style={styles.characters}>
+      <Row gap="xxs" isFlexible isWrapping>
         {alignRegistrations(onPass, seen).map((pair, index) => (
           <CharacterColumn key={index} {...pair} />
         ))}
@@ -52,7 +52,7 @@ export function RegistrationDifference({ onPass, seen }: CharacterPair): ReactNo
 }
 
 const useStyles = createStyleHook((colors) => ({
-  characters: { columnGap: spacing.xxs, rowGap: spacing.md },
+  labels: { minHeight: 2 * CELL_HEIGHT + spacing.xs },
   column: { flexGrow: 1, minWidth: 16, maxWidth: 36 },
   cell: {
     minHeight: CELL_HEIGHT,

@@ -96,7 +96,7 @@ export function HistoryScreen(): ReactNode {
         selectedVerdicts={listSelectedVerdicts(verdict)}
         onToggle={(toggledVerdict) => setVerdict(toggledVerdict === verdict ? undefined : toggledVerdict)}
       />
-      <Row justify="space-between" isWrapping style={styles.periodRow}>
+      <Row gap="none" justify="space-between" isWrapping style={styles.periodRow}>
         <Row>
           <LastUpdated query={verifications} />
         </Row>
@@ -148,4 +148,4 @@ export function HistoryScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ periodRow: { marginVertical: -spacing.sm, rowGap: 0 } });
+const styles = StyleSheet.create({ periodRow: { marginVertical: -spacing.sm } });

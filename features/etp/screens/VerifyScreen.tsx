@@ -46,7 +46,6 @@ function VerifyForm({ checkpostName }: { checkpostName: string }): ReactNode {
     outcomeTimeoutMs: PENDING_CHECK_DELAY_MS,
     onAccepted({ id }, values) {
       Keyboard.dismiss();
-      setIsScanning(false);
       setLastCheck({ id, values });
     },
   });
