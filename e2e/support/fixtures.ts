@@ -78,7 +78,7 @@ export function fillField(page: Page, label: string, text: string) {
 export async function pickDate(page: Page, label: string, date: string) {
   await clickButton(page, new RegExp(`^${label}: `));
   await page.locator('input[type=date]').fill(date);
-  await clickButton(page, 'Done');
+  await clickButton(page, /^Done$/);
 }
 
 export async function addPhoto(page: Page) {
