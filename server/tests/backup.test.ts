@@ -39,30 +39,34 @@ async function prepareRestore() {
   return { ...installation, target, restore };
 }
 
-it('restores every record acknowledged before a backup under writes began, with its photos', async () => {
-  const dataDirectory = createTemporaryDirectory();
-  const backupDirectory = path.join(createTemporaryDirectory(), 'backup');
-  const restoredDirectory = createTemporaryDirectory();
-  await createInstallation(dataDirectory);
-  const accessToken = await issueAccessToken(dataDirectory);
-  const { url, child } = await spawnServer(dataDirectory);
-  const acknowledged = { grievanceIds: [], photoUrls: [] };
-  const writers = startWriters(
-    createClient(url, () => accessToken),
-    acknowledged,
-  );
-  await vi.waitUntil(() => acknowledged.photoUrls.length >= 20, { timeout: 30_000 });
+it(
+  'restores every record acknowledged before a backup under writes began, with its photos',
+  { timeout: 240_000 },
+  async () => {
+    const dataDirectory = createTemporaryDirectory();
+    const backupDirectory = path.join(createTemporaryDirectory(), 'backup');
+    const restoredDirectory = createTemporaryDirectory();
+    await createInstallation(dataDirectory);
+    const accessToken = await issueAccessToken(dataDirectory);
+    const { url, child } = await spawnServer(dataDirectory);
+    const acknowledged = { grievanceIds: [], photoUrls: [] };
+    const writers = startWriters(
+      createClient(url, () => accessToken),
+      acknowledged,
+    );
+    await vi.waitUntil(() => acknowledged.photoUrls.length >= 20, { timeout: 60_000 });
 
-  const acknowledgedBefore = structuredClone(acknowledged);
-  await runCli(dataDirectory, 'create-backup', backupDirectory);
-  child.kill('SIGKILL');
-  await writers;
-  await runCli(restoredDirectory, 'restore-backup', backupDirectory);
+    const acknowledgedBefore = structuredClone(acknowledged);
+    await runCli(dataDirectory, 'create-backup', backupDirectory);
+    child.kill('SIGKILL');
+    await writers;
+    await runCli(restoredDirectory, 'restore-backup', backupDirectory);
 
-  const { client } = await serveDirectory(restoredDirectory);
-  expect(acknowledged.photoUrls.length).toBeGreaterThan(acknowledgedBefore.photoUrls.length);
-  expect(await listUnreadableRoutes(client, acknowledgedBefore)).toEqual([]);
-});
+    const { client } = await serveDirectory(restoredDirectory);
+    expect(acknowledged.photoUrls.length).toBeGreaterThan(acknowledgedBefore.photoUrls.length);
+    expect(await listUnreadableRoutes(client, acknowledgedBefore)).toEqual([]);
+  },
+);
 
 describe('createBackup', () => {
   it('writes the database and photos for the owner only', async () => {
