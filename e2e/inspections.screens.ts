@@ -5,7 +5,7 @@ import { inspectScreen } from './support/inspectScreen';
 test('inspection screens', async ({ openApp }) => {
   const page = await openApp('official');
   await openInspectionList(page);
-  await page.getByRole('radio', { name: 'Everyone’s' }).click();
+  await page.getByRole('radio', { name: 'All inspections' }).click();
   await page.getByRole('radio', { name: 'All', exact: true }).click();
   await expect(findText(page, 'Sihora').first()).toBeVisible();
   await inspectScreen(page, 'inspection-list');

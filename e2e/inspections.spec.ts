@@ -127,8 +127,9 @@ test('a cancelled inspection leaves the schedule', async ({ openApp }) => {
 
 test('the shared report holds the findings and a photo that loads', async ({ openApp }) => {
   const page = await openApp('official');
-  await page.goto('/inspections?view=mine&status=Completed');
-  await clickButton(page, 'Manegaon');
+  await openInspectionList(page);
+  await page.getByRole('radio', { name: 'Completed' }).click();
+  await clickButton(page, /Completed.*Manegaon/);
   const download = page.waitForEvent('download');
 
   await clickButton(page, 'Share as PDF');

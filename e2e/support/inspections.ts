@@ -5,7 +5,7 @@ import { clickButton, expect, fillField } from './fixtures';
 export const QUARRY_ANSWERS = ['Pass', 'Pass', 'Pass', 'Fail', 'NA', 'NA'];
 
 export function openInspectionList(page: Page) {
-  return clickButton(page, /^Inspections/);
+  return clickButton(page, /Inspections/);
 }
 
 export async function scheduleQuarryInspection(page: Page, siteName: string) {

@@ -12,8 +12,8 @@ export const inspections = {
 
   search: 'Search site name',
   view: 'Whose inspections',
-  mine: 'Mine',
-  everyone: 'Everyone’s',
+  mine: 'My inspections',
+  everyone: 'All inspections',
   status: 'Status',
   statuses: { Scheduled: 'Scheduled', Overdue: 'Overdue', Completed: 'Completed', Cancelled: 'Cancelled' },
   emptyTitles: {
@@ -61,7 +61,7 @@ export const inspections = {
   completedOn: 'Completed on',
   siteLocation: 'Site location',
   recordedAt: 'Recorded at',
-  accuracy: '(±{{metres}} m)',
+  accuracy: '(±{{metres}}\u00A0m)',
   followUp: 'Follow-up',
   openFollowUp: 'Open follow-up',
   earlierScores: 'Earlier scores at this site',

@@ -12,8 +12,8 @@ export const inspections = {
 
   search: 'स्थल का नाम खोजें',
   view: 'किसके निरीक्षण',
-  mine: 'मेरे',
-  everyone: 'सबके',
+  mine: 'मेरे निरीक्षण',
+  everyone: 'सभी निरीक्षण',
   status: 'स्थिति',
   statuses: { Scheduled: 'निर्धारित', Overdue: 'विलंबित', Completed: 'पूर्ण', Cancelled: 'रद्द' },
   emptyTitles: {
@@ -61,7 +61,7 @@ export const inspections = {
   completedOn: 'पूरा हुआ',
   siteLocation: 'स्थल की लोकेशन',
   recordedAt: 'दर्ज करने की जगह',
-  accuracy: '(±{{metres}} मी.)',
+  accuracy: '(±{{metres}}\u00A0मी.)',
   followUp: 'पुनः निरीक्षण',
   openFollowUp: 'पुनः निरीक्षण खोलें',
   earlierScores: 'इस स्थल के पिछले स्कोर',

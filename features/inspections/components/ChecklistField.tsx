@@ -10,7 +10,7 @@ import { IconButton } from '@/components/forms/IconButton';
 import { TextButton } from '@/components/forms/TextButton';
 import { Card } from '@/components/layout/Card';
 import { Column, Row } from '@/components/layout/Stack';
-import { layout, spacing } from '@/theme/dimensions';
+import { spacing } from '@/theme/dimensions';
 import type { ChecklistEntry, FindingsValues } from '../outboxKinds';
 import { getItemText } from '../presentation';
 import { AddItemSheet } from './AddItemSheet';
@@ -80,7 +80,7 @@ export function ChecklistField({ control }: { control: Control<FindingsValues> }
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: layout.rowPaddingHorizontal, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   // The label takes nearly all free width. Where its basis does not fit, the control wraps to a line of its own.
   label: { flexGrow: 100, flexBasis: 130 },
 });
