@@ -20,7 +20,7 @@ export const admin = {
   invalidPhone: 'Enter a phone number of 6 to 20 digits',
   invalidNumber: 'Enter a number',
   invalidDayCount: 'Enter whole or half days, such as 12 or 12.5',
-  positionHint: 'Optional. Places it on the fleet map, such as 23.17 and 79.95.',
+  positionHint: 'Optional, for the fleet map. For example 23.17 and 79.95.',
   previousYear: 'Previous year',
   nextYear: 'Next year',
   sections: {
@@ -79,7 +79,7 @@ export const admin = {
   },
   deactivate: {
     label: 'Deactivate',
-    hint: 'Nothing is deleted, and you can undo it',
+    hint: 'Nothing is deleted',
     title: 'Deactivate {{name}}?',
     done: '{{name}} is now inactive',
   },
@@ -152,7 +152,7 @@ export const admin = {
   },
   balances: {
     title: 'Leave balances',
-    hint: 'Set a personal quota or days already taken',
+    hint: 'Personal quota and days already taken',
     remaining: '{{balance}} of {{quota}} days left',
     pending: '{{pendingDays}} pending',
     quotaHint: 'Leave it empty to follow the leave type.',
@@ -187,7 +187,7 @@ export const admin = {
     purpose: 'Add the directorate’s vehicles, then give each to a driver.',
     add: 'Add vehicle',
     edit: 'Edit vehicle',
-    deactivation: 'It leaves the fleet board. Its breakdown reports stay.',
+    deactivation: 'It leaves the fleet board and is taken from its driver. Its breakdown reports stay.',
     typePlaceholder: 'Jeep, pickup, car',
     noDriver: 'No driver',
     driverHint: 'To give it to a driver, edit that driver under Users.',

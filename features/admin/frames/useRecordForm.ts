@@ -61,25 +61,40 @@ export function useRecordForm<Values extends FieldValues, Fields extends object,
     return pickChanges(toFields(JSON.parse(values.baseline)), toFields(values));
   }
 
+  const hasChanges = (): boolean => Object.keys(getChanges()).length > 0;
+
   // The form opens on the cached record, and follows the fetched one until the user edits it.
   const followRecord = useEffectEvent((currentBaseline: string) => {
     const isOutdated = draft.form.getValues().baseline !== currentBaseline;
-    if (isOutdated && Object.keys(getChanges()).length === 0) draft.form.reset(defaultValues);
+    if (isOutdated && !hasChanges()) draft.form.reset(defaultValues);
   });
   useEffect(() => followRecord(baseline), [baseline]);
 
-  async function saveRecord(extraChanges?: object): Promise<void> {
-    const body = { ...toFields(draft.form.getValues()), clientId: draft.clientId };
-    const creation = !recordId && create ? await dispatch(create(body)) : undefined;
-    const change =
-      recordId && update ? await dispatch(update(recordId, { ...getChanges(), ...extraChanges })) : undefined;
-    const error = (creation ?? change)?.error;
+  function closeForm(): void {
+    showToast({ message: t('admin.saved') });
+    navigateBack();
+  }
+
+  async function sendWrite<Result>(write: Write<Result>, onSaved: (record: Result) => void): Promise<void> {
+    const { data, error } = await dispatch(write);
     setSaveError(error && !setFieldErrors(draft.form, error, t) ? error : undefined);
     if (error) return;
     draft.resetDraft();
-    if (creation?.data && onCreated) return onCreated(creation.data);
-    showToast({ message: t('admin.saved') });
-    navigateBack();
+    onSaved(data);
+  }
+
+  async function saveRecord(extraChanges?: object): Promise<void> {
+    if (!recordId && create) {
+      await sendWrite(
+        create({ ...toFields(draft.form.getValues()), clientId: draft.clientId }),
+        onCreated ?? closeForm,
+      );
+    } else if (recordId && update && hasChanges()) {
+      await sendWrite(update(recordId, { ...getChanges(), ...extraChanges }), closeForm);
+    } else {
+      // An empty update would only add an empty event to the audit log.
+      navigateBack();
+    }
   }
 
   return { ...draft, kind, isNew: !recordId, saveError, saveRecord };

@@ -31,8 +31,7 @@ export function findReferencedName(database: Database, field: string, id: string
 
 export function selectAuditPage(database: Database, query: AuditQuery & { before?: string }): Page<AuditRow> {
   const conditions = joinConditions([
-    // The unary plus makes SQLite prefer the narrower indexes of USER_CONDITIONS.
-    query.action && (query.userId ? '+action = @action' : 'action = @action'),
+    query.action && 'action = @action',
     query.before && 'at < @before',
     query.cursor && '(at, sequence) < (@cursorValue, @cursorSequence)',
   ]);
