@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, expect, fillField, findText, pickDate, test } from './support/fixtures';
+import { clickButton, expect, fillField, findText, pickDate, signIn, test } from './support/fixtures';
 import { fillLeaveForm, getMarchDate, LEAVE_YEAR, MONDAY, openLeave, prepareLeave } from './support/leave';
 
 function findCard(page: Page) {
@@ -67,8 +67,11 @@ test('a request that is counted offline and then refused can be corrected', asyn
   const leave = await prepareLeave(server);
   await leave.addHoliday(MONDAY + 2);
   await leave.takeLeave(MONDAY, MONDAY);
-  const page = await openApp('newEmployee');
-  await page.waitForLoadState('networkidle');
+  const page = await openApp();
+  const prefetches = ['/home', '/leave-types', `/holidays?year=${LEAVE_YEAR}`].map((path) =>
+    page.waitForEvent('requestfinished', (request) => request.method() === 'GET' && request.url().endsWith(path)),
+  );
+  await Promise.all([signIn(page, 'newEmployee'), ...prefetches]);
   await page.context().setOffline(true);
   await openLeave(page);
   await clickButton(page, 'Apply for leave');
