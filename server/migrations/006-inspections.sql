@@ -28,23 +28,16 @@ CREATE TABLE inspections (
   -- JSON array of { item, hindiItem, result }.
   checklist TEXT NOT NULL DEFAULT '[]'
 ) STRICT;
-CREATE INDEX inspections_by_date ON inspections (effective_date);
-CREATE INDEX inspections_by_office ON inspections (office_id, effective_date);
+CREATE INDEX inspections_by_date ON inspections (effective_date, site_key);
+CREATE INDEX inspections_by_office ON inspections (office_id, effective_date, site_key);
 CREATE INDEX inspections_by_site ON inspections (office_id, site_key, completed_at);
--- The trailing columns cover the count and the mean score of a date range.
-CREATE INDEX inspections_by_status ON inspections (status, effective_date, office_id, compliance_score);
-CREATE INDEX inspections_by_office_status ON inspections (office_id, status, effective_date, compliance_score);
+-- The trailing columns cover the name search, and the count and the mean score of a date range.
+CREATE INDEX inspections_by_status ON inspections (status, effective_date, site_key, office_id, compliance_score);
+CREATE INDEX inspections_by_office_status ON inspections (office_id, status, effective_date, site_key, compliance_score);
 CREATE INDEX inspections_by_inspector ON inspections (inspector_id, status, effective_date, office_id, compliance_score);
 
 CREATE TRIGGER inspections_reject_completed_update BEFORE UPDATE ON inspections WHEN old.status = 'Completed'
 BEGIN SELECT RAISE(ABORT, 'A Completed inspection is immutable'); END;
-
--- The site name never changes, so an insert trigger keeps the index current.
-CREATE VIRTUAL TABLE inspection_search USING fts5 (
-  site_key, content = 'inspections', content_rowid = 'sequence', tokenize = 'trigram'
-);
-CREATE TRIGGER inspections_index_search AFTER INSERT ON inspections
-BEGIN INSERT INTO inspection_search (rowid, site_key) VALUES (new.sequence, new.site_key); END;
 
 CREATE TABLE checklist_templates (
   site_type TEXT PRIMARY KEY,

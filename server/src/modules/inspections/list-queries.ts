@@ -1,6 +1,6 @@
 import type { RequestContext } from '../../context.ts';
 import { toPage, toPageParameters, type Page } from '../../database/paging.ts';
-import { canUseTrigramIndex, joinConditions, toSearchPhrase } from '../../database/sql.ts';
+import { joinConditions } from '../../database/sql.ts';
 import { toNameKey } from '../../domain/text.ts';
 import { toLocalDate } from '../../time-zone.ts';
 import { SUMMARY_COLUMNS, type InspectionSummaryRow } from './queries.ts';
@@ -15,12 +15,6 @@ function getScopeConditions({ user }: RequestContext, view: InspectionFilter['vi
 
 function getStatusCondition(status: InspectionFilter['status']): string | undefined {
   return status === 'Overdue' ? "status = 'Scheduled' AND effective_date < @today" : status && 'status = @status';
-}
-
-function getSearchCondition(searchKey: string): string {
-  return canUseTrigramIndex(searchKey)
-    ? 'sequence IN (SELECT rowid FROM inspection_search WHERE inspection_search MATCH @searchQuery)'
-    : 'instr(site_key, @searchKey)';
 }
 
 /**
@@ -39,7 +33,7 @@ export function buildInspectionSelection(
     filter.officeId && 'office_id = @officeId',
     filter.from && 'effective_date >= @from',
     filter.to && 'effective_date <= @to',
-    searchKey && getSearchCondition(searchKey),
+    searchKey && 'instr(site_key, @searchKey)',
     extraCondition,
   ]);
   return {
@@ -52,7 +46,6 @@ export function buildInspectionSelection(
       userOfficeId: context.user.officeId,
       today: toLocalDate(context.now, context.config.timeZone),
       searchKey,
-      searchQuery: toSearchPhrase(searchKey),
     },
   };
 }

@@ -5,7 +5,7 @@ import { clampCaptureTime } from '../../domain/time.ts';
 import { createFieldProblem, ProblemError } from '../../http/problems.ts';
 import { toLocalDate } from '../../time-zone.ts';
 import { writeOnce, type Creation } from '../replay/service.ts';
-import { getUser } from '../users/service.ts';
+import { findUser } from '../users/queries.ts';
 import { assertActiveOfficial, getInspectionRow, getVisibleInspection } from './access.ts';
 import { publishInspectionUpdate, reportInspectionChange } from './changes.ts';
 import { toInspection } from './presentation.ts';
@@ -43,7 +43,7 @@ export function createInspection(context: RequestContext, input: NewInspection):
       assertCoordinatePair(input);
       assertActiveOfficial(context, 'inspectorId', input.inspectorId);
       // A statewide official schedules work for the inspector's office.
-      const { officeId } = user.hasStatewideScope ? getUser(context, input.inspectorId) : user;
+      const { officeId } = (user.hasStatewideScope && findUser(context.database, input.inspectorId)) || user;
       const inspection = { ...input, id: input.clientId, officeId, createdBy: user.id };
       scheduleInspection(context, inspection, clampCaptureTime(input.capturedAt, now));
     },
