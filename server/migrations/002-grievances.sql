@@ -18,14 +18,15 @@ CREATE TABLE grievances (
   description TEXT NOT NULL,
   resolution_note TEXT
 ) STRICT;
+-- Lists sort by (created_at, sequence). The columns after those let a filter or a count skip the table.
 CREATE INDEX grievances_by_time ON grievances (created_at);
 CREATE INDEX grievances_by_status ON grievances (status, created_at);
-CREATE INDEX grievances_by_open ON grievances (is_open, created_at);
-CREATE INDEX grievances_by_office ON grievances (office_id, created_at);
-CREATE INDEX grievances_by_office_status ON grievances (office_id, status, created_at);
-CREATE INDEX grievances_by_office_open ON grievances (office_id, is_open, created_at);
-CREATE INDEX grievances_by_complainant ON grievances (raised_by, created_at);
-CREATE INDEX grievances_by_assignee ON grievances (assigned_to, created_at);
+CREATE INDEX grievances_by_open ON grievances (is_open, created_at, sequence, status, category, raised_by, is_overdue_notified);
+CREATE INDEX grievances_by_office ON grievances (office_id, created_at, sequence, is_confidential, category);
+CREATE INDEX grievances_by_office_status ON grievances (office_id, status, created_at, sequence, is_confidential);
+CREATE INDEX grievances_by_office_open ON grievances (office_id, is_open, created_at, sequence, is_confidential, status, category);
+CREATE INDEX grievances_by_complainant ON grievances (raised_by, created_at, sequence, office_id, is_confidential, is_open);
+CREATE INDEX grievances_by_assignee ON grievances (assigned_to, office_id, is_open);
 
 CREATE TABLE grievance_counters (
   year INTEGER PRIMARY KEY,
@@ -48,8 +49,7 @@ CREATE TABLE grievance_events (
 CREATE INDEX grievance_events_by_grievance ON grievance_events (grievance_id, at);
 
 -- The subject and the reference never change, so an insert trigger keeps the index current.
-CREATE VIRTUAL TABLE grievance_search USING fts5 (
-  ref_no, subject, content = 'grievances', content_rowid = 'sequence', tokenize = 'trigram'
-);
+CREATE VIRTUAL TABLE grievance_search USING fts5 (text, content = '', columnsize = 0, tokenize = 'trigram');
+CREATE VIRTUAL TABLE grievance_search_terms USING fts5vocab (grievance_search, instance);
 CREATE TRIGGER grievances_index_search AFTER INSERT ON grievances
-BEGIN INSERT INTO grievance_search (rowid, ref_no, subject) VALUES (new.sequence, new.ref_no, new.subject); END;
+BEGIN INSERT INTO grievance_search (rowid, text) VALUES (new.sequence, new.ref_no || ' ' || new.subject || '  '); END;

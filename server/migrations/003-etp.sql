@@ -17,7 +17,10 @@ CREATE TABLE transit_passes (
   vehicle_reg_no TEXT NOT NULL,
   origin TEXT NOT NULL,
   destination TEXT NOT NULL,
-  status TEXT NOT NULL CHECK (status IN ('Active', 'Used', 'Cancelled', 'Expired'))
+  status TEXT NOT NULL CHECK (status IN ('Active', 'Used', 'Cancelled', 'Expired')),
+  -- Copied from the Verified verification, so that a lookup reads one row.
+  used_at TEXT,
+  used_checkpost_id TEXT REFERENCES checkposts
 ) STRICT, WITHOUT ROWID;
 
 -- One row, written by every batch of passes.
@@ -71,6 +74,7 @@ CREATE INDEX verifications_review_by_office ON verifications (office_id, review_
   WHERE review_status IS NOT NULL;
 
 CREATE VIRTUAL TABLE verification_search USING fts5 (search_key, content = '', columnsize = 0, tokenize = 'trigram');
+CREATE VIRTUAL TABLE verification_search_terms USING fts5vocab (verification_search, instance);
 
 -- Totals come from these two tables, which the triggers below maintain.
 CREATE TABLE verification_daily_counts (
@@ -90,7 +94,7 @@ CREATE TABLE open_review_counts (
 ) STRICT, WITHOUT ROWID;
 
 CREATE TRIGGER verifications_after_insert AFTER INSERT ON verifications BEGIN
-  INSERT INTO verification_search (rowid, search_key) VALUES (new.sequence, new.search_key);
+  INSERT INTO verification_search (rowid, search_key) VALUES (new.sequence, new.search_key || '  ');
   INSERT INTO verification_daily_counts VALUES (new.local_date, new.office_id, new.checkpost_id, new.verdict, 1)
     ON CONFLICT DO UPDATE SET verification_count = verification_count + 1;
   INSERT INTO open_review_counts SELECT new.office_id, 1 WHERE new.review_status = 'Open'

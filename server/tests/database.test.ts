@@ -54,3 +54,28 @@ it('refuses a database from a newer release', () => {
 
   expect(() => applyMigrations(database, writeMigrations({}))).toThrow('needs a newer server release');
 });
+
+it('commits the other operations of a group when one of them fails', async () => {
+  const database = new Database(':memory:');
+  database.run('CREATE TABLE numbers (value INTEGER UNIQUE)');
+  const insertValues = (values) =>
+    database.runInGroupCommit(() =>
+      values.map((value) => database.run('INSERT INTO numbers VALUES (@value)', { value })),
+    );
+
+  const results = await Promise.allSettled([[1], [2, 1], [3]].map(insertValues));
+
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect(database.listRows('SELECT value FROM numbers')).toEqual([{ value: 1 }, { value: 3 }]);
+});
+
+it('acknowledges no operation of a group whose commit fails', async () => {
+  const database = new Database(':memory:');
+  database.run('CREATE TABLE nodes (id INTEGER PRIMARY KEY, parent_id REFERENCES nodes DEFERRABLE INITIALLY DEFERRED)');
+  const insertNode = (parentId) =>
+    database.runInGroupCommit(() => database.run('INSERT INTO nodes (parent_id) VALUES (@parentId)', { parentId }));
+
+  const results = await Promise.allSettled([null, 99].map(insertNode));
+
+  expect(results.map(({ status }) => status)).toEqual(['rejected', 'rejected']);
+});

@@ -1,22 +1,21 @@
 import Sqlite from 'better-sqlite3';
+import { Statement } from './statement.ts';
 
 /** The row form of `Entity`: SQLite returns its boolean fields as 0 or 1. */
 export type StoredRow<Entity> = { [Key in keyof Entity]: Entity[Key] extends boolean ? number : Entity[Key] };
 
-interface CachedStatement {
-  statement: Sqlite.Statement;
-  parameterNames: string[];
+interface GroupedOperation {
+  run(): void;
+  reject(error: unknown): void;
 }
 
-/**
- * A SQLite connection with a statement cache. SQL names its parameters as `@name` and takes their values from an
- * object: a boolean binds as 0 or 1, and a missing value as NULL.
- */
+/** A SQLite connection with a statement cache. `Statement` describes how parameters bind. */
 export class Database {
   readonly connection: Sqlite.Database;
-  private readonly statements = new Map<string, CachedStatement>();
+  private readonly statements = new Map<string, Statement>();
   private readonly runImmediately: (operation: () => unknown) => unknown;
-  private commitCallbacks: (() => void)[] = [];
+  private readonly commitCallbacks: (() => void)[] = [];
+  private readonly groupedOperations: GroupedOperation[] = [];
 
   constructor(filePath: string) {
     this.connection = new Sqlite(filePath);
@@ -24,12 +23,13 @@ export class Database {
     // An existing WAL file opens with synchronous=NORMAL, which can lose acknowledged writes in a power cut.
     this.connection.pragma('synchronous = FULL');
     this.connection.pragma('foreign_keys = ON');
+    // Savepoint journals would otherwise spill into temporary files.
+    this.connection.pragma('temp_store = MEMORY');
     this.runImmediately = this.connection.transaction((operation: () => unknown) => operation()).immediate;
   }
 
   findRow<Row>(sql: string, parameters: object = {}): Row | undefined {
-    const { statement, parameterNames } = this.prepareStatement(sql);
-    return statement.get(toBindings(parameterNames, parameters)) as Row | undefined;
+    return this.prepareStatement(sql).findRow(parameters) as Row | undefined;
   }
 
   /** For a statement that always yields a row, such as an aggregate. */
@@ -40,14 +40,12 @@ export class Database {
   }
 
   listRows<Row>(sql: string, parameters: object = {}): Row[] {
-    const { statement, parameterNames } = this.prepareStatement(sql);
-    return statement.all(toBindings(parameterNames, parameters)) as Row[];
+    return this.prepareStatement(sql).listRows(parameters) as Row[];
   }
 
   /** Returns the number of changed rows. */
   run(sql: string, parameters: object = {}): number {
-    const { statement, parameterNames } = this.prepareStatement(sql);
-    return statement.run(toBindings(parameterNames, parameters)).changes;
+    return this.prepareStatement(sql).run(parameters);
   }
 
   /** Runs `operation` under BEGIN IMMEDIATE, or under a savepoint inside another transaction. */
@@ -64,6 +62,20 @@ export class Database {
     return result;
   }
 
+  /**
+   * Runs `operation` under a savepoint, in one transaction with the others of this turn of the event loop, so that they
+   * share one sync of the disk. Resolves after the commit.
+   */
+  runInGroupCommit<Result>(operation: () => Result): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const run = (): void => {
+        const result = operation();
+        this.runAfterCommit(() => resolve(result));
+      };
+      if (this.groupedOperations.push({ run, reject }) === 1) setImmediate(() => this.commitGroup());
+    });
+  }
+
   /** Runs `callback` once the current transaction commits, and never if it rolls back. */
   runAfterCommit(callback: () => void): void {
     if (this.connection.inTransaction) this.commitCallbacks.push(callback);
@@ -74,22 +86,31 @@ export class Database {
     this.connection.close();
   }
 
-  private prepareStatement(sql: string): CachedStatement {
-    let cachedStatement = this.statements.get(sql);
-    if (!cachedStatement) {
-      const parameterNames = [...new Set(sql.match(/(?<=@)\w+/g))];
-      cachedStatement = { statement: this.connection.prepare(sql), parameterNames };
-      this.statements.set(sql, cachedStatement);
+  private commitGroup(): void {
+    const operations = this.groupedOperations.splice(0);
+    try {
+      this.runInTransaction(() => {
+        for (const { run, reject } of operations) {
+          try {
+            this.runInTransaction(run);
+          } catch (error) {
+            // A full disk makes SQLite roll back the whole transaction, not only the savepoint.
+            if (!this.connection.inTransaction) throw error;
+            reject(error);
+          }
+        }
+      });
+    } catch (error) {
+      for (const { reject } of operations) reject(error);
     }
-    return cachedStatement;
   }
-}
 
-function toBindings(parameterNames: string[], parameters: object): Record<string, unknown> {
-  const bindings: Record<string, unknown> = {};
-  for (const name of parameterNames) {
-    const value = (parameters as Record<string, unknown>)[name];
-    bindings[name] = typeof value === 'boolean' ? Number(value) : (value ?? null);
+  private prepareStatement(sql: string): Statement {
+    let statement = this.statements.get(sql);
+    if (!statement) {
+      statement = new Statement(this.connection, sql);
+      this.statements.set(sql, statement);
+    }
+    return statement;
   }
-  return bindings;
 }

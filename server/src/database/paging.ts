@@ -23,7 +23,10 @@ export function decodeCursor(text: string): Cursor | undefined {
   return match ? { sequence: Number(match[1]), sortValue: match[2] ?? '' } : undefined;
 }
 
-/** Returns `@cursorValue`, `@cursorSequence` and `@rowLimit`. The extra row tells whether another page exists. */
+/**
+ * Returns `@cursorValue`, `@cursorSequence` and `@rowLimit`. The extra row tells whether another page exists. Write
+ * `LIMIT +@rowLimit`: with a bare parameter there, SQLite compiles the statement again on every run.
+ */
 export function toPageParameters({ cursor, limit }: PageRequest): object {
   return { cursorValue: cursor?.sortValue, cursorSequence: cursor?.sequence, rowLimit: limit + 1 };
 }

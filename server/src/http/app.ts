@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import express, { type Express, type RequestHandler, type Response } from 'express';
-import helmet from 'helmet';
+import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import type { Services } from '../context.ts';
 import type { Creation } from '../modules/replay/service.ts';
 import { authorizeRequest } from './authorization.ts';
@@ -15,7 +15,9 @@ export function createHttpApp(services: Services, routes: Route[]): Express {
   const app = express();
   app.set('trust proxy', services.config.trustProxy);
   app.set('etag', false);
-  app.use(helmet(), createRequestLogger(services));
+  app.disable('x-powered-by');
+  // Helmet's other headers concern pages in a browser, and this server has none.
+  app.use(xContentTypeOptions(), strictTransportSecurity(), createRequestLogger(services));
   for (const route of routes) {
     app[route.method](route.path.replace(/\{(\w+)\}/g, ':$1'), createRouteHandler(services, route));
   }

@@ -27,7 +27,7 @@ export function selectApiKeyPage(database: Database, page: PageRequest): Page<Ap
   const rows = database.listRows<ApiKeyRow & { sequence: number }>(
     `SELECT rowid AS sequence, ${API_KEY_COLUMNS} FROM api_keys
      WHERE ${joinConditions([page.cursor && '(created_at, rowid) < (@cursorValue, @cursorSequence)'])}
-     ORDER BY created_at DESC, rowid DESC LIMIT @rowLimit`,
+     ORDER BY created_at DESC, rowid DESC LIMIT +@rowLimit`,
     toPageParameters(page),
   );
   return mapPage(

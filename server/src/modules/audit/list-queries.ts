@@ -21,7 +21,7 @@ const USER_CONDITIONS = [
   'target_id = (SELECT auth_subject FROM users WHERE id = @userId)',
 ];
 
-const NEWEST_FIRST = 'ORDER BY at DESC, sequence DESC LIMIT @rowLimit';
+const NEWEST_FIRST = 'ORDER BY at DESC, sequence DESC LIMIT +@rowLimit';
 
 /** Returns undefined unless `field` refers to a record. */
 export function findReferencedName(database: Database, field: string, id: string): string | undefined {

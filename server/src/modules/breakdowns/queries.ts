@@ -44,7 +44,7 @@ export function selectBreakdownPage(database: Database, query: BreakdownFilter &
   const rows = database.listRows<BreakdownRow & { sequence: number }>(
     `SELECT sequence, ${BREAKDOWN_COLUMNS} FROM ${BREAKDOWN_TABLES}
      WHERE ${joinConditions([cursorCondition, toConditions(query)])}
-     ORDER BY created_at DESC, sequence DESC LIMIT @rowLimit`,
+     ORDER BY created_at DESC, sequence DESC LIMIT +@rowLimit`,
     { ...query, ...toPageParameters(query) },
   );
   return toPage(rows, query, (row) => row.createdAt);

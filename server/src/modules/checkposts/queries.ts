@@ -34,7 +34,7 @@ export function selectCheckpostPage(database: Database, query: CheckpostQuery): 
   ]);
   const rows = database.listRows<CheckpostRow & { sequence: number }>(
     `SELECT rowid AS sequence, ${CHECKPOST_COLUMNS} FROM checkposts WHERE ${conditions}
-     ORDER BY name, rowid LIMIT @rowLimit`,
+     ORDER BY name, rowid LIMIT +@rowLimit`,
     { ...query, ...toPageParameters(query), searchKey: toNameKey(query.search ?? '') },
   );
   return mapPage(

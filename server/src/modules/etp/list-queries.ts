@@ -1,6 +1,7 @@
 import type { Actor, RequestContext } from '../../context.ts';
 import { mapPage, toPage, toPageParameters, type Page } from '../../database/paging.ts';
-import { canUseTrigramIndex, joinConditions, toSearchPhrase } from '../../database/sql.ts';
+import { findRareMatches, MATCH_CONDITION } from '../../database/search.ts';
+import { joinConditions } from '../../database/sql.ts';
 import { toRegistrationKey } from '../../domain/registrations.ts';
 import { addDays } from '../../domain/time.ts';
 import { getDayStart } from '../../time-zone.ts';
@@ -13,8 +14,6 @@ import {
 } from './queries.ts';
 import type { VerificationCounts, VerificationFilter, VerificationQuery, VerificationRange } from './schemas.ts';
 
-const MAX_INDEXED_MATCH_COUNT = 1000;
-
 function getScopeParameters(user: Actor): object {
   return { userOfficeId: user.officeId, userCheckpostId: user.checkpostId };
 }
@@ -26,24 +25,11 @@ function getVerdictCondition(verdict: VerificationFilter['verdict']): string | u
   return verdict && "verdict <> 'Verified' AND verdict = @verdict";
 }
 
-/**
- * Returns the rows that contain a rare `searchKey`. For a frequent one it returns undefined, because a scan in time
- * order then fills a page sooner than sorting every match.
- */
-function findRareMatches({ database }: RequestContext, searchKey: string): number[] | undefined {
-  if (!canUseTrigramIndex(searchKey)) return undefined;
-  const rows = database.listRows<{ rowid: number }>(
-    'SELECT rowid FROM verification_search WHERE verification_search MATCH @phrase LIMIT @rowLimit',
-    { phrase: toSearchPhrase(searchKey), rowLimit: MAX_INDEXED_MATCH_COUNT },
-  );
-  return rows.length < MAX_INDEXED_MATCH_COUNT ? rows.map((row) => row.rowid) : undefined;
-}
-
 /** Returns the verifications that match `query` in the caller's scope, by descending capture time. */
 export function selectVerificationPage(context: RequestContext, query: VerificationQuery): Page<VerificationRecord> {
   const { user, config, database } = context;
   const searchKey = toRegistrationKey(query.search ?? '');
-  const matches = findRareMatches(context, searchKey);
+  const matches = searchKey && findRareMatches(database, 'verification_search', searchKey);
   const endTime = query.to && getDayStart(addDays(query.to, 1), config.timeZone);
   const conditions = joinConditions([
     getScopeCondition(user, query.view),
@@ -53,12 +39,12 @@ export function selectVerificationPage(context: RequestContext, query: Verificat
     query.cursor ? '(at, sequence) < (@cursorValue, @cursorSequence)' : endTime && 'at < @endTime',
     getVerdictCondition(query.verdict),
     query.reviewStatus && 'review_status = @reviewStatus',
-    matches ? 'sequence IN (SELECT value FROM json_each(@matches))' : searchKey && 'instr(search_key, @searchKey)',
+    matches ? MATCH_CONDITION : searchKey && 'instr(search_key, @searchKey)',
   ]);
   const rows = database.listRows<VerificationRow & { sequence: number }>(
     `SELECT sequence, ${VERIFICATION_COLUMNS} FROM verifications WHERE sequence IN (
        SELECT sequence FROM verifications ${matches ? 'NOT INDEXED' : ''} WHERE ${conditions}
-       ORDER BY at DESC, sequence DESC LIMIT @rowLimit
+       ORDER BY at DESC, sequence DESC LIMIT +@rowLimit
      ) ORDER BY at DESC, sequence DESC`,
     {
       ...query,
@@ -67,7 +53,7 @@ export function selectVerificationPage(context: RequestContext, query: Verificat
       startTime: query.from && getDayStart(query.from, config.timeZone),
       endTime,
       searchKey,
-      matches: JSON.stringify(matches),
+      matches,
     },
   );
   return mapPage(

@@ -3,16 +3,14 @@ import type { PassFields, TransitPass } from './pass-schemas.ts';
 
 export type PassRow = Omit<Required<PassFields>, 'quantityTonnes'> & { quantityKg: number };
 
-const PASS_COLUMNS = `transit_passes.pass_no AS passNo, issued_at AS issuedAt, valid_until AS validUntil, mineral,
+const PASS_COLUMNS = `pass_no AS passNo, issued_at AS issuedAt, valid_until AS validUntil, mineral,
   vehicle_reg_no AS vehicleRegNo, origin, destination, status`;
 
 export function findPass(database: Database, passNo: string): TransitPass | undefined {
   return database.findRow(
-    `SELECT ${PASS_COLUMNS}, quantity_kg / 1000.0 AS quantityTonnes, at AS usedAt, name AS usedAtCheckpostName
-     FROM transit_passes
-     LEFT JOIN verifications ON verifications.pass_no = transit_passes.pass_no AND verdict = 'Verified'
-     LEFT JOIN checkposts ON checkposts.id = checkpost_id
-     WHERE transit_passes.pass_no = @passNo`,
+    `SELECT ${PASS_COLUMNS}, quantity_kg / 1000.0 AS quantityTonnes, used_at AS usedAt,
+       (SELECT name FROM checkposts WHERE id = used_checkpost_id) AS usedAtCheckpostName
+     FROM transit_passes WHERE pass_no = @passNo`,
     { passNo },
   );
 }
@@ -33,8 +31,11 @@ export function replacePassRow(database: Database, pass: PassRow): void {
   );
 }
 
-export function markPassUsed(database: Database, passNo: string): void {
-  database.run("UPDATE transit_passes SET status = 'Used' WHERE pass_no = @passNo", { passNo });
+export function markPassUsed(database: Database, use: { passNo: string; at: string; checkpostId: string }): void {
+  database.run(
+    "UPDATE transit_passes SET status = 'Used', used_at = @at, used_checkpost_id = @checkpostId WHERE pass_no = @passNo",
+    use,
+  );
 }
 
 export function findLastIntakeTime(database: Database): string | undefined {

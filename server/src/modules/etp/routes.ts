@@ -60,7 +60,7 @@ export const etpRoutes: Route[] = [
     access: ['etp.verify'],
     body: newVerificationSchema,
     response: { created: verificationSchema },
-    handler: (context, { body }) => createVerification(context, body),
+    handler: (context, { body }) => context.database.runInGroupCommit(() => createVerification(context, body)),
   }),
   defineRoute({
     operationId: 'listVerifications',

@@ -62,7 +62,7 @@ function recordVerification(context: RequestContext, input: NewVerification): vo
     remark,
     reviewReasons,
   });
-  if (isVerified) markPassUsed(database, passNo);
+  if (isVerified) markPassUsed(database, { passNo, at: assessment.at, checkpostId: user.checkpostId });
   if (reviewReasons.length > 0) reportReviewEntry(context, input);
 }
 

@@ -37,7 +37,7 @@ export function listEventPageRows(
   ]);
   return database.listRows(
     `SELECT sequence, ${EVENT_COLUMNS} FROM grievance_events WHERE ${conditions}
-     ORDER BY at DESC, sequence DESC LIMIT @rowLimit`,
+     ORDER BY at DESC, sequence DESC LIMIT +@rowLimit`,
     { ...toPageParameters(page), grievanceId },
   );
 }

@@ -1,6 +1,7 @@
 import type { RequestContext } from '../../context.ts';
 import { toPage, toPageParameters, type Page } from '../../database/paging.ts';
-import { canUseTrigramIndex, joinConditions, toSearchPhrase } from '../../database/sql.ts';
+import { findRareMatches, MATCH_CONDITION } from '../../database/search.ts';
+import { joinConditions } from '../../database/sql.ts';
 import { GRIEVANCE_DUE_DAYS } from '../../domain/grievances.ts';
 import { normalizeDigits } from '../../domain/text.ts';
 import { addDuration, DAY_MS } from '../../domain/time.ts';
@@ -9,23 +10,34 @@ import { hasPermission } from '../auth/permissions.ts';
 import { SUMMARY_COLUMNS, type GrievanceSummaryRow } from './queries.ts';
 import type { GrievanceFilter, GrievanceQuery, GrievanceStatus } from './schemas.ts';
 
-// Without statistics, SQLite would read one user's grievances through the statewide index of a status.
-const ASSIGNED_ROWS = 'grievances INDEXED BY grievances_by_assignee WHERE assigned_to = @userId';
-const OWN_ROWS = 'grievances INDEXED BY grievances_by_complainant WHERE raised_by = @userId';
+/** A set of grievances. Without `index`, SQLite would read one user's rows through the statewide index of a status. */
+interface Source {
+  condition: string;
+  index?: string;
+}
+
+function getAssignedSource(condition: string): Source {
+  return { condition: `assigned_to = @userId AND ${condition}`, index: 'grievances_by_assignee' };
+}
+
+function getOwnSource(condition: string): Source {
+  return { condition: `raised_by = @userId AND ${condition}`, index: 'grievances_by_complainant' };
+}
 
 /**
- * The SQL form of `canViewGrievance`, as the text after FROM. The sets are disjoint and each has its own index, so a
- * UNION ALL of them reads only the rows of one page, where an OR would sort the whole office.
+ * The SQL form of `canViewGrievance`. The sets are disjoint and each is one range of an index, so a UNION ALL of them
+ * reads only the rows of one page, where an OR would sort the whole office.
  */
-function getScopeSources({ user }: RequestContext, view: GrievanceFilter['view']): string[] {
+function getScopeSources({ user }: RequestContext, view: GrievanceFilter['view']): Source[] {
   const isHandler = hasPermission(user, 'grievances.handle');
-  if (view === 'mine' || !isHandler) return [OWN_ROWS];
-  if (user.hasStatewideScope) return [view === 'assigned' ? ASSIGNED_ROWS : 'grievances WHERE TRUE'];
-  if (view === 'assigned') return [`${ASSIGNED_ROWS} AND is_confidential = 0`];
+  if (view === 'mine' || !isHandler) return [getOwnSource('TRUE')];
+  if (user.hasStatewideScope) return [view === 'assigned' ? getAssignedSource('TRUE') : { condition: 'TRUE' }];
+  if (view === 'assigned') return [getAssignedSource('is_confidential = 0')];
   return [
-    'grievances WHERE office_id = @userOfficeId AND is_confidential = 0',
-    `${ASSIGNED_ROWS} AND is_confidential = 0 AND office_id <> @userOfficeId`,
-    `${OWN_ROWS} AND (is_confidential = 1 OR office_id <> @userOfficeId)`,
+    { condition: 'office_id = @userOfficeId AND is_confidential = 0' },
+    getAssignedSource('office_id < @userOfficeId AND is_confidential = 0'),
+    getAssignedSource('office_id > @userOfficeId AND is_confidential = 0'),
+    getOwnSource('(is_confidential = 1 OR office_id <> @userOfficeId)'),
   ];
 }
 
@@ -45,10 +57,9 @@ function getStatusCondition(filter: GrievanceFilter): string | undefined {
   return status && 'status = @status';
 }
 
-function getSearchCondition(search: string): string {
-  return canUseTrigramIndex(search)
-    ? 'sequence IN (SELECT rowid FROM grievance_search WHERE grievance_search MATCH @searchQuery)'
-    : '(instr(lower(subject), lower(@search)) OR instr(ref_no, upper(@search)))';
+/** A reference has Latin digits, whereas a subject keeps the digits that were typed. */
+function toSearchText(search: string): string {
+  return /^[grv\d-]+$/i.test(normalizeDigits(search)) ? normalizeDigits(search) : search;
 }
 
 /** Returns a compound SELECT of `columns` from the grievances that match `filter` in the caller's scope. */
@@ -58,7 +69,8 @@ export function buildGrievanceSelection(
   filter: GrievanceFilter,
   extraCondition?: string,
 ): { sql: string; parameters: object } {
-  const { search = '' } = filter;
+  const search = toSearchText(filter.search ?? '');
+  const matches = search && findRareMatches(context.database, 'grievance_search', search);
   const { timeZone } = context.config;
   const creation = toInstantRange(filter, timeZone);
   const resolution = toInstantRange({ from: filter.resolvedFrom, to: filter.resolvedTo }, timeZone);
@@ -72,11 +84,14 @@ export function buildGrievanceSelection(
     filter.to && 'created_at < @endTime',
     filter.resolvedFrom && 'resolved_at >= @resolvedStartTime',
     filter.resolvedTo && 'resolved_at < @resolvedEndTime',
-    search && getSearchCondition(search),
+    matches ? MATCH_CONDITION : search && "instr(lower(ref_no || ' ' || subject), lower(@search))",
   ]);
   return {
     sql: getScopeSources(context, filter.view)
-      .map((source) => `SELECT ${columns} FROM ${source} AND ${conditions}`)
+      .map(({ condition, index }) => {
+        const indexClause = matches ? 'NOT INDEXED' : index && `INDEXED BY ${index}`;
+        return `SELECT ${columns} FROM grievances ${indexClause ?? ''} WHERE ${condition} AND ${conditions}`;
+      })
       .join(' UNION ALL '),
     parameters: {
       ...filter,
@@ -86,7 +101,8 @@ export function buildGrievanceSelection(
       userId: context.user.id,
       userOfficeId: context.user.officeId,
       overdueBefore: addDuration(context.now, -GRIEVANCE_DUE_DAYS * DAY_MS),
-      searchQuery: `${toSearchPhrase(search)} OR ${toSearchPhrase(normalizeDigits(search))}`,
+      search,
+      matches,
     },
   };
 }
@@ -106,7 +122,7 @@ export function selectGrievancePage(
   );
   const rows = context.database.listRows<GrievanceSummaryRow & { sequence: number }>(
     `SELECT sequence, ${SUMMARY_COLUMNS}
-     FROM (${sql} ORDER BY sort_value ${direction}, sequence ${direction} LIMIT @rowLimit) AS page
+     FROM (${sql} ORDER BY sort_value ${direction}, sequence ${direction} LIMIT +@rowLimit) AS page
      CROSS JOIN grievances USING (sequence)
      ORDER BY sort_value ${direction}, sequence ${direction}`,
     { ...parameters, ...toPageParameters(query) },

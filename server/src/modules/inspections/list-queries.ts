@@ -58,7 +58,7 @@ export function selectInspectionPage(context: RequestContext, query: InspectionQ
   const { sql, parameters } = buildInspectionSelection(context, 'sequence, effective_date', query, cursorCondition);
   const rows = context.database.listRows<InspectionSummaryRow & { sequence: number; effectiveDate: string }>(
     `SELECT sequence, page.effective_date AS effectiveDate, ${SUMMARY_COLUMNS}
-     FROM (${sql} ORDER BY effective_date ${direction}, sequence ${direction} LIMIT @rowLimit) AS page
+     FROM (${sql} ORDER BY effective_date ${direction}, sequence ${direction} LIMIT +@rowLimit) AS page
      CROSS JOIN inspections USING (sequence)
      ORDER BY page.effective_date ${direction}, sequence ${direction}`,
     { ...parameters, ...toPageParameters(query) },

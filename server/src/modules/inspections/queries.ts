@@ -51,7 +51,7 @@ export function findInspection(database: Database, id: string): InspectionRow | 
 export function listScheduledInspections(database: Database, inspectorId: string, rowLimit = -1): InspectionRow[] {
   return database.listRows(
     `${SELECT_INSPECTION} WHERE inspector_id = @inspectorId AND status = 'Scheduled'
-     ORDER BY effective_date, sequence LIMIT @rowLimit`,
+     ORDER BY effective_date, sequence LIMIT +@rowLimit`,
     { inspectorId, rowLimit },
   );
 }

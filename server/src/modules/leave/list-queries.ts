@@ -24,7 +24,7 @@ function selectRowsByCreation(
     page.cursor && '(created_at, sequence) < (@cursorValue, @cursorSequence)',
   ]);
   return database.listRows(
-    `${SELECT_REQUESTS} WHERE ${conditions} ORDER BY created_at DESC, sequence DESC LIMIT @rowLimit`,
+    `${SELECT_REQUESTS} WHERE ${conditions} ORDER BY created_at DESC, sequence DESC LIMIT +@rowLimit`,
     { ...parameters, ...toPageParameters(page) },
   );
 }
@@ -50,7 +50,7 @@ export function selectDecidedRows(
      UNION ALL
      ${SELECT_REQUESTS} WHERE users.approver_id = @approverId AND requests.approver_id <> @approverId
        AND ${ACTIVE_CONDITION} AND status <> 'Pending' AND end_date >= @earliestEndDate AND ${cursorCondition}
-     ORDER BY updatedAt DESC, sequence DESC LIMIT @rowLimit`,
+     ORDER BY updatedAt DESC, sequence DESC LIMIT +@rowLimit`,
     { ...filter, ...toPageParameters(page) },
   );
 }

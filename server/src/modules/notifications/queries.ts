@@ -29,7 +29,7 @@ export function selectNotificationPage(
   ]);
   const rows = database.listRows<NotificationRow>(
     `SELECT sequence, id, module, type, record_id AS recordId, parameters, created_at AS createdAt, read_at AS readAt
-     FROM notifications WHERE ${conditions} ORDER BY created_at DESC, sequence DESC LIMIT @rowLimit`,
+     FROM notifications WHERE ${conditions} ORDER BY created_at DESC, sequence DESC LIMIT +@rowLimit`,
     { ...query, ...toPageParameters(query), userId },
   );
   return mapPage(

@@ -31,7 +31,7 @@ export function selectOfficePage(database: Database, query: OfficeQuery): Page<O
     query.cursor && '(name, rowid) > (@cursorValue, @cursorSequence)',
   ]);
   const rows = database.listRows<OfficeRow & { sequence: number }>(
-    `SELECT rowid AS sequence, ${OFFICE_COLUMNS} FROM offices WHERE ${conditions} ORDER BY name, rowid LIMIT @rowLimit`,
+    `SELECT rowid AS sequence, ${OFFICE_COLUMNS} FROM offices WHERE ${conditions} ORDER BY name, rowid LIMIT +@rowLimit`,
     { ...query, ...toPageParameters(query), searchKey: toNameKey(query.search ?? '') },
   );
   return mapPage(

@@ -63,7 +63,7 @@ export function selectUserPage(database: Database, query: UserQuery): Page<User>
   ]);
   const rows = database.listRows<UserRow & { sequence: number }>(
     `SELECT users.rowid AS sequence, ${USER_COLUMNS} FROM ${USER_TABLES}
-     WHERE ${conditions} ORDER BY users.full_name, users.rowid LIMIT @rowLimit`,
+     WHERE ${conditions} ORDER BY users.full_name, users.rowid LIMIT +@rowLimit`,
     { ...query, ...toPageParameters(query), searchKey: normalizeCode(query.search ?? '') },
   );
   return mapPage(

@@ -55,7 +55,7 @@ export function selectVehiclePage(
   ]);
   const rows = database.listRows<VehicleRow & { sequence: number; sortValue: string }>(
     `SELECT vehicles.rowid AS sequence, ${sortColumn} AS sortValue, ${VEHICLE_COLUMNS} FROM ${VEHICLE_TABLES}
-     WHERE ${conditions} ORDER BY ${sortColumn} LIMIT @rowLimit`,
+     WHERE ${conditions} ORDER BY ${sortColumn} LIMIT +@rowLimit`,
     { ...query, ...toPageParameters(query), regNoKey: toRegistrationKey(search), searchKey: normalizeCode(search) },
   );
   return mapPage(
