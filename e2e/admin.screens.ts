@@ -47,7 +47,7 @@ for (const [title, name, formButtonName] of [
   ['Vehicles', 'vehicles', /^Add vehicle$/],
   ['Leave types', 'leave-types', /^Add leave type$/],
   ['Holidays', 'holidays', /^Add holiday$/],
-  ['Inspection checklists', 'checklists', /^Quarry/i],
+  ['Inspection checklists', 'checklists', /^Quarry/],
   ['API keys', 'api-keys', 'Create key'],
 ] as const) {
   test(`${name} screens`, async ({ openApp }) => {

@@ -86,14 +86,14 @@ test("an office's temporary passwords are shared as a spreadsheet", async ({ ope
 test('a removed checklist item stays in the draft and is saved', async ({ openApp }) => {
   const page = await openApp('admin');
   await openAdminList(page, 'Inspection checklists');
-  await clickButton(page, /^Mine/i);
+  await clickButton(page, /^Mine/);
   await clickButton(page, 'Remove item 1');
   await clickButton(page, 'Close');
 
-  await clickButton(page, /^Mine/i);
+  await clickButton(page, /^Mine/);
   await clickButton(page, /^Save$/);
 
-  await expect(page.getByRole('button', { name: /^Mine 7 items/i })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Mine 7 items/ })).toBeVisible();
 });
 
 test('an API key is shown once and can be revoked', async ({ openApp, server }) => {

@@ -23,7 +23,7 @@ export function ChecklistListScreen(): ReactNode {
         <RecordRow
           kind="checklists"
           record={template}
-          title={t(`inspections.siteTypes.${template.siteType}`, template.siteType)}
+          title={t(`inspections.siteTypes.${template.siteType}`)}
           subtitle={t('admin.checklists.itemCount', { count: template.items.length })}
         />
       )}
@@ -45,10 +45,7 @@ function ChecklistForm({ record }: { record?: ChecklistTemplate }): ReactNode {
       startMutation(api.endpoints.updateChecklistTemplate, { id: id as SiteType, body: { items } }),
   });
   return (
-    <RecordFormScreen
-      recordForm={recordForm}
-      subtitle={record && t(`inspections.siteTypes.${record.siteType}`, record.siteType)}
-    >
+    <RecordFormScreen recordForm={recordForm} subtitle={record && t(`inspections.siteTypes.${record.siteType}`)}>
       <Banner message={t('admin.checklists.purpose')} />
       <ChecklistItemsField control={recordForm.form.control} />
     </RecordFormScreen>
