@@ -7,6 +7,7 @@ import { Text } from '@/components/display/Text';
 import { Field, InputFrame } from '@/components/forms/Field';
 import { Touchable } from '@/components/forms/Touchable';
 import { useChoiceController, type ChoiceFieldProps } from '@/components/forms/useChoiceController';
+import { spacing } from '@/theme/dimensions';
 import type { Lookup, LookupOption } from './lookups';
 import { LookupSheet } from './LookupSheet';
 
@@ -37,7 +38,7 @@ export function LookupField<Values extends FieldValues>(props: LookupFieldProps<
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <Touchable aria-label={`${label}: ${text}`} onPress={() => setIsSheetOpen(true)}>
-        <InputFrame isFocused={isSheetOpen} hasError={fieldState.invalid}>
+        <InputFrame isFocused={isSheetOpen} hasError={fieldState.invalid} style={{ paddingVertical: spacing.sm }}>
           <Text variant="bodyLarge" color={field.value ? 'textPrimary' : 'placeholder'} isFlexible>
             {text}
           </Text>
