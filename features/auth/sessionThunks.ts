@@ -17,7 +17,7 @@ function startHttpSession(request: AppThunk<Promise<RequestResult<Tokens>>>): Ap
 }
 
 export function signIn(credentials: SignInApiArg['body']): AppThunk<Promise<ApiError | undefined>> {
-  return async (dispatch, _getState, { http }) => {
+  return async (dispatch, _getState, { http, flushSlice }) => {
     const signInError = await dispatch(startHttpSession(startMutation(api.endpoints.signIn, { body: credentials })));
     if (signInError) return signInError;
 
@@ -27,6 +27,8 @@ export function signIn(credentials: SignInApiArg['body']): AppThunk<Promise<ApiE
       return error;
     }
     dispatch(sessionStarted({ accountId: http.getAccountId() ?? null, profile }));
+    // After a failed write the session still works, and the user signs in again after the next restart.
+    await flushSlice('session').catch(() => undefined);
     return undefined;
   };
 }
