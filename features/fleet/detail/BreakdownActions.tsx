@@ -83,11 +83,12 @@ export function PrimaryActions(props: BreakdownActionsProps): ReactNode {
   const { t } = useTranslation();
   const { startAction, busyAction, sheet } = useBreakdownActions(props);
   const nextStep = findNextStep(props.breakdown);
+  const canAcknowledge = props.breakdown.allowedActions.includes('acknowledge');
   return (
     <>
       {nextStep && (
         <ButtonRow>
-          {props.breakdown.allowedActions.includes('acknowledge') && (
+          {canAcknowledge && (
             <Button
               variant="outline"
               label={t('fleet.actions.acknowledge')}
@@ -96,7 +97,7 @@ export function PrimaryActions(props: BreakdownActionsProps): ReactNode {
             />
           )}
           <Button
-            icon={BREAKDOWN_APPEARANCES[nextStep.status].icon}
+            icon={canAcknowledge ? undefined : BREAKDOWN_APPEARANCES[nextStep.status].icon}
             label={t(`fleet.actions.${nextStep.action}`)}
             isBusy={busyAction === nextStep.action}
             onPress={() => startAction(nextStep.action)}

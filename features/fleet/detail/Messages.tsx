@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Bubble } from '@/components/display/Bubble';
@@ -43,16 +43,25 @@ interface MessageListProps {
   breakdownId: string;
   messages: BreakdownMessage[] | undefined;
   fetchedAt: number | undefined;
+  /** Called when a message is added after the list has mounted. */
+  onNewMessage(): void;
 }
 
-export function MessageList({ breakdownId, messages, fetchedAt }: MessageListProps): ReactNode {
+export function MessageList({ breakdownId, messages, fetchedAt, onNewMessage }: MessageListProps): ReactNode {
   const { t } = useTranslation();
   const userId = useProfile().id;
   const { formatTimeOrDate } = useDateFormatter();
   const queuedMessages = useQueuedItems(messageKind, { data: messages, fetchedAt })
     .filter(({ payload }) => payload.breakdownId === breakdownId)
     .reverse();
-  if (!messages?.length && queuedMessages.length === 0) return null;
+  const messageCount = (messages?.length ?? 0) + queuedMessages.length;
+  const initialCount = useRef(messageCount);
+  const handleNewMessage = useEffectEvent(onNewMessage);
+  useEffect(() => {
+    if (messageCount > initialCount.current) handleNewMessage();
+  }, [messageCount]);
+
+  if (messageCount === 0) return null;
   return (
     <Section title={t('fleet.messages.title')}>
       {messages?.map(({ id, authorId, authorName, text, at }) => (
@@ -79,17 +88,15 @@ export function MessageList({ breakdownId, messages, fetchedAt }: MessageListPro
 interface MessageComposerProps {
   breakdownId: string;
   label: string;
-  onSent(): void;
 }
 
-export function MessageComposer({ breakdownId, label, onSent }: MessageComposerProps): ReactNode {
+export function MessageComposer({ breakdownId, label }: MessageComposerProps): ReactNode {
   // The list shows the queued message and its outcome, so the field is free for the next one at once.
   const { form, submitForm, submitError } = useQueuedForm<MessageValues, BreakdownMessage>({
     kind: messageKind,
     draftScope: breakdownId,
     defaultValues: { breakdownId, text: '' },
     outcomeTimeoutMs: 0,
-    onAccepted: onSent,
   });
   return (
     <>

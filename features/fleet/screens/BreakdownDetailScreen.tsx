@@ -61,11 +61,7 @@ export function BreakdownDetailScreen(): ReactNode {
     : queuedItem?.payload.vehicleRegNo;
   const footer = (queuedItem || breakdown?.allowedActions.includes('message')) && (
     <>
-      <MessageComposer
-        breakdownId={id}
-        label={t(isDriver ? 'fleet.messages.toOffice' : 'fleet.messages.toDriver')}
-        onSent={() => scrollRef.current?.scrollToEnd()}
-      />
+      <MessageComposer breakdownId={id} label={t(isDriver ? 'fleet.messages.toOffice' : 'fleet.messages.toDriver')} />
       {breakdown && <PrimaryActions breakdown={breakdown} onChange={query.setData} />}
     </>
   );
@@ -91,7 +87,15 @@ export function BreakdownDetailScreen(): ReactNode {
             )}
           </QueryView>
         )}
-        <MessageList breakdownId={id} messages={breakdown?.messages} fetchedAt={query.fetchedAt} />
+        {(queuedItem || breakdown) && (
+          <MessageList
+            breakdownId={id}
+            messages={breakdown?.messages}
+            fetchedAt={query.fetchedAt}
+            // The new bubble has no size until the next frame.
+            onNewMessage={() => requestAnimationFrame(() => scrollRef.current?.scrollToEnd())}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );

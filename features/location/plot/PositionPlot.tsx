@@ -46,7 +46,7 @@ function PlotContent({ markers, landmarks, size }: MapProps & { size: Size }): R
       ...landmarks.map((landmark) => ({
         ...estimateLandmarkSize(landmark),
         anchor: toPoint(landmark),
-        maxOffset: MAX_LANDMARK_OFFSET,
+        maxOffset: landmark.isOrigin ? MAX_MARKER_OFFSET : MAX_LANDMARK_OFFSET,
       })),
     ],
     size,
