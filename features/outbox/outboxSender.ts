@@ -45,7 +45,8 @@ function sendItem(kind: OutboxKind, item: OutboxItem): AppThunk<Promise<void>> {
 
 /**
  * Sends the active user's items for as long as the store lives. Urgent records, other records and photos each have a
- * queue with one request in flight, so that a slow upload delays no record. Returns a function that stops it.
+ * queue with one request in flight, so that a slow upload delays no record. Nothing else starts during an urgent
+ * request, which needs all of a weak signal. Returns a function that stops it.
  */
 export function startOutboxSender(store: AppStore, kinds: Map<string, OutboxKind>): () => void {
   const busyQueues = new Set<string>();
@@ -55,7 +56,7 @@ export function startOutboxSender(store: AppStore, kinds: Map<string, OutboxKind
 
   function sendDueItems(): void {
     clearTimeout(timer);
-    if (isStopped) return;
+    if (isStopped || busyQueues.has('urgent')) return;
     const items = listSendableItems(store.getState(), kinds);
     for (const item of items) {
       const kind = kinds.get(item.kind);
