@@ -1,8 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { TEST_CONFIG } from '@/testing/testRuntime';
-import { NativeMap } from './NativeMap';
-import { createNativeDevice } from '.';
+import { NativeMap, selectTileMap } from './NativeMap';
 
 jest.mock('react-native-maps', () => {
   const { Component, createElement } = jest.requireActual('react');
@@ -14,18 +12,16 @@ jest.mock('react-native-maps', () => {
   }
   return { __esModule: true, default: MapView, Marker: 'Marker' };
 });
-jest.mock('@/theme/ThemeContext', () => ({ useTheme: () => ({ scheme: 'light' }), createStyleHook: () => () => ({}) }));
-jest.mock('@react-native-async-storage/async-storage', () => ({}));
-jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('@/theme/ThemeContext', () => ({ useTheme: () => ({ scheme: 'light' }) }));
 
 it('is left out of an Android build without a maps key', () => {
   const expected = { android: undefined, ios: NativeMap }[Platform.OS];
 
-  expect(createNativeDevice({ ...TEST_CONFIG, hasAndroidMapsKey: false }).TileMap).toBe(expected);
+  expect(selectTileMap({ hasAndroidMapsKey: false })).toBe(expected);
 });
 
 it('is used with a maps key', () => {
-  expect(createNativeDevice({ ...TEST_CONFIG, hasAndroidMapsKey: true }).TileMap).toBe(NativeMap);
+  expect(selectTileMap({ hasAndroidMapsKey: true })).toBe(NativeMap);
 });
 
 it('opens on a region that holds every marker', () => {

@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, type Region } from 'react-native-maps';
 import { findBounds } from '@domain/geography';
 import { lightColors } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeContext';
-import type { MapMarker, MapProps } from '../types';
+import type { AppConfig } from '../../config';
+import type { DeviceServices, MapMarker, MapProps } from '../types';
 
 const MIN_SPAN_DEGREES = 0.02;
 const SPAN_MARGIN = 1.5;
@@ -61,4 +62,9 @@ export function NativeMap({ label, markers, isInteractive = false }: MapProps): 
       ))}
     </MapView>
   );
+}
+
+/** Google's map view crashes when it mounts without a key. Apple's needs none. */
+export function selectTileMap({ hasAndroidMapsKey }: AppConfig): DeviceServices['TileMap'] {
+  return Platform.OS === 'ios' || hasAndroidMapsKey ? NativeMap : undefined;
 }

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
-import { Platform } from 'react-native';
 import type { AppConfig } from '../../config';
 import type { DeviceServices } from '../types';
 import { scannerCamera } from './camera';
@@ -10,7 +9,7 @@ import { deleteSharedFiles, fileSharing } from './files';
 import { haptics } from './haptics';
 import { locationProvider } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
-import { NativeMap } from './NativeMap';
+import { selectTileMap } from './NativeMap';
 import { createNetworkMonitor } from './network';
 import { pdfPrinter } from './pdf';
 import { photoLibrary } from './photos';
@@ -23,8 +22,7 @@ export function createNativeDevice(config: AppConfig): DeviceServices {
     files: fileSharing,
     network: createNetworkMonitor(config.apiUrl),
     location: locationProvider,
-    // Google's map view crashes when it mounts without a key. Apple's needs none.
-    TileMap: Platform.OS === 'ios' || config.hasAndroidMapsKey ? NativeMap : undefined,
+    TileMap: selectTileMap(config),
     pdf: pdfPrinter,
     photos: photoLibrary,
     camera: scannerCamera,
