@@ -85,3 +85,20 @@ test('the dashboard keeps its figures without a signal, and an export asks for o
 
   await expect(findText(page, 'Connection required')).toBeVisible();
 });
+
+test("the tiles of other modules open those modules' lists with their filters", async ({ openApp }) => {
+  const page = await openApp('official');
+  await clickButton(page, /Dashboard/);
+
+  for (const [tileName, urlPattern] of [
+    [/^Inspections · /, /\/inspections\?view=all&status=Completed&from=.+&to=/],
+    [/^Leave requests · /, /\/leave\/approvals$/],
+    [/^Breakdowns · /, /\/breakdowns\?status=Open$/],
+    [/ invalid$/, /\/verifications\?verdict=Invalid&from=.+&to=/],
+  ]) {
+    await clickButton(page, tileName);
+    await expect(page).toHaveURL(urlPattern);
+    await expect(findText(page, /^Last updated/)).toBeVisible();
+    await clickButton(page, 'Back');
+  }
+});

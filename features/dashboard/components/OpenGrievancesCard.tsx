@@ -1,14 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AlarmWarningLine from 'react-native-remix-icon/src/icons/AlarmWarningLine';
+import ArrowGoBackLine from 'react-native-remix-icon/src/icons/ArrowGoBackLine';
 import ArrowRightSLine from 'react-native-remix-icon/src/icons/ArrowRightSLine';
+import FeedbackLine from 'react-native-remix-icon/src/icons/FeedbackLine';
+import Progress4Line from 'react-native-remix-icon/src/icons/Progress4Line';
+import SendPlaneLine from 'react-native-remix-icon/src/icons/SendPlaneLine';
+import UserFollowLine from 'react-native-remix-icon/src/icons/UserFollowLine';
 import { Icon } from '@/components/display/Icon';
 import { IconText } from '@/components/display/IconText';
 import { Text } from '@/components/display/Text';
 import { Touchable } from '@/components/forms/Touchable';
 import { Card, CardSection } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
-import { MODULE_APPEARANCE, OVERDUE_APPEARANCE, STATUS_APPEARANCES } from '@/features/grievances/appearances';
 import type { Dashboard } from '@/services/api/generated';
 import { layout, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
 import { useTheme } from '@/theme/ThemeContext';
@@ -18,6 +23,12 @@ import { openList, type OfficeFilter } from '../openList';
 import { TotalRow } from './TotalRow';
 
 const OPEN_STATUSES = ['Submitted', 'Assigned', 'InProgress', 'Reopened'] as const;
+const STATUS_APPEARANCES = {
+  Submitted: { icon: SendPlaneLine, tone: 'neutral' },
+  Assigned: { icon: UserFollowLine, tone: 'primary' },
+  InProgress: { icon: Progress4Line, tone: 'accent' },
+  Reopened: { icon: ArrowGoBackLine, tone: 'warning' },
+} as const;
 
 export function OpenGrievancesCard({ dashboard, office }: { dashboard: Dashboard; office: OfficeFilter }): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +38,7 @@ export function OpenGrievancesCard({ dashboard, office }: { dashboard: Dashboard
     <Card>
       <CardSection style={styles.section}>
         <TotalRow
-          icon={MODULE_APPEARANCE.icon}
+          icon={FeedbackLine}
           title={t('dashboard.openGrievances')}
           count={dashboard.openGrievanceCount}
           onPress={() => openList('/grievances', { status: 'Open', ...office })}
@@ -62,7 +73,7 @@ export function OpenGrievancesCard({ dashboard, office }: { dashboard: Dashboard
       {overdueGrievanceCount > 0 && (
         <Touchable onPress={() => openList('/grievances', { status: 'Overdue', ...office })}>
           <Row justify="space-between" style={styles.overdue}>
-            <IconText icon={OVERDUE_APPEARANCE.icon} color={OVERDUE_APPEARANCE.tone} weight="semibold">
+            <IconText icon={AlarmWarningLine} color="danger" weight="semibold">
               {t('dashboard.overdueCount', { total: formatCount(overdueGrievanceCount) })}
             </IconText>
             <Icon icon={ArrowRightSLine} color="textTertiary" />
