@@ -69,6 +69,7 @@ CREATE INDEX verifications_flagged_by_pass ON verifications (pass_no) WHERE verd
 CREATE INDEX verifications_flagged_by_vehicle ON verifications (seen_vehicle_key, at) WHERE verdict = 'Flagged';
 CREATE INDEX verifications_invalid_by_time ON verifications (at) WHERE verdict <> 'Verified';
 CREATE INDEX verifications_invalid_by_office ON verifications (office_id, at) WHERE verdict <> 'Verified';
+CREATE INDEX verifications_not_found_by_time ON verifications (at) WHERE verdict = 'NotFound';
 CREATE INDEX verifications_review_by_time ON verifications (review_status, at) WHERE review_status IS NOT NULL;
 CREATE INDEX verifications_review_by_office ON verifications (office_id, review_status, at)
   WHERE review_status IS NOT NULL;

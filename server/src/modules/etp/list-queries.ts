@@ -18,11 +18,12 @@ function getScopeParameters(user: Actor): object {
   return { userOfficeId: user.officeId, userCheckpostId: user.checkpostId };
 }
 
-/** The literal `verdict <> 'Verified'` lets SQLite choose a partial index. */
+/** SQLite chooses a partial index only if a condition repeats its literal WHERE clause. */
 function getVerdictCondition(verdict: VerificationFilter['verdict']): string | undefined {
   if (verdict === 'Verified') return "verdict = 'Verified'";
   if (verdict === 'Invalid') return "verdict <> 'Verified'";
-  return verdict && "verdict <> 'Verified' AND verdict = @verdict";
+  if (verdict === 'NotFound') return "verdict <> 'Verified' AND verdict = 'NotFound'";
+  return verdict && "verdict <> 'Verified' AND verdict = 'Flagged'";
 }
 
 /** Returns the verifications that match `query` in the caller's scope, by descending capture time. */
