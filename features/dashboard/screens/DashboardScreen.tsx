@@ -12,6 +12,7 @@ import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
 import { useProfile } from '@/features/auth/useProfile';
+import { useScopeName } from '@/features/auth/useScopeName';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { api, type DateRange } from '@/services/api/generated';
@@ -33,7 +34,8 @@ type DashboardParameters = OfficeFilter & Partial<DateRange> & { period?: string
 
 export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
-  const { hasStatewideScope, officeDistrict } = useProfile();
+  const { hasStatewideScope } = useProfile();
+  const scopeName = useScopeName();
   const { getToday, formatTimeOrDate } = useDateFormatter();
   const clockOffsetMs = useAppSelector((state) => state.clock.offsetMs);
   const { officeId, officeName, ...periodParameters } = useLocalSearchParams<DashboardParameters>();
@@ -44,9 +46,6 @@ export function DashboardScreen(): ReactNode {
     officeId: office.officeId,
   });
 
-  const scopeName = hasStatewideScope
-    ? t('common.allOffices')
-    : t('common.districtOffice', { district: officeDistrict });
   const time = query.fetchedAt && formatTimeOrDate(new Date(query.fetchedAt + clockOffsetMs).toISOString());
   const header = (
     <Header

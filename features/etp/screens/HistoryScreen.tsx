@@ -15,6 +15,7 @@ import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
 import { useHasPermission, useProfile } from '@/features/auth/useProfile';
+import { useScopeName } from '@/features/auth/useScopeName';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { VerdictFilter, VerificationView } from '@/services/api/generated';
@@ -24,7 +25,6 @@ import { HISTORY_APPEARANCE, MODULE_APPEARANCE, type DisplayedVerdict } from '..
 import { PeriodMenu, type Period } from '../components/PeriodMenu';
 import { VerdictTotals } from '../components/VerdictTotals';
 import { PendingCheckRow, VerificationRow } from '../components/VerificationRow';
-import { useScopeName } from '../useScopeName';
 import { useVerificationHistory, type HistoryFilter } from '../useVerificationHistory';
 
 const RECORDED_VERDICTS: DisplayedVerdict[] = ['Verified', 'Flagged', 'NotFound'];

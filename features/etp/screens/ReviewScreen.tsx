@@ -10,12 +10,12 @@ import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { Header } from '@/components/layout/Header';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
+import { useScopeName } from '@/features/auth/useScopeName';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { api, type ReviewStatus } from '@/services/api/generated';
 import { HISTORY_APPEARANCE, VERDICT_APPEARANCES } from '../appearances';
 import { VerificationRow } from '../components/VerificationRow';
-import { useScopeName } from '../useScopeName';
 
 const REVIEW_STATUSES: ReviewStatus[] = ['Open', 'Closed'];
 

@@ -9,13 +9,13 @@ import { Header } from '@/components/layout/Header';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { useHasPermission } from '@/features/auth/useProfile';
+import { useScopeName } from '@/features/auth/useScopeName';
 import { useQueuedItems } from '@/features/outbox/useQueuedItems';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { api } from '@/services/api/generated';
 import { VEHICLE_APPEARANCES } from '../appearances';
 import { BreakdownRow, QueuedBreakdownRow } from '../components/BreakdownRow';
 import { breakdownKind } from '../outboxKinds';
-import { useScopeName } from '../useScopeName';
 
 const FILTERS = ['all', 'Open', 'Resolved', 'Closed'] as const;
 

@@ -13,6 +13,7 @@ import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Column, Row } from '@/components/layout/Stack';
+import { useScopeName } from '@/features/auth/useScopeName';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -25,7 +26,6 @@ import { LiveBadge } from '../board/LiveBadge';
 import { VehicleRow } from '../board/VehicleRow';
 import { VehicleSheet } from '../board/VehicleSheet';
 import { POSITION_INTERVAL_MS } from '../positionAge';
-import { useScopeName } from '../useScopeName';
 
 // The map draws the loaded rows, so one page should hold a whole office.
 const PAGE_SIZE = 100;

@@ -10,7 +10,8 @@ import { SearchField } from '@/components/forms/SearchField';
 import { Header } from '@/components/layout/Header';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
-import { useHasPermission, useProfile } from '@/features/auth/useProfile';
+import { useHasPermission } from '@/features/auth/useProfile';
+import { useScopeName } from '@/features/auth/useScopeName';
 import { useQueuedItems } from '@/features/outbox/useQueuedItems';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -26,7 +27,7 @@ type ListParameters = { status?: GrievanceStatusFilter; view?: GrievanceView; of
 
 export function GrievanceListScreen(): ReactNode {
   const { t } = useTranslation();
-  const profile = useProfile();
+  const scopeName = useScopeName();
   const isHandler = useHasPermission('grievances.handle');
   const {
     status,
@@ -65,13 +66,11 @@ export function GrievanceListScreen(): ReactNode {
     setSearchText(text);
   }
 
-  const scopeName =
-    officeName ??
-    (profile.hasStatewideScope
-      ? t('common.allOffices')
-      : t('common.districtOffice', { district: profile.officeDistrict }));
   const header = (
-    <Header title={t('grievances.title')} subtitle={isHandler ? scopeName : t('grievances.raisedByYou')}>
+    <Header
+      title={t('grievances.title')}
+      subtitle={isHandler ? (officeName ?? scopeName) : t('grievances.raisedByYou')}
+    >
       {!isBlank && <SearchField label={t('grievances.search')} value={searchText} onChange={changeSearch} />}
     </Header>
   );

@@ -15,7 +15,7 @@ import { Header } from '@/components/layout/Header';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
-import { useProfile } from '@/features/auth/useProfile';
+import { useScopeName } from '@/features/auth/useScopeName';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { InspectionStatusFilter, InspectionView } from '@/services/api/generated';
@@ -31,7 +31,7 @@ type ListParameters = { view?: InspectionView; status?: InspectionStatusFilter }
 
 export function InspectionListScreen(): ReactNode {
   const { t } = useTranslation();
-  const { hasStatewideScope, officeDistrict } = useProfile();
+  const scopeName = useScopeName();
   const { formatDateRange } = useDateFormatter();
   const { officeId, officeName, from, to, ...parameters } = useLocalSearchParams<ListParameters>();
   const [view, setView] = useState(parameters.view ?? 'mine');
@@ -47,11 +47,8 @@ export function InspectionListScreen(): ReactNode {
     search,
   });
 
-  const scopeName =
-    officeName ??
-    (hasStatewideScope ? t('common.allOffices') : t('common.districtOffice', { district: officeDistrict }));
   const header = (
-    <Header title={t('inspections.title')} subtitle={scopeName}>
+    <Header title={t('inspections.title')} subtitle={officeName ?? scopeName}>
       <SearchField label={t('inspections.search')} value={searchText} onChange={setSearchText} />
     </Header>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../auth/useProfile';
+import { useProfile } from './useProfile';
 
 /** Names the offices that an official's lists cover. */
 export function useScopeName(): string {
