@@ -8,6 +8,8 @@ import { draftSaved, draftsRemoved, type Draft } from './draftsSlice';
 export interface DraftForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   clientId: string;
+  /** Identifies the user and the form across restarts. */
+  draftKey: string;
   /** The form opened with text from an earlier visit. */
   isRestored: boolean;
   saveDraft(): void;
@@ -52,5 +54,12 @@ export function useDraftForm<Values extends FieldValues>(
     [form],
   );
 
-  return { form, clientId, isRestored: restoredValues !== undefined && !initialDraft, saveDraft, resetDraft };
+  return {
+    form,
+    clientId,
+    draftKey: key,
+    isRestored: restoredValues !== undefined && !initialDraft,
+    saveDraft,
+    resetDraft,
+  };
 }

@@ -20,6 +20,7 @@ import type { PhotoSource } from '@/services/device/types';
 import { useServices } from '@/services/ServicesContext';
 import { borderWidth, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook, useTheme } from '@/theme/ThemeContext';
+import { pickDraftPhotos, recoverDraftPhotos } from './draftPhotos';
 import { PhotoStrip } from './PhotoStrip';
 
 const TILE_EDGE = 88;
@@ -28,12 +29,17 @@ interface PhotoValues {
   photoIds: string[];
 }
 
+interface PhotoFieldProps<Values extends PhotoValues> {
+  control: Control<Values>;
+  draftKey: string;
+}
+
 /** Edits the `photoIds` value of a form. A denied permission or a failed photo never blocks the form. */
-export function PhotoField<Values extends PhotoValues>({ control }: { control: Control<Values> }): ReactNode {
+export function PhotoField<Values extends PhotoValues>({ control, draftKey }: PhotoFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { photos } = useServices().device;
+  const { device } = useServices();
   const { field } = useController({ control: control as unknown as Control<PhotoValues>, name: 'photoIds' });
   const [status, setStatus] = useState<'idle' | 'choosingSource' | 'picking' | 'denied' | 'failed'>('idle');
   const photoIds = field.value;
@@ -45,18 +51,19 @@ export function PhotoField<Values extends PhotoValues>({ control }: { control: C
   // The sheet stays open meanwhile, because iOS cannot present the picker from a modal that is closing.
   async function pickPhotos(source: PhotoSource): Promise<void> {
     setStatus('picking');
-    const result = await photos.pickPhotos(source, MAX_PHOTO_COUNT - photoIds.length).catch(() => 'failed' as const);
+    const remainingCount = MAX_PHOTO_COUNT - photoIds.length;
+    const result = await pickDraftPhotos(device, draftKey, source, remainingCount).catch(() => 'failed' as const);
     if (Array.isArray(result)) appendPhotos(result);
     setStatus(Array.isArray(result) ? 'idle' : result);
   }
 
   const handleRecoveredPhotos = useEffectEvent(appendPhotos);
   useEffect(() => {
-    photos.recoverPhotos().then(
+    recoverDraftPhotos(device, draftKey).then(
       (ids) => handleRecoveredPhotos(ids),
       () => setStatus('failed'),
     );
-  }, [photos]);
+  }, [device, draftKey]);
 
   const renderRemoveButton = (index: number): ReactNode => (
     <Touchable

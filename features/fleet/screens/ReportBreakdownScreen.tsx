@@ -118,7 +118,7 @@ function ReportForm({ vehicleId, regNo }: { vehicleId: string; regNo: string }):
           limit={LOCATION_TEXT_LENGTH}
           returnKeyType="done"
         />
-        <PhotoField control={control} />
+        <PhotoField control={control} draftKey={reportForm.draftKey} />
       </ScrollBody>
     </Screen>
   );

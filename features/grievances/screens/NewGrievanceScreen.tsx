@@ -75,7 +75,7 @@ export function NewGrievanceScreen(): ReactNode {
           hasCounter
           multiline
         />
-        <PhotoField control={control} />
+        <PhotoField control={control} draftKey={queuedForm.draftKey} />
         {(profile.canRaiseConfidentialGrievance || isConfidential) && (
           <SwitchField
             control={control}

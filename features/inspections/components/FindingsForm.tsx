@@ -89,7 +89,7 @@ export function FindingsForm(props: FindingsFormProps): ReactNode {
           hasCounter
           multiline
         />
-        <PhotoField control={control} />
+        <PhotoField control={control} draftKey={queuedForm.draftKey} />
         <DateField
           control={control}
           name="followUpDate"
