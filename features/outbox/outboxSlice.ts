@@ -111,6 +111,15 @@ export const selectListedItems = createSelector([selectOwnItems], (items) =>
   items.filter(({ kind, parentId }) => kind !== photoKind.name || !items.some(({ id }) => id === parentId)),
 );
 
+/** Whether an item with this id is on its way to the server or has arrived, so that the id cannot carry other values. */
+export function selectIsSubmitted(state: RootState, kindName: string, id: string): boolean {
+  const isMatch = (item: Pick<OutboxItem, 'id' | 'kind'>): boolean => item.id === id && item.kind === kindName;
+  return (
+    selectOwnItems(state).some((item) => isMatch(item) && item.status !== 'refused') ||
+    state.outbox.recentDeliveries.some(({ item }) => isMatch(item))
+  );
+}
+
 export function isActionRequired({ status }: DisplayedItem): boolean {
   return status === 'refused' || status === 'failed';
 }

@@ -1,12 +1,12 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { setFieldErrors } from '@/hooks/useServerErrors';
 import type { ApiError } from '@/services/api/errors';
-import { useAppStore } from '@/store/hooks';
+import { useAppSelector, useAppStore } from '@/store/hooks';
 import { useDraftForm, type DraftForm } from '../drafts/useDraftForm';
-import { itemsRemoved, selectOwnItems } from './outboxSlice';
+import { itemsRemoved, selectIsSubmitted, selectOwnItems } from './outboxSlice';
 import { enqueueItem, listDependentIds, waitForOutcome, type Outcome } from './outboxThunks';
 import type { OutboxKind } from './types';
 
@@ -59,6 +59,15 @@ export function useQueuedForm<Values extends FieldValues, Result>({
     editedItem && { clientId: editedItem.id, values: editedItem.payload as Values },
   );
   const { form, clientId } = draft;
+
+  // Two screens in the stack can restore the same draft. Once one submits it, the other needs a new `clientId`.
+  const isSubmitted = useAppSelector((state) => selectIsSubmitted(state, kind.name, clientId));
+  const resetStaleCopy = useEffectEvent(() => {
+    if (!pendingSubmission.current) draft.resetDraft();
+  });
+  useEffect(() => {
+    if (isSubmitted) resetStaleCopy();
+  }, [isSubmitted]);
 
   /** Takes a new item back out of the outbox once its draft is on disk again, so that one copy always exists. */
   function withdrawItem(): Promise<void> {

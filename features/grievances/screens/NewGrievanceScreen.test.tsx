@@ -1,5 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { createProblem } from '@/testing/fakeServer';
 import { advanceScreenTime, prepareApp } from '@/testing/renderApp';
@@ -39,6 +40,19 @@ it('queues one item for a double tap', async () => {
   await pressButton('Submit grievance');
 
   expect(server.listRequests('POST /grievances')).toHaveLength(1);
+});
+
+it('empties a second open copy of a draft once that draft is submitted', async () => {
+  const { server } = await openFilledForm();
+  server.respond('POST /grievances', createProblem(500, 'INTERNAL_ERROR'));
+  act(() => router.push('/grievances/new'));
+  await advanceScreenTime();
+  await pressButton('Submit grievance');
+
+  act(() => router.back());
+  await advanceScreenTime();
+
+  expect(screen.getByLabelText('Subject')).toHaveDisplayValue('');
 });
 
 it('keeps the text and shows the reason when the server refuses', async () => {
