@@ -25,6 +25,7 @@ export const verificationKind: OutboxKind<VerificationValues, Verification> = {
   ...MODULE_APPEARANCE,
   name: 'verification',
   isProtected: true,
+  isObservation: true,
   send: ({ id, createdAt, payload }) =>
     startMutation(api.endpoints.createVerification, {
       body: {

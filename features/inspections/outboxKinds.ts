@@ -71,6 +71,7 @@ export const inspectionKind: OutboxKind<InspectionValues, Inspection> = {
 export const findingsKind: OutboxKind<FindingsValues, Inspection> = {
   ...MODULE_APPEARANCE,
   name: 'inspectionFindings',
+  isObservation: true,
   send: ({ id, createdAt, payload: { inspectionId, checklist, remarks, followUpDate, position } }) =>
     startMutation(api.endpoints.recordFindings, {
       id: inspectionId,

@@ -15,7 +15,8 @@ export type Outcome<Result> =
 function createItems<Payload>(state: RootState, kind: OutboxKind<Payload>, id: string, payload: Payload): OutboxItem[] {
   const ownerId = state.session.profile?.id;
   if (!ownerId) throw new Error(`Cannot queue ${kind.name} ${id} without a signed-in user.`);
-  const createdAt = new Date(getServerTime(state.clock)).toISOString();
+  const correctedItem = kind.isObservation ? state.outbox.items.find((item) => item.id === id) : undefined;
+  const createdAt = correctedItem?.createdAt ?? new Date(getServerTime(state.clock)).toISOString();
   const defaults = { ownerId, createdAt, status: 'queued', attempts: 0, nextAttemptAt: 0 } as const;
   const { photoIds = [], ...photoPayload } = kind.getPhotos?.(payload, id) ?? {};
   return [

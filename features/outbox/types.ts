@@ -59,6 +59,8 @@ export interface OutboxKind<Payload = unknown, Result = unknown> extends Appeara
   isUrgent?: boolean;
   /** The item is evidence, so it can be discarded only after a refusal. */
   isProtected?: boolean;
+  /** The item records what was seen at `createdAt`, so its correction after a refusal keeps that time. */
+  isObservation?: boolean;
   /** Further content for the item's card on the outbox screen. */
   Details?: ComponentType<{ item: DisplayedItem }>;
 }
