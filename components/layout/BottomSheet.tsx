@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 import { Text } from '../display/Text';
+import { KeyboardFrame } from './KeyboardFrame';
 import { Column } from './Stack';
 
 export interface BottomSheetProps {
@@ -29,7 +30,7 @@ export function BottomSheet({ title, message, onClose, footer, children }: Botto
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.scrim}>
+      <KeyboardFrame bottomInset={bottom} style={styles.scrim}>
         <Pressable
           role="button"
           aria-label={t('common.close')}
@@ -49,7 +50,7 @@ export function BottomSheet({ title, message, onClose, footer, children }: Botto
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardFrame>
     </Modal>
   );
 }

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { borderWidth, layout, spacing, type Spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
+import { KeyboardFrame } from './KeyboardFrame';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface ScreenProps {
@@ -20,14 +21,13 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   // The tab bar already covers the bottom inset.
   const bottomInset = use(BottomTabBarHeightContext) === undefined ? bottom : 0;
   return (
-    // Android draws edge to edge and no longer resizes the window for the keyboard, so both platforms need padding.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
+    <KeyboardFrame bottomInset={bottomInset} style={styles.screen}>
       {header}
       <View role="main" style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
         <View style={styles.body}>{children}</View>
         {footer ? <View style={[styles.footer, { paddingBottom: spacing.sm + bottomInset }]}>{footer}</View> : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }
 

@@ -1,11 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { Logo } from '@/components/display/Logo';
 import { Text } from '@/components/display/Text';
 import { HeaderFrame } from '@/components/layout/Header';
 import { Column, Row } from '@/components/layout/Stack';
+import { useKeyboardTop } from '@/hooks/useKeyboardTop';
 import type { Language } from '@/i18n';
 import { useServices } from '@/services/ServicesContext';
 import { layout, spacing } from '@/theme/dimensions';
@@ -15,18 +16,6 @@ import { LanguageControl } from './LanguageControl';
 
 // Below this height, in units of the user's text size, the artwork would push the form off the screen.
 const MIN_ARTWORK_WINDOW_HEIGHT = 760;
-
-function useIsKeyboardOpen(): boolean {
-  const [isOpen, setIsOpen] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsOpen(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsOpen(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isOpen;
-}
 
 function QuarryArtwork(): ReactNode {
   const { colors } = useTheme();
@@ -46,7 +35,7 @@ export function SignInHeader(): ReactNode {
   const { t, i18n } = useTranslation();
   const { organisationName } = useServices().config;
   const { height, fontScale } = useWindowDimensions();
-  const isCompact = useIsKeyboardOpen() || height / fontScale < MIN_ARTWORK_WINDOW_HEIGHT;
+  const isCompact = useKeyboardTop() !== undefined || height / fontScale < MIN_ARTWORK_WINDOW_HEIGHT;
   const appName = (
     <Text role="heading" aria-level={1} variant={isCompact ? 'titleLarge' : 'display'} color="onHeader">
       Kshetra
