@@ -84,5 +84,13 @@ export function NativePicker<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%', opacity: 0 },
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: '100%',
+    height: '100%',
+    // TalkBack skips a view whose opacity is 0.
+    opacity: Platform.select({ android: 0.01, default: 0 }),
+  },
 });
