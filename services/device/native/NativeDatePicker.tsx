@@ -20,6 +20,12 @@ function toDateString(date: Date): string {
   return format(date, 'yyyy-MM-dd');
 }
 
+/** iOS shows the nearest allowed date for one outside the range, but reports no change. */
+function clampDate({ date, minDate = date, maxDate }: DatePickerProps): string {
+  if (maxDate && date > maxDate) return maxDate;
+  return date < minDate ? minDate : date;
+}
+
 /** Opens the dialog once. The declarative component reopens it on each render, which resets the selection. */
 function AndroidDatePicker(props: DatePickerProps): ReactNode {
   const openDialog = useEffectEvent(() => {
@@ -28,6 +34,7 @@ function AndroidDatePicker(props: DatePickerProps): ReactNode {
       ...toPickerRange(props),
       onChange: (event: DateTimePickerEvent, date?: Date) =>
         event.type === 'set' && date ? props.onSelect(toDateString(date)) : props.onDismiss(),
+      onError: () => props.onDismiss(),
     });
   });
   useEffect(() => openDialog(), []);
@@ -38,7 +45,7 @@ function IosDatePicker(props: DatePickerProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { scheme, colors } = useTheme();
   const styles = useStyles();
-  const [date, setDate] = useState(() => parseISO(props.date));
+  const [date, setDate] = useState(() => parseISO(clampDate(props)));
   return (
     <Modal transparent animationType="fade" onRequestClose={props.onDismiss}>
       <View style={styles.scrim}>
