@@ -1,5 +1,4 @@
 import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
-import { File } from 'expo-file-system';
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScannerCamera, ViewfinderProps } from '../types';
@@ -16,12 +15,7 @@ function Viewfinder({ ref, isTorchOn, onCodeScanned, onError }: ViewfinderProps)
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       const picture = await cameraView.current?.takePictureAsync({ shutterSound: false });
-      if (!picture) return undefined;
-      try {
-        return (await storePhotos([picture]))[0];
-      } finally {
-        new File(picture.uri).delete();
-      }
+      return picture && (await storePhotos([picture]))[0];
     },
   }));
 
@@ -38,7 +32,10 @@ function Viewfinder({ ref, isTorchOn, onCodeScanned, onError }: ViewfinderProps)
   );
 }
 
-export const scannerCamera: ScannerCamera = {
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
-  Viewfinder,
-};
+async function requestPermission(): Promise<boolean> {
+  // On Android a request pauses the activity even when the permission is granted, which closes the live socket.
+  if ((await Camera.getCameraPermissionsAsync()).granted) return true;
+  return (await Camera.requestCameraPermissionsAsync()).granted;
+}
+
+export const scannerCamera: ScannerCamera = { requestPermission, Viewfinder };

@@ -27,13 +27,14 @@ jest.mock('expo-file-system', () => {
       this.delete();
     }
   }
-  return { File: Entry, Directory: Entry, Paths: { document: 'documents' } };
+  return { File: Entry, Directory: Entry, Paths: { document: 'documents', cache: { uri: 'cache/' } } };
 });
 
 const resize = jest.fn();
 
-function preparePhoto(width: number, height: number) {
-  const result = { canceled: false, assets: [{ uri: 'cache/original', width, height }] };
+function preparePhoto(width: number, height: number, uri = 'cache/original') {
+  mockFileSizes.set(uri, 4_000_000);
+  const result = { canceled: false, assets: [{ uri, width, height }] };
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue(result);
   jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(result);
   async function saveAsync({ compress }) {
@@ -62,7 +63,7 @@ it.each([
   expect(resize.mock.calls).toEqual(expectedCalls);
 });
 
-it('lowers the quality to reach 500 KB, and moves the file out of the cache', async () => {
+it('lowers the quality to reach 500 KB, and leaves no copy in the cache', async () => {
   preparePhoto(4000, 3000);
 
   await photoLibrary.pickPhotos('gallery', 3);
@@ -70,8 +71,23 @@ it('lowers the quality to reach 500 KB, and moves the file out of the cache', as
   expect([...mockFileSizes]).toEqual([['documents/photos/photo-1.jpg', 500_000]]);
 });
 
+it("keeps the user's original", async () => {
+  preparePhoto(4000, 3000, 'content://gallery/1');
+
+  await photoLibrary.pickPhotos('gallery', 3);
+
+  expect(mockFileSizes.get('content://gallery/1')).toBe(4_000_000);
+});
+
 it('reports a denied camera', async () => {
   jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
+
+  expect(await photoLibrary.pickPhotos('camera', 3)).toBe('denied');
+});
+
+it('reports the storage permission that Android 9 denied for the camera', async () => {
+  jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: true });
+  jest.mocked(ImagePicker.launchCameraAsync).mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
 
   expect(await photoLibrary.pickPhotos('camera', 3)).toBe('denied');
 });

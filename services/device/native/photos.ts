@@ -43,30 +43,46 @@ async function compressPhoto({ uri, width, height }: SourceImage): Promise<File>
   return file;
 }
 
-/** Decodes one photo at a time, because a full-size bitmap can take most of a cheap phone's memory. */
+/**
+ * Replaces the full-size copies that the picker or the camera left in the cache with compressed photos. It decodes one
+ * at a time, because a full-size bitmap can take most of a cheap phone's memory.
+ */
 export async function storePhotos(assets: SourceImage[]): Promise<string[]> {
   const photoIds: string[] = [];
   for (const asset of assets) {
     const photoId = randomUUID();
-    (await compressPhoto(asset)).move(getPhotoFile(photoId));
+    try {
+      (await compressPhoto(asset)).move(getPhotoFile(photoId));
+    } finally {
+      // For a file of unknown type, Android's picker returns the user's original and not a copy.
+      if (asset.uri.startsWith(Paths.cache.uri)) new File(asset.uri).delete();
+    }
     photoIds.push(photoId);
   }
   return photoIds;
 }
 
+async function takePhoto(): Promise<string[] | 'denied'> {
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
+  try {
+    return await storePhotos((await ImagePicker.launchCameraAsync({ mediaTypes: 'images' })).assets ?? []);
+  } catch (error) {
+    // Up to Android 9 the launch also asks for the storage permission.
+    if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
+    throw error;
+  }
+}
+
 export const photoLibrary: PhotoLibrary = {
   async pickPhotos(source, maxCount) {
+    if (source === 'camera') return takePhoto();
     // The system's gallery picker needs no permission.
-    if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
-    const result =
-      source === 'camera'
-        ? await ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
-        : await ImagePicker.launchImageLibraryAsync({
-            mediaTypes: 'images',
-            allowsMultipleSelection: maxCount > 1,
-            selectionLimit: maxCount,
-          });
-    return storePhotos(result.assets?.slice(0, maxCount) ?? []);
+    const { assets } = await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+    });
+    return storePhotos(assets?.slice(0, maxCount) ?? []);
   },
 
   async recoverPhotos() {
