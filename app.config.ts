@@ -3,6 +3,14 @@ import type { ExpoConfig } from 'expo/config';
 const BRAND_COLOR = '#014F8F';
 const CAMERA_PURPOSE = 'Kshetra uses the camera to photograph what you report and to scan transit passes.';
 const androidMapsKey = process.env.KSHETRA_ANDROID_MAPS_KEY;
+const apiUrl = process.env.KSHETRA_API_URL;
+
+// Gradle and Xcode bundle a release with `expo export:embed`. A release app cannot start without the address, and
+// Android and iOS refuse plain HTTP.
+const isReleaseBuild = process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';
+if (isReleaseBuild && !apiUrl?.startsWith('https://')) {
+  throw new Error(`KSHETRA_API_URL must be an https:// URL for a release build, but it is ${apiUrl || 'not set'}.`);
+}
 
 const config: ExpoConfig = {
   name: 'Kshetra',
@@ -16,7 +24,12 @@ const config: ExpoConfig = {
     package: 'org.kshetra.app',
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECORD_AUDIO'],
+    // WRITE_EXTERNAL_STORAGE stays, because expo-image-picker requires it for the camera up to Android 9.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   ios: { bundleIdentifier: 'org.kshetra.app', config: { usesNonExemptEncryption: false } },
   web: { output: 'single' },
@@ -46,7 +59,7 @@ const config: ExpoConfig = {
     'expo-localization',
   ],
   extra: {
-    apiUrl: process.env.KSHETRA_API_URL,
+    apiUrl,
     hasAndroidMapsKey: Boolean(androidMapsKey),
     organisationName: {
       en: process.env.KSHETRA_ORGANISATION_NAME ?? 'Directorate of Geology and Mining',
