@@ -12,5 +12,6 @@ it('prints on A4 and returns the URI of the file', async () => {
     width: 595,
     height: 842,
     margins: { top: 36, right: 36, bottom: 36, left: 36 },
+    textZoom: 100,
   });
 });

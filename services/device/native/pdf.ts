@@ -7,6 +7,7 @@ export const pdfPrinter: PdfPrinter = {
   async createPdf(html) {
     // `margins` applies on iOS only. Android reads the document's @page rule.
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    return (await printToFileAsync({ html, ...A4_POINTS, margins })).uri;
+    // Without `textZoom`, Android scales the text by the phone's font size setting.
+    return (await printToFileAsync({ html, ...A4_POINTS, margins, textZoom: 100 })).uri;
   },
 };
