@@ -1,5 +1,5 @@
 import type { RequestContext } from '../../context.ts';
-import { toPage, toPageParameters, type Page } from '../../database/paging.ts';
+import { mapPage, toPage, toPageParameters, type Page } from '../../database/paging.ts';
 import { joinConditions } from '../../database/sql.ts';
 import { toNameKey } from '../../domain/text.ts';
 import { toLocalDate } from '../../time-zone.ts';
@@ -63,7 +63,8 @@ export function selectInspectionPage(context: RequestContext, query: InspectionQ
      ORDER BY page.effective_date ${direction}, sequence ${direction}`,
     { ...parameters, ...toPageParameters(query) },
   );
-  return toPage(rows, query, (row) => row.effectiveDate);
+  const page = toPage(rows, query, (row) => row.effectiveDate);
+  return mapPage(page, ({ effectiveDate, ...summary }) => summary);
 }
 
 export function countInspections(context: RequestContext, filter: InspectionFilter): number {
