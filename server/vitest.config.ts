@@ -1,12 +1,12 @@
 import { defineConfig } from 'vitest/config';
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   test: {
-    include: ['tests/**/*.test.ts'],
+    include: [mode === 'fixture' ? 'tests/faults/write-fixture.ts' : 'tests/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     isolate: false,
     // The import parser is a child process, which inherits these arguments and runs TypeScript source.
     execArgv: ['--import', 'tsx'],
   },
-});
+}));

@@ -43,8 +43,7 @@ function createNetwork() {
 
 function createPhotoLibrary() {
   const storedIds = new Set<string>();
-  function addPhoto() {
-    const photoId = randomUUID();
+  function addPhoto(photoId: string = randomUUID()) {
     storedIds.add(photoId);
     return photoId;
   }
