@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { createDateFormatter } from './dateFormatter';
 import * as en from './en';
 import * as hi from './hi';
@@ -18,6 +19,51 @@ function listPlaceholders(resources: object) {
 
 it('has the same keys and placeholders in English and Hindi', () => {
   expect(listPlaceholders(hi)).toEqual(listPlaceholders(en));
+});
+
+const SOURCE_DIRECTORIES = ['bootstrap', 'components', 'features', 'hooks', 'i18n', 'services', 'server/src/domain'];
+/** The audit log looks these up by the names that the server stores. */
+const AUDIT_KEY_PATTERN = /^audit\.(kinds|statuses)\./;
+
+function readAppSource(): string {
+  const paths = SOURCE_DIRECTORIES.flatMap((directory) =>
+    readdirSync(directory, { recursive: true }).map((name) => `${directory}/${name}`),
+  );
+  return paths
+    .filter((path) => /\.tsx?$/.test(path) && !/\.test\.|^i18n.(en|hi)\b/.test(path))
+    .map((path) => readFileSync(path, 'utf8'))
+    .join('\n');
+}
+
+/** Turns each computed key, such as `roles.${role}`, into a pattern that captures the computed parts. */
+function listKeyPatterns(source: string): RegExp[] {
+  const templates = source.match(/(?<=`)\w+\.[\w.]*\${[^`]*(?=`)/g) ?? [];
+  const patterns = templates.map((template) => template.replace(/\${[^}]*}/g, '*'));
+  return patterns
+    .filter((pattern) => /^[\w.*]+$/.test(pattern))
+    .map((pattern) => new RegExp(`^${pattern.replaceAll('.', '\\.').replaceAll('*', '(.+)')}$`));
+}
+
+it('has no key that the app never uses', () => {
+  const source = readAppSource();
+  const sourceWords = new Set(source.match(/[\w-]+/g));
+  const keyPatterns = listKeyPatterns(source);
+  const isComputed = (key: string) =>
+    keyPatterns.some((pattern) =>
+      pattern
+        .exec(key)
+        ?.slice(1)
+        .join('.')
+        .split('.')
+        .every((part) => sourceWords.has(part)),
+    );
+  const keys = listEntries(en).map(([key]) => key.replace(/_(zero|one|other)$/, ''));
+
+  const unusedKeys = keys.filter(
+    (key) => !source.includes(`'${key}'`) && !isComputed(key) && !AUDIT_KEY_PATTERN.test(key),
+  );
+
+  expect(unusedKeys).toEqual([]);
 });
 
 it("does not interpret a user's text", () => {
