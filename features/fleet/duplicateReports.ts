@@ -1,7 +1,7 @@
 import type { ApiError } from '@/services/api/errors';
 import type { AppThunk } from '@/store/createStore';
-import { selectOwnItems } from '../outbox/outboxSlice';
-import { discardItem, enqueueItem } from '../outbox/outboxThunks';
+import { itemsReplaced } from '../outbox/outboxSlice';
+import { enqueueItem } from '../outbox/outboxThunks';
 import { messageKind, type MessageValues } from './outboxKinds';
 
 /** Returns the id of the open report because of which a second one was refused. */
@@ -14,18 +14,17 @@ export function convertReportToMessage(
   reportId: string,
   message: MessageValues,
 ): AppThunk<Promise<ApiError | undefined>> {
-  return async (dispatch, getState, { device }) => {
-    const waitingMessages = selectOwnItems(getState()).filter(
-      ({ kind, parentId }) => kind === messageKind.name && parentId === reportId,
-    );
-    for (const { id, payload } of waitingMessages) {
-      const { text } = payload as MessageValues;
-      const error = await dispatch(
-        enqueueItem(messageKind, device.createId(), { breakdownId: message.breakdownId, text }),
-      );
-      if (error) return error;
-      dispatch(discardItem(id));
-    }
+  return (dispatch, getState) => {
+    const { breakdownId } = message;
+    // A waiting message was never sent, so it can keep its id and its time with another parent.
+    const movedItems = getState()
+      .outbox.items.filter(({ kind, parentId }) => kind === messageKind.name && parentId === reportId)
+      .map((item) => ({
+        ...item,
+        parentId: breakdownId,
+        payload: { ...(item.payload as MessageValues), breakdownId },
+      }));
+    dispatch(itemsReplaced({ removedIds: movedItems.map(({ id }) => id), addedItems: movedItems, isSaved: true }));
     // The server stored nothing under the refused id, and reusing it swaps the two items in one write.
     return dispatch(enqueueItem(messageKind, reportId, message));
   };

@@ -1,8 +1,10 @@
 import { Linking } from 'react-native';
 import { i18n } from '@/i18n';
+import { createProblem } from '@/testing/fakeServer';
 import { advanceTime, startTestRuntime } from '@/testing/testRuntime';
 import { enqueueItem } from '../outbox/outboxThunks';
 import { composeSms } from './contactLinks';
+import { convertReportToMessage } from './duplicateReports';
 import { parseOdometer } from './odometer';
 import { breakdownKind, describeReport, messageKind } from './outboxKinds';
 
@@ -57,4 +59,20 @@ it('sends a report before older queued items, and before its own photo', async (
   const sentLines = server.requests.map(({ line }) => line).filter((line) => lines.includes(line));
   expect(sentLines).toHaveLength(3);
   expect(sentLines[0]).toBe('POST /breakdowns');
+});
+
+it('moves a waiting message to the open report once after a double tap', async () => {
+  const { server, dispatch } = await startTestRuntime();
+  server.respond('POST /breakdowns', createProblem(409, 'BREAKDOWN_ALREADY_OPEN'));
+  server.respond('POST /breakdowns/open/messages', { body: { id: 'any' } });
+  await dispatch(enqueueItem(breakdownKind, 'report-1', REPORT));
+  await dispatch(enqueueItem(messageKind, 'message-1', { breakdownId: 'report-1', text: 'Near the bridge' }));
+  await advanceTime(1000);
+
+  const conversion = convertReportToMessage('report-1', { breakdownId: 'open', text: 'Burst tyre' });
+  await Promise.all([dispatch(conversion), dispatch(conversion)]);
+  await advanceTime(1000);
+
+  const sentTexts = server.listRequests('POST /breakdowns/open/messages').map(({ body }) => body.text);
+  expect(sentTexts.sort()).toEqual(['Burst tyre', 'Near the bridge']);
 });
