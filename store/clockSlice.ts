@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { MINUTE_MS } from '@domain/time';
 import { api } from '@/services/api/generated';
 
 export interface ClockState {
@@ -34,4 +35,9 @@ export const { serverTimeReceived } = clockSlice.actions;
 /** Estimates the server's time in epoch milliseconds. It is never earlier than the last response. */
 export function getServerTime({ offsetMs, lastServerTimeMs }: ClockState): number {
   return Math.max(Date.now() + offsetMs, lastServerTimeMs);
+}
+
+/** Returns today's `YYYY-MM-DD` date in the directorate's time zone. */
+export function getServerDate(clock: ClockState): string {
+  return new Date(getServerTime(clock) + clock.utcOffsetMinutes * MINUTE_MS).toISOString().slice(0, 10);
 }

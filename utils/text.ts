@@ -15,3 +15,8 @@ export function getInitials(fullName: string): string {
 export function getByteLength(text: string): number {
   return new TextEncoder().encode(text).length;
 }
+
+/** Groups digits the Indian way: 12,34,567. */
+export function formatCount(count: number): string {
+  return String(count).replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
+}

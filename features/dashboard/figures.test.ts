@@ -1,6 +1,7 @@
 import { i18n } from '@/i18n';
 import { createDateFormatter } from '@/i18n/dateFormatter';
-import { formatCount, formatDays, sortOffices } from './figures';
+import { formatCount } from '@/utils/text';
+import { formatDays, sortOffices } from './figures';
 import { describeRange, getPeriodRange } from './period';
 
 it.each([

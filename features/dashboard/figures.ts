@@ -1,11 +1,7 @@
 import type { OfficeFigures } from '@/services/api/generated';
+import { formatCount } from '@/utils/text';
 
 const NO_VALUE = '—';
-
-/** Groups digits the Indian way: 12,34,567. */
-export function formatCount(count: number): string {
-  return String(count).replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
-}
 
 export function formatDays(dayCount: number | null): string {
   return dayCount === null ? NO_VALUE : dayCount.toFixed(1);

@@ -4,6 +4,7 @@ import { NOTE_LENGTH } from '@domain/limits';
 import { ConfirmSheet, type ConfirmSheetProps } from '@/components/feedback/ConfirmSheet';
 import { TextField } from '@/components/forms/TextField';
 import type { RequestResult } from '@/store/requests';
+import { submitDraft } from './submitDraft';
 import { useDraftForm } from './useDraftForm';
 
 interface NoteSheetProps extends Omit<ConfirmSheetProps, 'onConfirm' | 'children'> {
@@ -25,21 +26,12 @@ export function NoteSheet({
   ...sheetProps
 }: NoteSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { form, resetDraft } = useDraftForm(formKey, { text: '' });
-
-  async function submitNote(): Promise<RequestResult<unknown> | false> {
-    let result: RequestResult<unknown> | false = false;
-    await form.handleSubmit(async ({ text }) => {
-      result = await onSubmit(text);
-      if (!result.error) resetDraft();
-    })();
-    return result;
-  }
+  const draft = useDraftForm(formKey, { text: '' });
 
   return (
-    <ConfirmSheet {...sheetProps} onConfirm={submitNote}>
+    <ConfirmSheet {...sheetProps} onConfirm={() => submitDraft(draft, ({ text }) => onSubmit(text))}>
       <TextField
-        control={form.control}
+        control={draft.form.control}
         name="text"
         label={label}
         note={t('common.required')}

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { MAX_ODOMETER_KM } from '@domain/fleet';
 import { normalizeCode } from '@domain/text';
+import { formatCount } from '@/utils/text';
 
 /** Returns whole kilometres, or undefined for invalid text. Grouping commas and the tenths digit are accepted. */
 export function parseOdometer(text: string): number | undefined {
@@ -10,5 +11,5 @@ export function parseOdometer(text: string): number | undefined {
 }
 
 export function formatOdometer(t: TFunction, distanceKm: number): string {
-  return t('location.kilometres', { distance: distanceKm.toLocaleString('en-IN') });
+  return t('location.kilometres', { distance: formatCount(distanceKm) });
 }

@@ -1,7 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { getYear } from '@domain/leave';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { api, type Profile } from '@/services/api/generated';
-import { getServerTime } from '@/store/clockSlice';
+import { getServerDate } from '@/store/clockSlice';
 import type { AppThunk } from '@/store/createStore';
 import { prefetchReferenceData } from '@/store/referenceData';
 import { useHasPermission } from '../auth/useProfile';
@@ -10,7 +11,7 @@ import { useHasPermission } from '../auth/useProfile';
 export function prefetchInspectionData(profile: Profile): AppThunk<Promise<unknown>> {
   return async (dispatch, getState) => {
     if (!profile.permissions.includes('inspections.manage')) return;
-    const year = new Date(getServerTime(getState().clock)).getUTCFullYear();
+    const year = getYear(getServerDate(getState().clock));
     await Promise.all([
       dispatch(prefetchReferenceData(api.endpoints.getInspectionSchedule, undefined, 0)),
       dispatch(prefetchReferenceData(api.endpoints.listChecklistTemplates, undefined)),

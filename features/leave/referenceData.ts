@@ -1,7 +1,6 @@
 import { getAllowedLeaveRange, getYear, type DateRange } from '@domain/leave';
-import { MINUTE_MS } from '@domain/time';
 import { api, type Profile } from '@/services/api/generated';
-import { getServerTime } from '@/store/clockSlice';
+import { getServerDate } from '@/store/clockSlice';
 import type { AppThunk } from '@/store/createStore';
 import { prefetchReferenceData } from '@/store/referenceData';
 
@@ -11,10 +10,10 @@ export function listYears({ startDate, endDate }: DateRange): number[] {
 }
 
 /** Keeps the types, holidays and balances of every year that a request can cover on the phone. */
-export function prefetchLeaveData({ permissions, utcOffsetMinutes }: Profile): AppThunk<void> {
+export function prefetchLeaveData({ permissions }: Profile): AppThunk<void> {
   return (dispatch, getState) => {
     if (!permissions.includes('leave.request')) return;
-    const today = new Date(getServerTime(getState().clock) + utcOffsetMinutes * MINUTE_MS).toISOString().slice(0, 10);
+    const today = getServerDate(getState().clock);
     void dispatch(prefetchReferenceData(api.endpoints.listLeaveTypes, undefined));
     for (const year of listYears(getAllowedLeaveRange(today))) {
       void dispatch(prefetchReferenceData(api.endpoints.listHolidays, { year }));

@@ -1,9 +1,9 @@
 import {
+  countLeaveDays,
   findLeaveDateError,
   getYear,
   listLeaveCharges,
   listLeaveDays,
-  sumDays,
   type LeaveCharge,
   type LeaveDay,
 } from '@domain/leave';
@@ -48,6 +48,6 @@ export function useLeavePreview(
   if (!hasValidDates || !holidays) return { hasValidDates, balance, count: undefined };
   const period = { ...values, holidayDates: holidays.map(({ date }) => date) };
   const charges = listLeaveCharges(period).map((charge) => ({ ...charge, balance: findBalance(charge.year) }));
-  const count = { days: sumDays(charges), leaveDays: listLeaveDays(period), holidays, charges };
+  const count = { days: countLeaveDays(period), leaveDays: listLeaveDays(period), holidays, charges };
   return { hasValidDates, balance, count };
 }

@@ -15,6 +15,7 @@ import { Button } from '@/components/forms/Button';
 import { Card } from '@/components/layout/Card';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ImportResult } from '@/services/api/generated';
+import { formatCount } from '@/utils/text';
 import { countChanges } from './useFileImport';
 
 const COUNTS = [
@@ -49,7 +50,7 @@ export function ImportSummary({ kind, result, isSaved }: ImportSummaryProps): Re
             key={name}
             title={t(`imports.counts.${name}`)}
             leading={<IconBadge {...appearance} size="tile" />}
-            trailing={<Text variant="titleLarge">{result[name].toLocaleString('en-IN')}</Text>}
+            trailing={<Text variant="titleLarge">{formatCount(result[name])}</Text>}
           />
         ))}
       </Card>

@@ -8,7 +8,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { DailyCount } from '@/services/api/generated';
 import { useTheme } from '@/theme/ThemeContext';
 import { getTextStyle } from '@/theme/typography';
-import { formatCount } from '../figures';
+import { formatCount } from '@/utils/text';
 
 const CHART_HEIGHT = 168;
 // A shorter axis would get fractional ticks.

@@ -17,8 +17,7 @@ import { Row } from '@/components/layout/Stack';
 import type { Dashboard } from '@/services/api/generated';
 import { layout, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
 import { useTheme } from '@/theme/ThemeContext';
-import { joinDetails } from '@/utils/text';
-import { formatCount } from '../figures';
+import { formatCount, joinDetails } from '@/utils/text';
 import { openList, type OfficeFilter } from '../openList';
 import { TotalRow } from './TotalRow';
 

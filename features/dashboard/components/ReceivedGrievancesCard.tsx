@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { DailyCount } from '@/services/api/generated';
 import { layout, spacing } from '@/theme/dimensions';
-import { formatCount } from '../figures';
+import { formatCount } from '@/utils/text';
 import { openList, type OfficeFilter } from '../openList';
 import { DailyBarChart } from './DailyBarChart';
 

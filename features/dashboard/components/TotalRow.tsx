@@ -7,8 +7,7 @@ import { Text } from '@/components/display/Text';
 import { Touchable } from '@/components/forms/Touchable';
 import { Column, Row } from '@/components/layout/Stack';
 import { MIN_TOUCH_TARGET } from '@/theme/dimensions';
-import { joinDetails } from '@/utils/text';
-import { formatCount } from '../figures';
+import { formatCount, joinDetails } from '@/utils/text';
 
 interface TotalRowProps {
   icon: IconComponent;

@@ -8,7 +8,7 @@ import { Card, CardSection } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
 import type { Dashboard } from '@/services/api/generated';
 import { spacing } from '@/theme/dimensions';
-import { formatCount } from '../figures';
+import { formatCount } from '@/utils/text';
 import { openList, type OfficeFilter } from '../openList';
 import { useRangeLabel } from '../useRangeLabel';
 import { CountChip } from './CountChip';

@@ -5,6 +5,7 @@ import { NAME_LENGTH, PHONE_PATTERN } from '@domain/limits';
 import { normalizeCode } from '@domain/text';
 import { ConfirmSheet } from '@/components/feedback/ConfirmSheet';
 import { TextField } from '@/components/forms/TextField';
+import { submitDraft } from '@/features/drafts/submitDraft';
 import { useDraftForm } from '@/features/drafts/useDraftForm';
 import type { Breakdown, DispatchHelpApiArg } from '@/services/api/generated';
 import type { RequestResult } from '@/store/requests';
@@ -18,21 +19,18 @@ interface HelperSheetProps {
 /** Dispatches a helper, or changes the one who was dispatched. The text is kept until that succeeds. */
 export function HelperSheet({ breakdown, onSubmit, onClose }: HelperSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { form, resetDraft } = useDraftForm(`breakdownHelper:${breakdown.id}`, {
+  const draft = useDraftForm(`breakdownHelper:${breakdown.id}`, {
     helperName: breakdown.helperName ?? '',
     helperPhone: breakdown.helperPhone ?? '',
     etaNote: breakdown.etaNote ?? '',
   });
-  const { control, setFocus } = form;
+  const { control, setFocus } = draft.form;
   const title = t(breakdown.helperName ? 'fleet.actions.changeHelper' : 'fleet.actions.dispatch');
 
-  async function submitHelper(): Promise<RequestResult<unknown> | false> {
-    let result: RequestResult<unknown> | false = false;
-    await form.handleSubmit(async (values) => {
-      result = await onSubmit({ ...values, helperPhone: normalizeCode(values.helperPhone) || undefined });
-      if (!result.error) resetDraft();
-    })();
-    return result;
+  function submitHelper(): Promise<RequestResult<unknown> | false> {
+    return submitDraft(draft, (values) =>
+      onSubmit({ ...values, helperPhone: normalizeCode(values.helperPhone) || undefined }),
+    );
   }
 
   return (
