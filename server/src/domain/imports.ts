@@ -77,3 +77,6 @@ export const IMPORT_COLUMNS = {
 export function getImportColumns(kind: ImportKind): Record<string, ImportColumn> {
   return IMPORT_COLUMNS[kind];
 }
+
+/** What storing a record by its key did, or would do. */
+export type UpsertOutcome = 'created' | 'updated' | 'unchanged';

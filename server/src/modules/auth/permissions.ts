@@ -1,4 +1,5 @@
 import type { Actor } from '../../context.ts';
+import { ProblemError } from '../../http/problems.ts';
 
 export const ROLES = ['employee', 'driver', 'official', 'checkpost', 'admin'] as const;
 
@@ -45,4 +46,12 @@ export function hasPermission(user: Actor, permission: Permission): boolean {
 
 export function isOfficeInScope(user: Actor, officeId: string): boolean {
   return user.hasStatewideScope || user.officeId === officeId;
+}
+
+/** Returns the office to which an official's list is limited, which is none for the whole state. */
+export function resolveOfficeFilter(user: Actor, requestedOfficeId?: string): string | undefined {
+  if (requestedOfficeId && !isOfficeInScope(user, requestedOfficeId)) {
+    throw new ProblemError('FORBIDDEN', `officeId ${requestedOfficeId} is outside the caller's scope.`);
+  }
+  return user.hasStatewideScope ? requestedOfficeId : user.officeId;
 }

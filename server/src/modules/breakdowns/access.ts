@@ -4,13 +4,14 @@ import { hasPermission } from '../auth/permissions.ts';
 import { isDriverOf, isFleetManagerOf } from '../vehicles/access.ts';
 import { findBreakdown, type BreakdownRow } from './queries.ts';
 import type { BreakdownAction, BreakdownStatus } from './schemas.ts';
+import { findRuleViolation, type ActionRule, type RuleViolation } from '../auth/action-rules.ts';
 
 /** `currentDriver` drives the vehicle while the report is open, and differs from `reporter` after a reassignment. */
 type Party = 'reporter' | 'currentDriver' | 'official';
 
 const OPEN_STATUSES: BreakdownStatus[] = ['Reported', 'Acknowledged', 'Dispatched'];
 
-const ACTION_RULES: Record<BreakdownAction, { parties: Party[]; fromStatuses: BreakdownStatus[] }> = {
+const ACTION_RULES: Record<BreakdownAction, ActionRule<Party, BreakdownStatus>> = {
   message: { parties: ['reporter', 'currentDriver', 'official'], fromStatuses: [...OPEN_STATUSES, 'Resolved'] },
   acknowledge: { parties: ['official'], fromStatuses: ['Reported'] },
   dispatch: { parties: ['official'], fromStatuses: ['Reported', 'Acknowledged'] },
@@ -34,14 +35,8 @@ function listParties(user: Actor, breakdown: BreakdownRow): Party[] {
   return parties;
 }
 
-function findRefusal(
-  user: Actor,
-  breakdown: BreakdownRow,
-  action: BreakdownAction,
-): 'FORBIDDEN' | 'INVALID_STATE' | undefined {
-  const { parties, fromStatuses } = ACTION_RULES[action];
-  if (!listParties(user, breakdown).some((party) => parties.includes(party))) return 'FORBIDDEN';
-  return fromStatuses.includes(breakdown.status) ? undefined : 'INVALID_STATE';
+function findRefusal(user: Actor, breakdown: BreakdownRow, action: BreakdownAction): RuleViolation | undefined {
+  return findRuleViolation(ACTION_RULES[action], listParties(user, breakdown), breakdown.status);
 }
 
 export function listAllowedActions(user: Actor, breakdown: BreakdownRow): BreakdownAction[] {

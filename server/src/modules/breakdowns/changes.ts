@@ -2,7 +2,7 @@ import type { OperationContext, RequestContext } from '../../context.ts';
 import { publishEvent } from '../../live/publish.ts';
 import { notifyUsers, toExcerpt } from '../notifications/service.ts';
 import type { NotificationType } from '../notifications/types.ts';
-import { listOfficeOfficialIds, listOfficialIdsInScope, listStatewideOfficialIds } from '../users/official-queries.ts';
+import { listOfficialIdsInScope, listResponsibleOfficialIds } from '../users/official-queries.ts';
 import { getVehicleRecord } from '../vehicles/access.ts';
 import { isBreakdownOpen } from './access.ts';
 import type { BreakdownRow } from './queries.ts';
@@ -12,10 +12,9 @@ export function listDriverIds(context: OperationContext, breakdown: BreakdownRow
   return [breakdown.driverId, currentDriverId];
 }
 
-/** Returns who is expected to send help: the office's officials, else the statewide officials. */
+/** Returns who is expected to send help. */
 export function listResponsibleIds({ database }: OperationContext, breakdown: BreakdownRow): string[] {
-  const officialIds = listOfficeOfficialIds(database, breakdown.officeId);
-  return officialIds.some((id) => id !== breakdown.driverId) ? officialIds : listStatewideOfficialIds(database);
+  return listResponsibleOfficialIds(database, breakdown.officeId, breakdown.driverId);
 }
 
 export function publishBreakdownUpdate(context: OperationContext, breakdown: BreakdownRow): void {

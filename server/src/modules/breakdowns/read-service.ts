@@ -1,9 +1,8 @@
 import type { RequestContext } from '../../context.ts';
 import { mapPage, type Page } from '../../database/paging.ts';
-import { hasPermission } from '../auth/permissions.ts';
+import { hasPermission, resolveOfficeFilter } from '../auth/permissions.ts';
 import { getOffice } from '../offices/service.ts';
 import { listPhotoUrls } from '../photos/queries.ts';
-import { resolveOfficeFilter } from '../vehicles/access.ts';
 import { countVehiclesByStatus } from '../vehicles/queries.ts';
 import { getVisibleBreakdown, listAllowedActions } from './access.ts';
 import { countBreakdowns, listMessages, selectBreakdownPage, type BreakdownRow } from './queries.ts';

@@ -2,8 +2,8 @@ import type { RequestContext } from '../../context.ts';
 import { createFieldProblem } from '../../http/problems.ts';
 import { toLocalDate } from '../../time-zone.ts';
 import { getOffice } from '../offices/service.ts';
-import { resolveOfficeFilter } from '../vehicles/access.ts';
 import type { DashboardQuery, DashboardRanges, RangeQuery } from './schemas.ts';
+import { resolveOfficeFilter } from '../auth/permissions.ts';
 
 export function assertRangeOrdered({ from, to }: RangeQuery): void {
   if (from && to && from > to) throw createFieldProblem('to', 'INVALID', `to (${to}) is before from (${from}).`);

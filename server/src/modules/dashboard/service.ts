@@ -6,7 +6,6 @@ import { toLocalDate } from '../../time-zone.ts';
 import { countBreakdowns } from '../breakdowns/queries.ts';
 import { countGrievances } from '../grievances/list-queries.ts';
 import { countPendingApprovals } from '../leave/list-service.ts';
-import { resolveOfficeFilter } from '../vehicles/access.ts';
 import { assertOfficeVisible, resolveRanges } from './filters.ts';
 import {
   selectInspectionFigures,
@@ -25,6 +24,7 @@ import type {
   OfficeFigures,
   RangeQuery,
 } from './schemas.ts';
+import { resolveOfficeFilter } from '../auth/permissions.ts';
 
 const CHART_DAY_COUNT = 30;
 

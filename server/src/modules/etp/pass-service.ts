@@ -12,6 +12,7 @@ import {
   type PassRow,
 } from './pass-queries.ts';
 import type { PassFields, PassUpsertCounts, TransitPass } from './pass-schemas.ts';
+import type { UpsertOutcome } from '../../domain/imports.ts';
 
 /** Used and Cancelled are final, so a resent or stale batch cannot make a pass valid again. */
 function needsUpdate(storedRow: PassRow, row: PassRow): boolean {
@@ -27,7 +28,7 @@ export function upsertPass(
   { database }: OperationContext,
   pass: PassFields,
   { isDryRun = false }: { isDryRun?: boolean } = {},
-): 'created' | 'updated' | 'unchanged' {
+): UpsertOutcome {
   const storedRow = findPassRow(database, pass.passNo);
   const status = pass.status ?? storedRow?.status ?? 'Active';
   const row = { ...pass, status, quantityKg: toKilograms(pass.quantityTonnes) };

@@ -7,8 +7,8 @@ import {
   type BreakdownRow,
 } from '../breakdowns/queries.ts';
 import type { DashboardQuery } from '../dashboard/schemas.ts';
-import { resolveOfficeFilter } from '../vehicles/access.ts';
 import type { ExportSource } from './source.ts';
+import { resolveOfficeFilter } from '../auth/permissions.ts';
 
 function toBreakdownFilter({ user, config }: RequestContext, filter: DashboardQuery): BreakdownFilter {
   return { officeId: resolveOfficeFilter(user, filter.officeId), ...toInstantRange(filter, config.timeZone) };

@@ -1,7 +1,12 @@
 import type { Actor, OperationContext, RequestContext } from '../../context.ts';
 import { ProblemError, requireRecord } from '../../http/problems.ts';
 import { hasPermission } from '../auth/permissions.ts';
-import { findActiveOfficial, listOfficeOfficialIds, listStatewideOfficialIds } from '../users/official-queries.ts';
+import {
+  findActiveOfficial,
+  listOfficeOfficialIds,
+  listResponsibleOfficialIds,
+  listStatewideOfficialIds,
+} from '../users/official-queries.ts';
 import { findGrievance, type GrievanceRow, type GrievanceSummaryRow } from './queries.ts';
 
 export function canViewGrievance(user: Actor, grievance: GrievanceSummaryRow): boolean {
@@ -43,8 +48,8 @@ export function getEligibleAssigneeId(context: OperationContext, grievance: Grie
 export function listResponsibleIds(context: OperationContext, grievance: GrievanceSummaryRow): string[] {
   const assigneeId = getEligibleAssigneeId(context, grievance);
   if (assigneeId) return [assigneeId];
-  const officeIds = grievance.isConfidential ? [] : listOfficeOfficialIds(context.database, grievance.officeId);
-  return officeIds.some((id) => id !== grievance.raisedBy) ? officeIds : listStatewideOfficialIds(context.database);
+  if (grievance.isConfidential) return listStatewideOfficialIds(context.database);
+  return listResponsibleOfficialIds(context.database, grievance.officeId, grievance.raisedBy);
 }
 
 export function listViewerIds(context: OperationContext, grievance: GrievanceSummaryRow): (string | null)[] {

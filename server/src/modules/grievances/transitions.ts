@@ -4,13 +4,14 @@ import { addDuration, DAY_MS } from '../../domain/time.ts';
 import { ProblemError } from '../../http/problems.ts';
 import type { GrievanceSummaryRow } from './queries.ts';
 import type { GrievanceAction, GrievanceStatus } from './schemas.ts';
+import { findRuleViolation, type ActionRule, type RuleViolation } from '../auth/action-rules.ts';
 
 /** A handler is an official who can see the grievance and did not raise it. */
 type Party = 'complainant' | 'handler';
 
 export const OPEN_STATUSES: GrievanceStatus[] = ['Submitted', 'Assigned', 'InProgress', 'Reopened'];
 
-const ACTION_RULES: Record<GrievanceAction, { parties: Party[]; fromStatuses: GrievanceStatus[] }> = {
+const ACTION_RULES: Record<GrievanceAction, ActionRule<Party, GrievanceStatus>> = {
   comment: { parties: ['complainant', 'handler'], fromStatuses: [...OPEN_STATUSES, 'Resolved'] },
   assign: { parties: ['handler'], fromStatuses: OPEN_STATUSES },
   start: { parties: ['handler'], fromStatuses: ['Assigned'] },
@@ -29,13 +30,11 @@ function findRefusal(
   { user, now }: RequestContext,
   grievance: GrievanceSummaryRow,
   action: GrievanceAction,
-): 'FORBIDDEN' | 'INVALID_STATE' | 'REOPEN_PERIOD_ENDED' | undefined {
-  const { parties, fromStatuses } = ACTION_RULES[action];
-  if (!parties.includes(grievance.raisedBy === user.id ? 'complainant' : 'handler')) return 'FORBIDDEN';
-  if (action === 'reopen' && grievance.resolvedAt && now > getReopenDeadline(grievance.resolvedAt)) {
-    return 'REOPEN_PERIOD_ENDED';
-  }
-  return fromStatuses.includes(grievance.status) ? undefined : 'INVALID_STATE';
+): RuleViolation | 'REOPEN_PERIOD_ENDED' | undefined {
+  const party = grievance.raisedBy === user.id ? 'complainant' : 'handler';
+  const violation = findRuleViolation(ACTION_RULES[action], [party], grievance.status);
+  const isTooLate = action === 'reopen' && grievance.resolvedAt && now > getReopenDeadline(grievance.resolvedAt);
+  return isTooLate && violation !== 'FORBIDDEN' ? 'REOPEN_PERIOD_ENDED' : violation;
 }
 
 /** Expects a grievance that the caller can see. */

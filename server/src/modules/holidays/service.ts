@@ -16,6 +16,7 @@ import {
   type StoredHoliday,
 } from './queries.ts';
 import type { Holiday, HolidayChanges, HolidayFields, NewHoliday } from './schemas.ts';
+import type { UpsertOutcome } from '../../domain/imports.ts';
 
 function saveHoliday(context: OperationContext, holiday: StoredHoliday): void {
   const duplicate = findHolidayByKey(context.database, holiday);
@@ -67,7 +68,7 @@ export function updateHoliday(context: OperationContext, id: string, changes: Ho
 }
 
 /** Adds the holiday, or restores a withdrawn one, and recounts the requests that cover it. Call inside a transaction. */
-export function ensureHoliday(context: OperationContext, fields: HolidayFields): 'created' | 'updated' | 'unchanged' {
+export function ensureHoliday(context: OperationContext, fields: HolidayFields): UpsertOutcome {
   const existingHoliday = findHolidayByKey(context.database, fields);
   if (existingHoliday?.active) return 'unchanged';
   if (existingHoliday) {

@@ -1,7 +1,7 @@
 import type { OperationContext } from '../../context.ts';
-import { getImportColumns, type ImportKind } from '../../domain/imports.ts';
+import { getImportColumns, type ImportKind, type UpsertOutcome } from '../../domain/imports.ts';
 import { ProblemError } from '../../http/problems.ts';
-import type { Importer, Outcome } from './kinds/types.ts';
+import type { Importer } from './kinds/types.ts';
 import { unpackRows, type ParsedRow } from './parsing/batches.ts';
 import type { ParsedFile } from './parsing/parse-file.ts';
 import type { RowValues } from './parsing/row-formats.ts';
@@ -47,7 +47,7 @@ export async function validateRows<Kind extends ImportKind>(
 ): Promise<ImportResult> {
   const { report, ignoredColumns } = file;
   const result: ImportResult = { createdCount: 0, updatedCount: 0, unchangedCount: 0, ignoredColumns };
-  function countOutcome(outcome: Outcome): void {
+  function countOutcome(outcome: UpsertOutcome): void {
     result[`${outcome}Count`] += 1;
   }
 

@@ -6,6 +6,7 @@ import { findLeaveType } from '../leave-types/queries.ts';
 import { findUser } from '../users/queries.ts';
 import { findBalanceSetting, selectBalance, selectBalances, upsertBalanceSetting } from './queries.ts';
 import type { BalanceSetting, LeaveBalance } from './schemas.ts';
+import type { UpsertOutcome } from '../../domain/imports.ts';
 
 export function listBalances(
   context: OperationContext,
@@ -17,10 +18,7 @@ export function listBalances(
 }
 
 /** Stores an individual quota for an existing user and type, without an audit event. Call inside a transaction. */
-export function applyBalanceSetting(
-  { database }: OperationContext,
-  setting: BalanceSetting,
-): 'created' | 'updated' | 'unchanged' {
+export function applyBalanceSetting({ database }: OperationContext, setting: BalanceSetting): UpsertOutcome {
   const currentSetting = findBalanceSetting(database, setting);
   const openingUsedDays = setting.openingUsedDays ?? currentSetting?.openingUsedDays ?? 0;
   if (currentSetting?.quota === setting.quota && currentSetting.openingUsedDays === openingUsedDays) return 'unchanged';

@@ -3,14 +3,15 @@ import { ProblemError, requireRecord } from '../../http/problems.ts';
 import { hasPermission } from '../auth/permissions.ts';
 import { findRequest, type LeaveRow } from './queries.ts';
 import type { LeaveAction, LeaveStatus } from './schemas.ts';
+import { findRuleViolation, type ActionRule, type RuleViolation } from '../auth/action-rules.ts';
 
 type Party = 'requester' | 'approver';
 
-const ACTION_RULES: Record<LeaveAction, { party: Party; fromStatus: LeaveStatus }> = {
-  approve: { party: 'approver', fromStatus: 'Pending' },
-  reject: { party: 'approver', fromStatus: 'Pending' },
-  cancel: { party: 'requester', fromStatus: 'Pending' },
-  revoke: { party: 'approver', fromStatus: 'Approved' },
+const ACTION_RULES: Record<LeaveAction, ActionRule<Party, LeaveStatus>> = {
+  approve: { parties: ['approver'], fromStatuses: ['Pending'] },
+  reject: { parties: ['approver'], fromStatuses: ['Pending'] },
+  cancel: { parties: ['requester'], fromStatuses: ['Pending'] },
+  revoke: { parties: ['approver'], fromStatuses: ['Approved'] },
 };
 
 const ACTIONS = Object.keys(ACTION_RULES) as LeaveAction[];
@@ -20,9 +21,9 @@ function listApproverIds({ status, approverId, currentApproverId }: LeaveRow): (
   return status === 'Approved' ? [approverId, currentApproverId] : [approverId];
 }
 
-function findParty(user: Actor, request: LeaveRow): Party | undefined {
-  if (request.userId === user.id) return hasPermission(user, 'leave.request') ? 'requester' : undefined;
-  return hasPermission(user, 'leave.approve') && listApproverIds(request).includes(user.id) ? 'approver' : undefined;
+function listParties(user: Actor, request: LeaveRow): Party[] {
+  if (request.userId === user.id) return hasPermission(user, 'leave.request') ? ['requester'] : [];
+  return hasPermission(user, 'leave.approve') && listApproverIds(request).includes(user.id) ? ['approver'] : [];
 }
 
 export function getRequestRow(context: OperationContext, requestId: string): LeaveRow {
@@ -31,16 +32,14 @@ export function getRequestRow(context: OperationContext, requestId: string): Lea
 
 export function getVisibleRequest(context: RequestContext, requestId: string): LeaveRow {
   const request = getRequestRow(context, requestId);
-  if (!findParty(context.user, request)) {
+  if (listParties(context.user, request).length === 0) {
     throw new ProblemError('FORBIDDEN', `Leave request ${requestId} is outside the caller's scope.`);
   }
   return request;
 }
 
-function findRefusal(user: Actor, request: LeaveRow, action: LeaveAction): 'FORBIDDEN' | 'INVALID_STATE' | undefined {
-  const { party, fromStatus } = ACTION_RULES[action];
-  if (party !== findParty(user, request)) return 'FORBIDDEN';
-  return request.status === fromStatus ? undefined : 'INVALID_STATE';
+function findRefusal(user: Actor, request: LeaveRow, action: LeaveAction): RuleViolation | undefined {
+  return findRuleViolation(ACTION_RULES[action], listParties(user, request), request.status);
 }
 
 export function listAllowedActions(user: Actor, request: LeaveRow): LeaveAction[] {

@@ -29,6 +29,12 @@ export function listOfficialIdsInScope(database: Database, officeId: string): st
   return [...listOfficeOfficialIds(database, officeId), ...listStatewideOfficialIds(database)];
 }
 
+/** Returns the office's officials, or the statewide officials if the office has none besides the record's owner. */
+export function listResponsibleOfficialIds(database: Database, officeId: string, ownerId: string): string[] {
+  const officialIds = listOfficeOfficialIds(database, officeId);
+  return officialIds.some((id) => id !== ownerId) ? officialIds : listStatewideOfficialIds(database);
+}
+
 export function findActiveOfficial(
   database: Database,
   id: string,

@@ -12,14 +12,6 @@ export function isFleetManagerOf(user: Actor, officeId: string): boolean {
   return hasPermission(user, 'fleet.manage') && isOfficeInScope(user, officeId);
 }
 
-/** Returns the office to which an official's list is limited, which is none for the whole state. */
-export function resolveOfficeFilter(user: Actor, requestedOfficeId?: string): string | undefined {
-  if (requestedOfficeId && !isOfficeInScope(user, requestedOfficeId)) {
-    throw new ProblemError('FORBIDDEN', `officeId ${requestedOfficeId} is outside the caller's scope.`);
-  }
-  return user.hasStatewideScope ? requestedOfficeId : user.officeId;
-}
-
 export function getVehicleRecord(context: OperationContext, id: string): VehicleRecord {
   return requireRecord(findVehicle(context.database, id), 'Vehicle', id);
 }

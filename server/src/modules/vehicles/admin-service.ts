@@ -17,6 +17,7 @@ import {
   type VehicleChanges,
   type VehicleFields,
 } from './schemas.ts';
+import type { UpsertOutcome } from '../../domain/imports.ts';
 
 /** Drops the position and the open report, which the admin role does not grant. */
 function toAdminVehicle(vehicle: VehicleRecord): AdminVehicle {
@@ -78,7 +79,7 @@ export function updateVehicle(context: OperationContext, id: string, changes: Ve
 }
 
 /** Creates or updates the vehicle with this registration. Call inside a transaction. */
-export function upsertVehicle(context: OperationContext, fields: VehicleFields): 'created' | 'updated' | 'unchanged' {
+export function upsertVehicle(context: OperationContext, fields: VehicleFields): UpsertOutcome {
   const vehicle = findVehicleByRegNo(context.database, fields.regNo);
   if (!vehicle) {
     addVehicle(context, randomUUID(), fields);

@@ -3,16 +3,10 @@ import { mapPage, type Page } from '../../database/paging.ts';
 import { toCoordinates, type Coordinates } from '../../domain/geography.ts';
 import { ProblemError } from '../../http/problems.ts';
 import { recordAuditEvent } from '../audit/service.ts';
-import { hasPermission } from '../auth/permissions.ts';
+import { hasPermission, resolveOfficeFilter } from '../auth/permissions.ts';
 import { notifyUsers } from '../notifications/service.ts';
 import { listOfficeOfficialIds } from '../users/official-queries.ts';
-import {
-  getOwnVehicle,
-  getVisibleVehicle,
-  isFleetManagerOf,
-  listVehicleActions,
-  resolveOfficeFilter,
-} from './access.ts';
+import { getOwnVehicle, getVisibleVehicle, isFleetManagerOf, listVehicleActions } from './access.ts';
 import { changeVehicleStatus, publishVehicleUpdate } from './changes.ts';
 import {
   countVehiclesByStatus,

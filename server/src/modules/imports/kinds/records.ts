@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { OperationContext } from '../../../context.ts';
 import { findOfficeByName } from '../../offices/queries.ts';
 import { CellError } from '../row-errors.ts';
-import type { Outcome } from './types.ts';
+import type { UpsertOutcome } from '../../../domain/imports.ts';
 
 /** Returns the id of the record that `field` refers to. A deactivated record is valid only as the current link. */
 export function requireLink(
@@ -24,7 +24,7 @@ export function updateIfChanged<Fields extends object>(
   record: NoInfer<{ [Field in keyof Fields]: unknown }>,
   fields: Fields,
   update: (changes: Partial<Fields>) => void,
-): Outcome {
+): UpsertOutcome {
   const changes = Object.entries(fields).filter(
     ([field, value]) => value !== undefined && !isDeepStrictEqual(value, record[field as keyof Fields]),
   );

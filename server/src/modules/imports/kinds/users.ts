@@ -10,7 +10,8 @@ import { findVehicleByRegNo } from '../../vehicles/queries.ts';
 import type { RowValues } from '../parsing/row-formats.ts';
 import { CellError } from '../row-errors.ts';
 import { requireLink, requireOfficeId, updateIfChanged } from './records.ts';
-import type { Importer, Outcome } from './types.ts';
+import type { Importer } from './types.ts';
+import type { UpsertOutcome } from '../../../domain/imports.ts';
 
 type UserValues = RowValues<'users'>;
 
@@ -24,7 +25,7 @@ export class UserImporter implements Importer<'users'> {
     if (vehicle) this.driverCountsByRegistration.set(toRegistrationKey(vehicle), this.countDrivers(vehicle) + 1);
   }
 
-  applyRow(context: OperationContext, values: UserValues): Outcome {
+  applyRow(context: OperationContext, values: UserValues): UpsertOutcome {
     const { employeeCode, fullName, roles, phone, office, checkpost, vehicle, approver } = values;
     const user = findUserByCode(context.database, employeeCode);
     if (user?.roles.includes('admin') && !roles.includes('admin')) this.assertAdminRemains(context);
