@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { clickButton, expect, fillField } from './fixtures';
 
 /** The six items of the quarry checklist: 3 pass, 1 fail and 2 NA. */
-export const QUARRY_ANSWERS = ['Pass', 'Pass', 'Pass', 'Fail', 'NA', 'NA'];
+const QUARRY_ANSWERS = ['Pass', 'Pass', 'Pass', 'Fail', 'NA', 'NA'];
 
 export function openInspectionList(page: Page) {
   return clickButton(page, /Inspections/);

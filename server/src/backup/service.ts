@@ -11,7 +11,7 @@ export interface CopyResult {
 }
 
 /** The database has this path until its photos are on disk, so an interrupted copy has no usable database. */
-export function getPartialDatabasePath({ databasePath }: DataPaths): string {
+function getPartialDatabasePath({ databasePath }: DataPaths): string {
   return `${databasePath}.partial`;
 }
 

@@ -3,7 +3,7 @@ import { addDays } from './time.ts';
 
 export const LEAVE_REASON_LENGTH: LengthLimit = { min: 10, max: 500 };
 export const MAX_LEAVE_QUOTA_DAYS = 999;
-export const MAX_BACKDATED_DAYS = 30;
+const MAX_BACKDATED_DAYS = 30;
 
 const SUNDAY_INDEX = 0;
 

@@ -20,7 +20,7 @@ export function authenticateApiKey({ database }: Services, key: string): Pick<Ap
   return apiKey;
 }
 
-export function getApiKey(context: OperationContext, id: string): ApiKey {
+function getApiKey(context: OperationContext, id: string): ApiKey {
   return requireRecord(findApiKey(context.database, id), 'API key', id);
 }
 

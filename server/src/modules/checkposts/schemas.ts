@@ -22,7 +22,7 @@ export const checkpostSchema = z
   })
   .meta({ id: 'Checkpost' });
 
-export const checkpostFieldsSchema = z.object({
+const checkpostFieldsSchema = z.object({
   name: nameSchema,
   district: nameSchema,
   officeId: idSchema,

@@ -24,7 +24,7 @@ export const transitPassSchema = z
   })
   .meta({ id: 'TransitPass' });
 
-export const passFieldsSchema = z.object({
+const passFieldsSchema = z.object({
   passNo: codeSchema,
   issuedAt: instantSchema,
   validUntil: instantSchema,

@@ -66,7 +66,7 @@ export class CellError extends Error {
   }
 }
 
-export function isReportFull(report: ErrorReport): boolean {
+function isReportFull(report: ErrorReport): boolean {
   return report.rowErrors.length >= MAX_REPORTED_ERROR_COUNT;
 }
 

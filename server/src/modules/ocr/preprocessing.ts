@@ -46,7 +46,7 @@ export async function flattenIllumination(image: GrayscaleImage): Promise<Graysc
 }
 
 /** Returns the clockwise angle of the text lines: the one at which ink is most concentrated in few rows. */
-export function estimateSkewDegrees({ pixels, width, height }: GrayscaleImage): number {
+function estimateSkewDegrees({ pixels, width, height }: GrayscaleImage): number {
   const inkPoints: { x: number; y: number }[] = [];
   for (let y = 0; y < height; y += 1) {
     for (let x = 0; x < width; x += SKEW_SAMPLE_STRIDE) {

@@ -22,7 +22,7 @@ export const officeSchema = z
   })
   .meta({ id: 'Office' });
 
-export const officeFieldsSchema = z.object({
+const officeFieldsSchema = z.object({
   name: nameSchema,
   district: nameSchema,
   phone: phoneSchema.nullish(),
