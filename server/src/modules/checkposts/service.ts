@@ -8,8 +8,8 @@ import { findCheckpost, findCheckpostByName, selectCheckpostPage, upsertCheckpos
 import type { Checkpost, CheckpostChanges, CheckpostFields, CheckpostQuery, NewCheckpost } from './schemas.ts';
 
 function assertNameAvailable(context: OperationContext, checkpostId: string, name: string): void {
-  const namesake = findCheckpostByName(context.database, name);
-  if (namesake && namesake.id !== checkpostId) {
+  const existingCheckpost = findCheckpostByName(context.database, name);
+  if (existingCheckpost && existingCheckpost.id !== checkpostId) {
     throw createFieldProblem('name', 'ALREADY_EXISTS', `A checkpost named "${name}" already exists.`);
   }
 }

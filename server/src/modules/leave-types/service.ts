@@ -10,8 +10,8 @@ import type { LeaveType, LeaveTypeChanges, NewLeaveType } from './schemas.ts';
 const INITIAL_QUOTA_YEAR = 0;
 
 function assertNameAvailable(context: OperationContext, leaveTypeId: string, name: string): void {
-  const namesake = findLeaveTypeByName(context.database, name);
-  if (namesake && namesake.id !== leaveTypeId) {
+  const existingLeaveType = findLeaveTypeByName(context.database, name);
+  if (existingLeaveType && existingLeaveType.id !== leaveTypeId) {
     throw createFieldProblem('name', 'ALREADY_EXISTS', `A leave type named "${name}" already exists.`);
   }
 }

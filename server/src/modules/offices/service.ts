@@ -8,8 +8,8 @@ import { findOffice, findOfficeByName, selectOfficePage, upsertOffice } from './
 import type { NewOffice, Office, OfficeChanges, OfficeFields, OfficeQuery } from './schemas.ts';
 
 function assertNameAvailable(context: OperationContext, officeId: string, name: string): void {
-  const namesake = findOfficeByName(context.database, name);
-  if (namesake && namesake.id !== officeId) {
+  const existingOffice = findOfficeByName(context.database, name);
+  if (existingOffice && existingOffice.id !== officeId) {
     throw createFieldProblem('name', 'ALREADY_EXISTS', `An office named "${name}" already exists.`);
   }
 }
