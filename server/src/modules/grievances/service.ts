@@ -4,7 +4,7 @@ import { toPage, type Page, type PageRequest } from '../../database/paging.ts';
 import { clampCaptureTime } from '../../domain/time.ts';
 import { ProblemError, requireRecord } from '../../http/problems.ts';
 import { toLocalDate } from '../../time-zone.ts';
-import { writeOnce, type Creation } from '../replay/service.ts';
+import { createClientIdConflict, writeOnce, type Creation } from '../replay/service.ts';
 import {
   getGrievanceRow,
   getVisibleGrievance,
@@ -82,6 +82,9 @@ function addComment(context: RequestContext, grievanceId: string, { clientId, te
   const { database, user, now } = context;
   const grievance = getVisibleGrievance(context, grievanceId);
   assertActionAllowed(context, grievance, 'comment');
+  if (listTimeline(database, grievanceId).some(({ id }) => id === clientId)) {
+    throw createClientIdConflict(clientId);
+  }
   const captureTime = clampCaptureTime(capturedAt, now);
   const at = captureTime < grievance.createdAt ? grievance.createdAt : captureTime;
   insertGrievanceEvent(database, { id: clientId, grievanceId, actorId: user.id, type: 'comment', text, at });

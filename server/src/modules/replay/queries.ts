@@ -20,3 +20,12 @@ export function insertClientRequest(database: Database, request: ClientRequest):
     request,
   );
 }
+
+/** Imports, commands and follow-ups give ids to records of these tables, with no row in `client_requests`. */
+const SELECT_SERVER_ASSIGNED_ID = ['users', 'offices', 'checkposts', 'vehicles', 'holidays', 'inspections']
+  .map((table) => `SELECT 1 FROM ${table} WHERE id = @id`)
+  .join(' UNION ALL ');
+
+export function isRecordIdTaken(database: Database, id: string): boolean {
+  return database.findRow(SELECT_SERVER_ASSIGNED_ID, { id }) !== undefined;
+}

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import type { RequestContext } from '../../context.ts';
 import { ProblemError } from '../../http/problems.ts';
-import { findClientRequest, insertClientRequest } from './queries.ts';
+import { findClientRequest, insertClientRequest, isRecordIdTaken } from './queries.ts';
 
 export interface Creation<Entity> {
   isReplay: boolean;
@@ -25,6 +25,10 @@ function hashRequest(operation: string, input: object): string {
   return hash('sha256', JSON.stringify([operation, entries]), 'base64url');
 }
 
+export function createClientIdConflict(clientId: string): ProblemError {
+  return new ProblemError('CLIENT_ID_CONFLICT', `clientId ${clientId} belongs to a different request or record.`);
+}
+
 /** Runs `write` in a transaction at most once per `input.clientId`, and returns the record either way. */
 export function writeOnce<Input extends { clientId: string }, Entity>(
   { database, user }: RequestContext,
@@ -35,10 +39,11 @@ export function writeOnce<Input extends { clientId: string }, Entity>(
   return database.runInTransaction(() => {
     const earlierRequest = findClientRequest(database, clientId);
     if (!earlierRequest) {
+      if (isRecordIdTaken(database, clientId)) throw createClientIdConflict(clientId);
       insertClientRequest(database, { clientId, userId: user.id, requestHash });
       write();
     } else if (earlierRequest.userId !== user.id || earlierRequest.requestHash !== requestHash) {
-      throw new ProblemError('CLIENT_ID_CONFLICT', `clientId ${clientId} belongs to a different request.`);
+      throw createClientIdConflict(clientId);
     }
     return { isReplay: earlierRequest !== undefined, record: load() };
   });
