@@ -21,8 +21,8 @@ export const audit = {
     checkposts: 'चेकपोस्ट',
     vehicles: 'वाहन',
     users: 'उपयोगकर्ता',
-    holidays: 'छुट्टियाँ',
-    'leave-balances': 'अवकाश शेष',
+    holidays: 'सरकारी अवकाश',
+    'leave-balances': 'बची छुट्टी',
     passes: 'ट्रांज़िट पास',
   },
   statuses: {
@@ -59,20 +59,20 @@ export const auditActions = {
     created: 'रिकॉर्ड एक्सपोर्ट हुए',
   },
   leave: {
-    approved: 'अवकाश स्वीकृत',
-    rejected: 'अवकाश अस्वीकृत',
-    revoked: 'स्वीकृत अवकाश रद्द',
+    approved: 'छुट्टी मंज़ूर',
+    rejected: 'छुट्टी नामंज़ूर',
+    revoked: 'छुट्टी की मंज़ूरी वापस ली',
   },
   leaveBalance: {
-    updated: 'अवकाश शेष में बदलाव',
+    updated: 'बची छुट्टी में बदलाव',
   },
   leaveType: {
-    created: 'अवकाश का प्रकार जोड़ा',
-    updated: 'अवकाश के प्रकार में बदलाव',
+    created: 'छुट्टी का प्रकार जोड़ा',
+    updated: 'छुट्टी के प्रकार में बदलाव',
   },
   holiday: {
-    created: 'छुट्टी जोड़ी',
-    updated: 'छुट्टी में बदलाव',
+    created: 'सरकारी अवकाश जोड़ा',
+    updated: 'सरकारी अवकाश में बदलाव',
   },
   checkpost: {
     created: 'चेकपोस्ट जोड़ी',
@@ -109,6 +109,6 @@ export const auditActions = {
     cancelled: 'निरीक्षण रद्द',
   },
   checklistTemplate: {
-    updated: 'जाँच-सूची में बदलाव',
+    updated: 'जाँच सूची में बदलाव',
   },
 };

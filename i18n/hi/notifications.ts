@@ -9,10 +9,10 @@ export const notifications = {
   unknownMessage: 'इसे पढ़ने के लिए ऐप अपडेट करें।',
   modules: {
     grievances: 'शिकायतें',
-    leave: 'अवकाश',
-    approvals: 'स्वीकृतियाँ',
+    leave: 'छुट्टी',
+    approvals: 'मंज़ूरी',
     fleet: 'वाहन',
     inspections: 'निरीक्षण',
-    etp: 'ईटीपी',
+    etp: 'eTP',
   },
 };

@@ -4,7 +4,7 @@ export const profile = {
   scope: 'कार्यक्षेत्र',
   checkpost: 'चेकपोस्ट',
   vehicle: 'वाहन',
-  approver: 'अवकाश स्वीकृतकर्ता',
+  approver: 'मंज़ूरी अधिकारी',
   sync: 'भेजने की स्थिति',
   online: 'ऑनलाइन',
   offline: 'ऑफ़लाइन',
