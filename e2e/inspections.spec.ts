@@ -115,7 +115,7 @@ test('a cancelled inspection leaves the schedule', async ({ openApp }) => {
   const page = await openApp('official');
   await openInspectionList(page);
   await clickButton(page, 'Bhedaghat');
-  await clickButton(page, /^Cancel$/);
+  await clickButton(page, 'Cancel visit');
 
   await clickButton(page, 'Cancel inspection');
 

@@ -66,6 +66,7 @@ export const inspections = {
   openFollowUp: 'Open follow-up',
   earlierScores: 'Earlier scores at this site',
   cancel: 'Cancel inspection',
+  cancelVisit: 'Cancel visit',
   cancelTitle: 'Cancel this inspection?',
   cancelMessage: 'The visit to {{siteName}} will be taken off the inspector’s schedule.',
 

@@ -44,7 +44,7 @@ export const inspections = {
     other: 'अन्य',
   },
   date: 'तारीख',
-  holidayHint: 'इस दिन छुट्टी है: {{name}}।',
+  holidayHint: 'इस दिन अवकाश है: {{name}}।',
   sundayHint: 'इस दिन रविवार है।',
   inspector: 'निरीक्षक',
   chooseInspector: 'निरीक्षण कौन करेगा?',
@@ -66,6 +66,7 @@ export const inspections = {
   openFollowUp: 'पुनः निरीक्षण खोलें',
   earlierScores: 'इस स्थल के पिछले स्कोर',
   cancel: 'निरीक्षण रद्द करें',
+  cancelVisit: 'दौरा रद्द करें',
   cancelTitle: 'यह निरीक्षण रद्द करें?',
   cancelMessage: '{{siteName}} का दौरा निरीक्षक की सूची से हट जाएगा।',
 

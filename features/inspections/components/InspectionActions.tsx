@@ -26,7 +26,7 @@ export function InspectionActions({ inspection, hasDraft, onChange }: Inspection
           <Button
             variant="outline"
             tone="danger"
-            label={t(canRecord ? 'common.cancel' : 'inspections.cancel')}
+            label={t(canRecord ? 'inspections.cancelVisit' : 'inspections.cancel')}
             onPress={() => checkConnection() && setIsConfirming(true)}
           />
         )}
