@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ColorName } from '@/theme/colors';
 import { controlHeight, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook, useTheme } from '@/theme/ThemeContext';
@@ -30,9 +31,14 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const palette = PALETTES[background];
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors[palette.track] }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isLargeText && styles.wrappingTrack, { backgroundColor: colors[palette.track] }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? palette.selectedText : palette.text;
@@ -59,6 +65,7 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStyleHook(() => ({
   track: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radius.control },
+  wrappingTrack: { flexWrap: 'wrap' },
   target: { flexGrow: 1, flexShrink: 1, minHeight: controlHeight.segment, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import ArrowLeftLine from 'react-native-remix-icon/src/icons/ArrowLeftLine';
 import CloseLine from 'react-native-remix-icon/src/icons/CloseLine';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { barHeight, layout, radius, spacing } from '@/theme/dimensions';
+import { barHeight, layout, MAX_HEADER_FONT_SCALE, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 import { Text } from '../display/Text';
 import { IconButton } from '../forms/IconButton';
@@ -59,11 +59,17 @@ export function Header({ title, subtitle, navigation = 'back', action, children 
             variant={isTab ? 'headline' : 'titleLarge'}
             color="onHeader"
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="bodySmall" color="onHeaderSecondary" numberOfLines={1}>
+            <Text
+              variant="bodySmall"
+              color="onHeaderSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -10,7 +10,7 @@ import { HeaderFrame } from '@/components/layout/Header';
 import { Column, Row } from '@/components/layout/Stack';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { layout, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
+import { layout, MAX_HEADER_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 import { getFirstName, getInitials } from '@/utils/text';
 import { useProfile } from '../auth/useProfile';
@@ -30,10 +30,17 @@ export function HomeHeader(): ReactNode {
     <HeaderFrame>
       <Row gap="md" style={styles.bar}>
         <Column gap="xxs" isFlexible>
-          <Text variant="bodySmall" color="onHeaderSecondary">
+          <Text variant="bodySmall" color="onHeaderSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {formatPattern(getToday(), 'EEEE, d MMMM')}
           </Text>
-          <Text role="heading" aria-level={1} variant="headline" color="onHeader" numberOfLines={2}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="headline"
+            color="onHeader"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {t(`home.greeting.${getDayPeriod(formatTime(getNow()))}`, { name: getFirstName(fullName) })}
           </Text>
           <IconText icon={MapPinLine} color="onHeaderSecondary" numberOfLines={1}>

@@ -7,12 +7,14 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { LastUpdated } from '@/components/feedback/LastUpdated';
 import { showErrorToast } from '@/components/feedback/toast';
 import { FilterChips } from '@/components/forms/FilterChips';
+import { IconButton } from '@/components/forms/IconButton';
 import { TextButton } from '@/components/forms/TextButton';
 import { Header } from '@/components/layout/Header';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useRecordAction } from '@/hooks/useRecordAction';
 import { api, type ListNotificationsApiArg, type NotificationModule } from '@/services/api/generated';
@@ -32,6 +34,7 @@ export function UpdatesScreen(): ReactNode {
   const [filter, setFilter] = useState<Filter>('all');
   const notifications = usePagedQuery(api.endpoints.listNotifications, toQueryArgument(filter));
   const unreadCount = useCachedQuery(api.endpoints.getUnreadCounts, undefined).data?.total ?? 0;
+  const isLargeText = useIsLargeText();
   const { sendAction } = useRecordAction();
   const modules = [...new Set(useHomeTiles(undefined).flatMap((tile) => tile.notificationModule ?? []))];
 
@@ -48,8 +51,14 @@ export function UpdatesScreen(): ReactNode {
       ? modules.map((module) => ({ value: module, label: t(`notifications.modules.${module}`) }))
       : []),
   ];
+  const MarkAllButton = isLargeText ? IconButton : TextButton;
   const markAllButton = unreadCount > 0 && (
-    <TextButton icon={CheckDoubleLine} color="onHeader" label={t('notifications.markAllRead')} onPress={markAllRead} />
+    <MarkAllButton
+      icon={CheckDoubleLine}
+      color="onHeader"
+      label={t('notifications.markAllRead')}
+      onPress={markAllRead}
+    />
   );
   return (
     <Screen header={<Header navigation="none" title={t('tabs.updates')} action={markAllButton} />}>

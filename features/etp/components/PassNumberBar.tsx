@@ -15,7 +15,8 @@ import { Input } from '@/components/forms/Input';
 import { Touchable } from '@/components/forms/Touchable';
 import { Column, Row } from '@/components/layout/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { borderWidth, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { borderWidth, MAX_HEADER_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 import type { VerificationValues } from '../outboxKinds';
 
@@ -30,6 +31,8 @@ interface PassNumberBarProps {
 export function PassNumberBar({ control, isScanning, onToggleScanner, onSubmit }: PassNumberBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const scanLabel = t(isScanning ? 'common.close' : 'etp.scan');
 
   function findError(text: string): string | undefined {
     const { length } = normalizeCode(text);
@@ -47,7 +50,12 @@ export function PassNumberBar({ control, isScanning, onToggleScanner, onSubmit }
     <Row align="stretch">
       <InputFrame hasError={error !== undefined} style={[styles.frame, !error && styles.borderless]}>
         <Column gap="none" isFlexible>
-          <Text variant="caption" color={error ? 'danger' : 'textTertiary'} style={styles.label}>
+          <Text
+            variant="caption"
+            color={error ? 'danger' : 'textTertiary'}
+            style={styles.label}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {error?.message ?? t('etp.passNo')}
           </Text>
           <Input
@@ -57,6 +65,7 @@ export function PassNumberBar({ control, isScanning, onToggleScanner, onSubmit }
             onChangeText={onChange}
             onBlur={onBlur}
             weight="semibold"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             autoCapitalize="characters"
             autoCorrect={false}
             autoComplete="off"
@@ -77,11 +86,13 @@ export function PassNumberBar({ control, isScanning, onToggleScanner, onSubmit }
           </View>
         )}
       </InputFrame>
-      <Touchable onPress={onToggleScanner} style={styles.scanButton}>
+      <Touchable aria-label={scanLabel} onPress={onToggleScanner} style={styles.scanButton}>
         <Icon icon={isScanning ? CloseLine : QrScan2Line} color="onHeader" />
-        <Text variant="titleSmall" color="onHeader">
-          {t(isScanning ? 'common.close' : 'etp.scan')}
-        </Text>
+        {!isLargeText && (
+          <Text variant="titleSmall" color="onHeader">
+            {scanLabel}
+          </Text>
+        )}
       </Touchable>
     </Row>
   );
@@ -106,7 +117,9 @@ const useStyles = createStyleHook((colors) => ({
   scanButton: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
+    minWidth: MIN_TOUCH_TARGET,
     paddingHorizontal: spacing.md,
     borderWidth: borderWidth.default,
     borderRadius: radius.control,

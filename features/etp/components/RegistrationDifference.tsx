@@ -8,6 +8,8 @@ import { createStyleHook } from '@/theme/ThemeContext';
 import { alignRegistrations, type CharacterPair } from '../registrationDifference';
 
 const CELL_HEIGHT = 28;
+// Keeps ten characters on one line and level with their labels.
+const MAX_FONT_SCALE = 1.3;
 
 function CharacterColumn({ onPass, seen }: CharacterPair): ReactNode {
   const styles = useStyles();
@@ -15,12 +17,22 @@ function CharacterColumn({ onPass, seen }: CharacterPair): ReactNode {
   return (
     <Column gap="xs" style={styles.column}>
       <View style={[styles.cell, isDifferent && styles.expectedCell]}>
-        <Text variant="titleSmall" weight="bold" color={isDifferent ? 'danger' : 'textPrimary'}>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="titleSmall"
+          weight="bold"
+          color={isDifferent ? 'danger' : 'textPrimary'}
+        >
           {onPass || ' '}
         </Text>
       </View>
       <View style={[styles.cell, isDifferent && styles.differentCell]}>
-        <Text variant="titleSmall" weight="bold" color={isDifferent ? 'onSolid' : 'textPrimary'}>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="titleSmall"
+          weight="bold"
+          color={isDifferent ? 'onSolid' : 'textPrimary'}
+        >
           {seen || ' '}
         </Text>
       </View>
@@ -35,10 +47,10 @@ export function RegistrationDifference({ onPass, seen }: CharacterPair): ReactNo
   return (
     <Row accessible role="img" aria-label={t('etp.checks.registrations', { onPass, seen })} align="flex-start">
       <Column gap="xs" justify="space-around" style={styles.labels}>
-        <Text variant="caption" color="textTertiary">
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" color="textTertiary">
           {t('etp.checks.onPass')}
         </Text>
-        <Text variant="caption" color="textTertiary">
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" color="textTertiary">
           {t('etp.checks.seen')}
         </Text>
       </Column>
