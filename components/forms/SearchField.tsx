@@ -34,6 +34,7 @@ export function SearchField({ label, value, onChange, hasOutline = false }: Sear
         returnKeyType="search"
         autoCorrect={false}
         autoCapitalize="none"
+        style={styles.input}
       />
       {value !== '' && (
         <IconButton
@@ -49,5 +50,6 @@ export function SearchField({ label, value, onChange, hasOutline = false }: Sear
 
 const useStyles = createStyleHook(() => ({
   frame: { minHeight: controlHeight.search, paddingRight: 0 },
+  input: { minHeight: controlHeight.search },
   borderless: { borderWidth: 0 },
 }));

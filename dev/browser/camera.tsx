@@ -15,7 +15,7 @@ function Viewfinder({ ref, onCodeScanned }: ViewfinderProps): ReactNode {
       aria-label="Scanned text"
       placeholder="Type a code's text, then Enter"
       onKeyDown={(event) => event.key === 'Enter' && onCodeScanned(event.currentTarget.value)}
-      style={{ margin: 'auto', width: 200, padding: 12, zIndex: 1 }}
+      style={{ margin: 'auto', width: 200, padding: 16, zIndex: 1 }}
     />
   );
 }

@@ -32,9 +32,9 @@ export function MarkerLabel({ marker, box }: { marker: MapMarker; box: Box }): R
   const { title, caption, icon, tone, isStale, onPress } = marker;
   const { colors } = useTheme();
   const styles = useStyles();
-  const style = [styles.marker, isStale && styles.stale, { left: box.x, top: box.y, borderColor: colors[tone] }];
+  const style = [styles.markerTarget, { left: box.x, top: box.y - (MIN_TOUCH_TARGET - MARKER_HEIGHT) / 2 }];
   const content = (
-    <>
+    <View style={[styles.marker, isStale && styles.stale, { borderColor: colors[tone] }]}>
       <IconBadge icon={icon} tone={tone} size="marker" isSolid={!isStale} />
       <View>
         <Text variant="caption" weight="bold" allowFontScaling={false} numberOfLines={1}>
@@ -51,10 +51,10 @@ export function MarkerLabel({ marker, box }: { marker: MapMarker; box: Box }): R
           {caption}
         </Text>
       </View>
-    </>
+    </View>
   );
   return onPress ? (
-    <Touchable onPress={onPress} hitSlop={(MIN_TOUCH_TARGET - MARKER_HEIGHT) / 2} style={style}>
+    <Touchable onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (
@@ -77,8 +77,8 @@ export function LandmarkLabel({ landmark, box }: { landmark: MapLandmark; box: B
 }
 
 const useStyles = createStyleHook((colors) => ({
+  markerTarget: { position: 'absolute', justifyContent: 'center', height: MIN_TOUCH_TARGET },
   marker: {
-    position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -91,7 +91,16 @@ const useStyles = createStyleHook((colors) => ({
   },
   stale: { borderStyle: 'dashed' },
   caption: { marginTop: -spacing.xxs },
-  landmark: { position: 'absolute', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // Opaque, so that the line to a displaced label's anchor does not cross its text.
+  landmark: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingRight: spacing.xs,
+    borderRadius: radius.statusChip,
+    backgroundColor: colors.surface,
+  },
   landmarkIcon: {
     width: LANDMARK_HEIGHT,
     height: LANDMARK_HEIGHT,
