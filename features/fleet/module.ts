@@ -2,7 +2,7 @@ import type { Appearance } from '@/components/display/StatusChip';
 import { api, type IssueType, type Notification, type NotificationType } from '@/services/api/generated';
 import { prefetchReferenceData } from '@/store/referenceData';
 import { joinDetails } from '@/utils/text';
-import type { AppModule, Destination, HomeContext, HomeTile, TextContext } from '../modules/types';
+import type { AppModule, AttentionItem, Destination, HomeContext, HomeTile, TextContext } from '../modules/types';
 import { BREAKDOWN_APPEARANCES, MODULE_APPEARANCE, VEHICLE_APPEARANCES } from './appearances';
 import { FleetBackground } from './background/FleetBackground';
 import { describeProgress } from './components/StatusChips';
@@ -61,12 +61,13 @@ function getHomeTiles({ t, profile, summary }: HomeContext): HomeTile[] {
   ];
 }
 
-function getAttentionItems({ t, summary }: HomeContext): Destination[] {
-  const items: Destination[] = [];
+function getAttentionItems({ t, summary }: HomeContext): AttentionItem[] {
+  const items: AttentionItem[] = [];
   const { ownVehicle, fleet } = summary ?? {};
   if (ownVehicle?.openBreakdown) {
     items.push({
       ...VEHICLE_APPEARANCES.BrokenDown,
+      isEmergency: true,
       title: t('fleet.attention.ownVehicle'),
       subtitle: describeProgress(t, ownVehicle.openBreakdown),
       href: `/breakdowns/${ownVehicle.openBreakdown.id}`,
@@ -76,6 +77,7 @@ function getAttentionItems({ t, summary }: HomeContext): Destination[] {
     const { latestBreakdown, openBreakdownCount: count } = fleet;
     items.push({
       ...VEHICLE_APPEARANCES.BrokenDown,
+      isEmergency: true,
       title: t('fleet.attention.brokenDown', { count }),
       subtitle: joinDetails(latestBreakdown.vehicleRegNo, describeProgress(t, latestBreakdown)),
       href: count === 1 ? `/breakdowns/${latestBreakdown.id}` : '/breakdowns?status=Open',

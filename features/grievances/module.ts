@@ -63,6 +63,9 @@ export const grievancesModule: AppModule = {
     },
   ],
   getAttentionItems,
+  getShortcuts: ({ t }) => [
+    { ...MODULE_APPEARANCE, title: t('grievances.new'), subtitle: t('grievances.newHint'), href: '/grievances/new' },
+  ],
   notifications: {
     grievanceSubmitted: describeNotification,
     grievanceAssigned: describeNotification,

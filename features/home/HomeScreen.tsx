@@ -9,20 +9,17 @@ import { Screen, ScrollBody } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Row } from '@/components/layout/Stack';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { api } from '@/services/api/generated';
 import { useProfile } from '../auth/useProfile';
 import { DriverHome } from '../fleet/driver/DriverHome';
 import { DestinationRow } from '../modules/DestinationRow';
 import { useModules } from '../modules/ModulesContext';
-import type { Destination } from '../modules/types';
-import { useHomeContext, useHomeTiles } from '../modules/useHomeTiles';
+import { useHomeContext, useHomeShortcuts, useHomeTiles } from '../modules/useHomeTiles';
 import { useSyncSummary } from '../outbox/useSyncSummary';
+import { AttentionSection } from './AttentionSection';
 import { HomeHeader } from './HomeHeader';
 import { ModuleTile } from './ModuleTile';
-
-function compareUrgency(left: Destination, right: Destination): number {
-  return Number(right.tone === 'danger') - Number(left.tone === 'danger');
-}
 
 function ModulesHome(): ReactNode {
   const { t } = useTranslation();
@@ -32,29 +29,24 @@ function ModulesHome(): ReactNode {
   const context = useHomeContext(summary.data);
   const syncSummary = useSyncSummary();
   const moduleItems = useModules().flatMap((module) => module.getAttentionItems?.(context) ?? []);
-  const attentionItems = [...(syncSummary.itemCount > 0 ? [syncSummary] : []), ...moduleItems].sort(compareUrgency);
+  const attentionItems = [...(syncSummary.itemCount > 0 ? [syncSummary] : []), ...moduleItems];
+  const shortcuts = useHomeShortcuts();
+  const isLargeText = useIsLargeText();
 
   return (
     <Screen header={<HomeHeader />}>
       <ScrollBody onRefresh={() => Promise.all([summary.refetch(), unreadCounts.refetch()])}>
         <OfflineBanner />
         <LastUpdated query={summary} isStaleOnly />
-        {attentionItems.length > 0 && (
-          <Section title={t('home.attention')}>
-            <Card>
-              {attentionItems.map((item) => (
-                <DestinationRow key={item.title} destination={item} />
-              ))}
-            </Card>
-          </Section>
-        )}
+        <AttentionSection items={attentionItems} />
         {tiles.length > 0 ? (
           <Section title={t('home.modules')}>
             <Row align="stretch" isWrapping>
-              {tiles.map((tile) => (
+              {tiles.map((tile, index) => (
                 <ModuleTile
                   key={tile.title}
                   tile={tile}
+                  isWide={isLargeText || (index === tiles.length - 1 && index % 2 === 0)}
                   unreadCount={tile.notificationModule && unreadCounts.data?.byModule[tile.notificationModule]}
                 />
               ))}
@@ -62,6 +54,15 @@ function ModulesHome(): ReactNode {
           </Section>
         ) : (
           <EmptyState icon={AppsLine} title={t('home.noModulesTitle')} message={t('states.noAccessMessage')} />
+        )}
+        {shortcuts.length > 0 && (
+          <Section title={t('home.shortcuts')}>
+            <Card>
+              {shortcuts.map((shortcut) => (
+                <DestinationRow key={shortcut.title} destination={shortcut} />
+              ))}
+            </Card>
+          </Section>
         )}
       </ScrollBody>
     </Screen>

@@ -71,6 +71,9 @@ export const leaveModule: AppModule = {
   },
   getHomeTiles,
   getAttentionItems,
+  getShortcuts: ({ t }) => [
+    { ...LEAVE_APPEARANCE, title: t('leave.apply'), subtitle: t('leave.applyHint'), href: '/leave/apply' },
+  ],
   notifications: {
     leaveRequested: describeNotification,
     leaveCancelled: describeNotification,

@@ -39,13 +39,20 @@ export interface HomeTile extends Destination {
   notificationModule?: NotificationModule;
 }
 
+export interface AttentionItem extends Destination {
+  /** Sorts the item before all others. */
+  isEmergency?: boolean;
+}
+
 /** What a module contributes to the shared screens and services. bootstrap/modules.ts lists them all. */
 export interface AppModule {
   /** Route prefix to the permissions of which a user needs one. The longest matching prefix applies. */
   routePermissions: Record<string, Permission[]>;
   /** A tile is shown only to users who may open its route. */
   getHomeTiles(context: HomeContext): HomeTile[];
-  getAttentionItems?(context: HomeContext): Destination[];
+  getAttentionItems?(context: HomeContext): AttentionItem[];
+  /** Forms that Home links to directly, for users who may open them. */
+  getShortcuts?(context: HomeContext): Destination[];
   notifications?: Partial<Record<NotificationType, (notification: Notification, context: TextContext) => Destination>>;
   outboxKinds?: OutboxKind[];
   /** The cache tags that each live event invalidates. */

@@ -6,6 +6,7 @@ export const grievances = {
   openCount_one: '{{count}} open',
   openCount_other: '{{count}} open',
   new: 'New grievance',
+  newHint: 'Pay, safety, facilities or anything else',
   search: 'Search subject or reference',
   raisedByYou: 'Raised by you',
   raisedBy: 'raised by {{name}}',

@@ -6,6 +6,8 @@ export const home = {
   },
   openProfile: 'Open your profile',
   attention: 'Needs your attention',
+  showMore: 'Show {{hiddenCount}} more',
+  shortcuts: 'Quick actions',
   modules: 'Modules',
   newCount_one: '{{count}} new',
   newCount_other: '{{count}} new',

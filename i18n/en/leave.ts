@@ -26,6 +26,7 @@ export const leave = {
   confirmCancel: 'Yes, cancel it',
 
   apply: 'Apply for leave',
+  applyHint: 'Goes to your approver',
   goesTo: 'Goes to {{name}}',
   offlineMessage: 'The count uses the holidays saved on this phone. Your request is sent when the signal returns.',
   type: 'Leave type',

@@ -6,6 +6,8 @@ export const home = {
   },
   openProfile: 'अपनी प्रोफ़ाइल खोलें',
   attention: 'इन पर ध्यान दें',
+  showMore: '{{hiddenCount}} और दिखाएँ',
+  shortcuts: 'सीधे शुरू करें',
   modules: 'सेवाएँ',
   newCount_one: '{{count}} नया',
   newCount_other: '{{count}} नए',
