@@ -14,4 +14,9 @@ export async function seedDemoData(services: Services): Promise<void> {
   await seedGrievances(directorate);
   seedLeave(directorate);
   await seedInspections(directorate);
+  // Staff have read their notifications up to yesterday.
+  services.database.run(
+    'UPDATE notifications SET read_at = created_at WHERE read_at IS NULL AND created_at < @cutoff',
+    { cutoff: directorate.actAs('admin', 1).now },
+  );
 }
