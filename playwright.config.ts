@@ -16,6 +16,7 @@ export default defineConfig({
   projects: [
     // A *.screens.ts file visits screens: `e2e` checks each with axe, and `screenshots` also captures it.
     { name: 'e2e', testMatch: /\.(spec|screens)\.ts$/ },
-    { name: 'screenshots', testMatch: /\.screens\.ts$/, timeout: 600_000 },
+    // A *.capture.ts file only captures.
+    { name: 'screenshots', testMatch: /\.(screens|capture)\.ts$/, timeout: 600_000 },
   ],
 });

@@ -3,6 +3,7 @@ import { selectSessionStage } from '@/features/auth/sessionSlice';
 import { signIn } from '@/features/auth/sessionThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { preferencesChanged } from '@/store/preferencesSlice';
+import { setPreviewFontScale } from './browser/fontScale';
 import { TEST_LOGINS, TEST_PASSWORD } from './server/testLogins';
 
 /** The test-login selector, and the hook with which the screenshot run switches the language and the theme in place. */
@@ -11,6 +12,7 @@ export function PreviewTools(): ReactNode {
   const isSignedOut = useAppSelector(selectSessionStage) === 'signedOut';
   useEffect(() => {
     Object.assign(window, {
+      setPreviewFontScale,
       setPreviewPreferences: (preferences: object) => dispatch(preferencesChanged(preferences)),
     });
   }, [dispatch]);

@@ -48,6 +48,15 @@ test('tab screens', async ({ openApp }) => {
   await inspectScreen(page, 'outbox-empty');
 });
 
+test('Home of each role', async ({ openApp }) => {
+  for (const loginName of ['employee', 'operator', 'statewideOfficial', 'admin'] as const) {
+    const page = await openApp(loginName);
+    await expect(findText(page, /^Casual leave: /)).toBeVisible();
+    await inspectScreen(page, `home-${loginName}`);
+    await page.close();
+  }
+});
+
 test('outbox screens', async ({ openApp, server }) => {
   const page = await openApp('newEmployee');
   await openGrievanceForm(page);

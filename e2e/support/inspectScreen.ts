@@ -1,29 +1,54 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
+import { MIN_TOUCH_TARGET } from '../../theme/dimensions';
+import { scaleFonts } from './fontScale';
 
+// The theme changes around the variant with a font scale, which re-renders all text.
 const VARIANTS = [
   { theme: 'dark', language: 'hi', width: 390, height: 844 },
+  { theme: 'light', language: 'en', width: 390, height: 844, fontScale: 2 },
   { theme: 'dark', language: 'en', width: 320, height: 640 },
   { theme: 'light', language: 'hi', width: 320, height: 640 },
   // Last, because the test continues in it.
   { theme: 'light', language: 'en', width: 390, height: 844 },
-] as const;
+];
 
 const TRANSITION_MS = 400;
+const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'menuitem'];
+const CONTROL_SELECTOR = ['input', 'textarea', 'select', ...CONTROL_ROLES.map((role) => `[role=${role}]`)].join();
+
+export async function captureScreen(page: Page, fileName: string) {
+  await page.waitForTimeout(TRANSITION_MS);
+  await page.screenshot({ path: `screenshots/${fileName}.png`, style: '#test-login { display: none }' });
+}
 
 async function captureVariants(page: Page, name: string) {
-  for (const { theme, language, width, height } of VARIANTS) {
+  for (const { theme, language, width, height, fontScale = 1 } of VARIANTS) {
     await page.setViewportSize({ width, height });
+    await page.evaluate(`setPreviewFontScale(${fontScale})`);
     await page.evaluate(`setPreviewPreferences(${JSON.stringify({ language, theme })})`);
-    await page.waitForTimeout(TRANSITION_MS);
-    await page.screenshot({
-      path: `screenshots/${name}.${theme}-${language}-${width}.png`,
-      style: '#test-login { display: none }',
-    });
+    if (fontScale === 1) {
+      await captureScreen(page, `${name}.${theme}-${language}-${width}`);
+    } else {
+      const restoreFonts = await scaleFonts(page, fontScale);
+      await captureScreen(page, `${name}.text-${fontScale * 100}`);
+      await restoreFonts();
+    }
   }
 }
 
-/** Checks the current screen with axe. In the `screenshots` project it also captures each variant. */
+function findSmallControls(page: Page) {
+  return page.locator(CONTROL_SELECTOR).evaluateAll(
+    (controls: HTMLElement[], minSize) =>
+      controls
+        .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true], #test-login'))
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+        .map((control) => `${control.offsetWidth}x${control.offsetHeight}: ${control.ariaLabel ?? control.innerText}`),
+    MIN_TOUCH_TARGET,
+  );
+}
+
+/** Checks the current screen with axe, and the size of its controls. The `screenshots` project also captures it. */
 export async function inspectScreen(page: Page, name: string) {
   if (test.info().project.name === 'screenshots') await captureVariants(page, name);
   // A sheet that is still fading in has too little contrast.
@@ -39,4 +64,5 @@ export async function inspectScreen(page: Page, name: string) {
     .analyze();
   const findings = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
   expect.soft(findings, `axe findings on ${name}`).toEqual([]);
+  expect.soft(await findSmallControls(page), `controls under ${MIN_TOUCH_TARGET} dp on ${name}`).toEqual([]);
 }
