@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { borderWidth, controlHeight, layout, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
+import { formatCount } from '@/utils/text';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import type { Option } from './NativePicker';
@@ -50,7 +51,7 @@ export function FilterChips<Value extends string>({
                 </Text>
                 {option.count ? (
                   <Text weight="semibold" color={color}>
-                    {option.count}
+                    {formatCount(option.count)}
                   </Text>
                 ) : null}
               </View>

@@ -8,6 +8,7 @@ import { Row } from '@/components/layout/Stack';
 import { getContainerColor } from '@/theme/colors';
 import { radius, spacing } from '@/theme/dimensions';
 import { useTheme } from '@/theme/ThemeContext';
+import { formatCount } from '@/utils/text';
 import { VERDICT_APPEARANCES, type DisplayedVerdict } from '../appearances';
 
 interface VerdictTotalsProps {
@@ -37,7 +38,7 @@ export function VerdictTotals({ verdicts, counts, selectedVerdicts, onToggle }: 
           >
             <Row gap="xs" justify="space-between">
               <Text variant="headline" color={color}>
-                {counts[verdict] ?? '—'}
+                {counts[verdict] === undefined ? '—' : formatCount(counts[verdict])}
               </Text>
               <Icon icon={icon} size="inline" color={color} />
             </Row>
