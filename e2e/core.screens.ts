@@ -43,6 +43,9 @@ test('tab screens', async ({ openApp }) => {
   await page.goto('/no-such-page');
   await expect(findText(page, 'Page not found')).toBeVisible();
   await inspectScreen(page, 'not-found');
+  await page.goto('/admin');
+  await expect(findText(page, 'Ask your administrator')).toBeVisible();
+  await inspectScreen(page, 'no-access');
   await page.goto('/outbox');
   await expect(findText(page, 'Everything is sent')).toBeVisible();
   await inspectScreen(page, 'outbox-empty');

@@ -10,7 +10,8 @@ const PATHS_BY_LOGIN: [TestLoginName, string[]][] = [
 
 /** A `JSON.stringify` replacer that lengthens every name and raises every count to five digits. */
 function enlargeValue(key: string, value: unknown) {
-  if (typeof value === 'string' && /(^name|Name|^subject)$/.test(key))
+  // A `name` that starts in lower case is an enum value.
+  if (typeof value === 'string' && /(^name|Name|^subject)$/.test(key) && !/^[a-z]/.test(value))
     return `Venkatanarasimha ${value} Chandrashekhar Raghuvanshi`;
   if (typeof value === 'number' && /(^count|Count|^total|^[A-Z]\w+)$/.test(key)) return value + 23_450;
   return value;

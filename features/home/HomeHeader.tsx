@@ -43,7 +43,12 @@ export function HomeHeader(): ReactNode {
           >
             {t(`home.greeting.${getDayPeriod(formatTime(getNow()))}`, { name: getFirstName(fullName) })}
           </Text>
-          <IconText icon={MapPinLine} color="onHeaderSecondary" numberOfLines={1}>
+          <IconText
+            icon={MapPinLine}
+            color="onHeaderSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {officeName}
           </IconText>
         </Column>

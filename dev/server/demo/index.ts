@@ -2,8 +2,8 @@ import type { Services } from '../../../server/src/context.ts';
 import { seedEtp } from './etp.ts';
 import { seedFleet } from './fleet.ts';
 import { seedGrievances } from './grievances.ts';
-import { seedLeave } from './leave.ts';
 import { seedInspections } from './inspections.ts';
+import { seedLeave } from './leave.ts';
 import { seedStaff } from './staff.ts';
 
 /** Creates every record through the real services, with dates relative to now. */
