@@ -1,9 +1,10 @@
 import type { Actor, RequestContext } from '../../context.ts';
+import type { Database } from '../../database/database.ts';
 import { mapPage, toPage, toPageParameters, type Page } from '../../database/paging.ts';
-import { findRareMatches, MATCH_CONDITION } from '../../database/search.ts';
+import { findLastMatch, findRareMatches, MATCH_CONDITION } from '../../database/search.ts';
 import { joinConditions } from '../../database/sql.ts';
 import { toRegistrationKey } from '../../domain/registrations.ts';
-import { addDays } from '../../domain/time.ts';
+import { addDays, addDuration, HOUR_MS } from '../../domain/time.ts';
 import { getDayStart } from '../../time-zone.ts';
 import { getScopeCondition } from './access.ts';
 import {
@@ -26,12 +27,24 @@ function getVerdictCondition(verdict: VerificationFilter['verdict']): string | u
   return verdict && "verdict <> 'Verified' AND verdict = 'Flagged'";
 }
 
+/** Returns an instant after which no row contains `searchKey`, so that a scan for an old pass series skips newer rows. */
+function findScanEnd(database: Database, searchKey: string): string | undefined {
+  const row = database.findRow<{ receivedAt: string }>(
+    'SELECT received_at AS receivedAt FROM verifications WHERE sequence = @sequence',
+    { sequence: findLastMatch(database, 'verification_search', searchKey) },
+  );
+  // A capture never follows its receipt. The hour covers slow requests, which are stored out of receipt order.
+  return row && addDuration(row.receivedAt, HOUR_MS);
+}
+
 /** Returns the verifications that match `query` in the caller's scope, by descending capture time. */
 export function selectVerificationPage(context: RequestContext, query: VerificationQuery): Page<VerificationRecord> {
   const { user, config, database } = context;
   const searchKey = toRegistrationKey(query.search ?? '');
   const matches = searchKey && findRareMatches(database, 'verification_search', searchKey);
-  const endTime = query.to && getDayStart(addDays(query.to, 1), config.timeZone);
+  const rangeEnd = query.to && getDayStart(addDays(query.to, 1), config.timeZone);
+  const scanEnd = searchKey && !matches && findScanEnd(database, searchKey);
+  const [endTime] = [rangeEnd, scanEnd].filter(Boolean).sort();
   const conditions = joinConditions([
     getScopeCondition(user, query.view),
     query.officeId && 'office_id = @officeId',
