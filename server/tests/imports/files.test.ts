@@ -71,6 +71,19 @@ describe('XLSX', () => {
     expect((await parseContent('holidays', content)).values).toEqual(HOLIDAYS);
   });
 
+  it('refuses a formula error and names its cell', async () => {
+    const content = await createWorkbook({
+      List: [
+        ['Date', 'Name', 'Office'],
+        ['26/01/2027', 'Republic Day', { error: '#N/A' }],
+      ],
+    });
+
+    await expect(parseContent('holidays', content)).rejects.toMatchObject({
+      extensions: { parameters: { cell: 'C2' } },
+    });
+  });
+
   it('refuses two sheets that both have rows', async () => {
     const content = await createWorkbook({ Katni: HOLIDAY_ROWS, Rewa: HOLIDAY_ROWS });
 

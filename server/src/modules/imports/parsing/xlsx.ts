@@ -1,4 +1,4 @@
-import { Unzip, UnzipInflate } from 'fflate';
+import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import readXlsxFile, { type Row, type Sheet } from 'read-excel-file/node';
 import type { ImportKind } from '../../../domain/imports.ts';
 import { ProblemError } from '../../../http/problems.ts';
@@ -34,9 +34,23 @@ function assertUnpackedSize(content: Buffer): void {
   }
 }
 
+/** The reader returns a cell such as #N/A as blank, which would clear the stored value. */
+function assertNoErrorCell(content: Buffer): void {
+  const sheetFiles = unzipSync(content, { filter: ({ name }) => /^xl\/worksheets\/[^/]+$/.test(name) });
+  for (const bytes of Object.values(sheetFiles)) {
+    const xml = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString('latin1');
+    const cell = /<c r="([A-Z]+\d+)"[^>]* t="e"/.exec(xml)?.[1];
+    if (cell)
+      throw new ProblemError('IMPORT_FORMULA_ERROR', `Cell ${cell} holds a formula error. Correct or clear it.`, {
+        parameters: { cell },
+      });
+  }
+}
+
 async function readSheets(content: Buffer): Promise<Sheet[]> {
   try {
     assertUnpackedSize(content);
+    assertNoErrorCell(content);
     return await readXlsxFile(content);
   } catch (error) {
     if (error instanceof ProblemError) throw error;
