@@ -115,6 +115,7 @@ CREATE TABLE notifications (
 ) STRICT;
 CREATE INDEX notifications_by_user ON notifications (user_id, created_at);
 CREATE INDEX notifications_by_module ON notifications (user_id, module, created_at);
+CREATE INDEX notifications_unread_by_time ON notifications (user_id, created_at) WHERE read_at IS NULL;
 CREATE INDEX notifications_unread ON notifications (user_id, module, record_id) WHERE read_at IS NULL;
 
 CREATE TABLE audit_events (

@@ -29,6 +29,14 @@ CREATE TABLE pass_intake (
   last_received_at TEXT NOT NULL
 ) STRICT;
 
+-- Where an operator was posted until a transfer, so that a check queued before it is filed there.
+CREATE TABLE past_postings (
+  user_id TEXT NOT NULL REFERENCES users,
+  ended_at TEXT NOT NULL,
+  checkpost_id TEXT NOT NULL REFERENCES checkposts
+) STRICT;
+CREATE INDEX past_postings_by_user ON past_postings (user_id, ended_at);
+
 CREATE TABLE verifications (
   sequence INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,

@@ -14,7 +14,7 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export function encodeCursor({ sortValue, sequence }: Cursor): string {
+function encodeCursor({ sortValue, sequence }: Cursor): string {
   return Buffer.from(`${sequence}:${sortValue}`).toString('base64url');
 }
 

@@ -15,6 +15,9 @@ import {
 } from './queries.ts';
 import type { VerificationCounts, VerificationFilter, VerificationQuery, VerificationRange } from './schemas.ts';
 
+const SEARCH_INDEX = 'verification_search';
+const SELECTIVE_SUFFIX_LENGTH = 5;
+
 function getScopeParameters(user: Actor): object {
   return { userOfficeId: user.officeId, userCheckpostId: user.checkpostId };
 }
@@ -27,11 +30,18 @@ function getVerdictCondition(verdict: VerificationFilter['verdict']): string | u
   return verdict && "verdict <> 'Verified' AND verdict = 'Flagged'";
 }
 
+/** Tries the end of the key first: every pass of a series starts alike, and those trigrams are slow to intersect. */
+function findCandidates(database: Database, searchKey: string): string | undefined {
+  const suffix = [...searchKey].slice(-SELECTIVE_SUFFIX_LENGTH).join('');
+  const suffixMatches = findRareMatches(database, SEARCH_INDEX, suffix);
+  return suffixMatches ?? (suffix === searchKey ? undefined : findRareMatches(database, SEARCH_INDEX, searchKey));
+}
+
 /** Returns an instant after which no row contains `searchKey`, so that a scan for an old pass series skips newer rows. */
 function findScanEnd(database: Database, searchKey: string): string | undefined {
   const row = database.findRow<{ receivedAt: string }>(
     'SELECT received_at AS receivedAt FROM verifications WHERE sequence = @sequence',
-    { sequence: findLastMatch(database, 'verification_search', searchKey) },
+    { sequence: findLastMatch(database, SEARCH_INDEX, searchKey) },
   );
   // A capture never follows its receipt. The hour covers slow requests, which are stored out of receipt order.
   return row && addDuration(row.receivedAt, HOUR_MS);
@@ -41,7 +51,7 @@ function findScanEnd(database: Database, searchKey: string): string | undefined 
 export function selectVerificationPage(context: RequestContext, query: VerificationQuery): Page<VerificationRecord> {
   const { user, config, database } = context;
   const searchKey = toRegistrationKey(query.search ?? '');
-  const matches = searchKey && findRareMatches(database, 'verification_search', searchKey);
+  const matches = searchKey && findCandidates(database, searchKey);
   const rangeEnd = query.to && getDayStart(addDays(query.to, 1), config.timeZone);
   const scanEnd = searchKey && !matches && findScanEnd(database, searchKey);
   const [endTime] = [rangeEnd, scanEnd].filter(Boolean).sort();
@@ -53,7 +63,8 @@ export function selectVerificationPage(context: RequestContext, query: Verificat
     query.cursor ? '(at, sequence) < (@cursorValue, @cursorSequence)' : endTime && 'at < @endTime',
     getVerdictCondition(query.verdict),
     query.reviewStatus && 'review_status = @reviewStatus',
-    matches ? MATCH_CONDITION : searchKey && 'instr(search_key, @searchKey)',
+    matches && MATCH_CONDITION,
+    searchKey && 'instr(search_key, @searchKey)',
   ]);
   const rows = database.listRows<VerificationRow & { sequence: number }>(
     `SELECT sequence, ${VERIFICATION_COLUMNS} FROM verifications WHERE sequence IN (

@@ -9,6 +9,7 @@ import { listOfficeOfficialIds } from '../users/official-queries.ts';
 import { canReview, getVisibleVerification, toVerification } from './access.ts';
 import { notifyAboutVerification, publishReviewUpdate } from './changes.ts';
 import { findLastIntakeTime, findPass, markPassUsed } from './pass-queries.ts';
+import { findPastCheckpostId } from './posting-queries.ts';
 import { findLatestFlag, hasFlagOnPass, insertVerification, markReviewClosed } from './queries.ts';
 import type { NewVerification, Observation, VerdictPreview, Verification } from './schemas.ts';
 import { assessObservation, listReviewReasons } from './verdict.ts';
@@ -44,25 +45,27 @@ function reportReviewEntry(context: RequestContext, input: NewVerification): voi
 function recordVerification(context: RequestContext, input: NewVerification): void {
   const { database, config, user, now } = context;
   const { passNo, remark = '' } = input;
-  if (!user.checkpostId) throw new ProblemError('NO_CHECKPOST', `User ${user.id} is not posted to a checkpost.`);
+  const at = clampCaptureTime(input.capturedAt, now);
+  const checkpostId = findPastCheckpostId(database, user.id, at) ?? user.checkpostId;
+  if (!checkpostId) throw new ProblemError('NO_CHECKPOST', `User ${user.id} is not posted to a checkpost.`);
   if (input.isFlaggedByOperator && !remark) {
     throw createFieldProblem('remark', 'REQUIRED', 'isFlaggedByOperator needs a remark.');
   }
-  const assessment = assessObservation(findPass(database, passNo), input, clampCaptureTime(input.capturedAt, now));
+  const assessment = assessObservation(findPass(database, passNo), input, at);
   const isVerified = assessment.verdict === 'Verified';
   const hasEarlierFlag = isVerified && hasFlagOnPass(database, passNo);
   const reviewReasons = listReviewReasons(assessment, { receivedAt: now, hasEarlierFlag });
   insertVerification(database, {
     ...assessment,
     id: input.clientId,
-    checkpostId: user.checkpostId,
+    checkpostId,
     operatorId: user.id,
-    localDate: toLocalDate(assessment.at, config.timeZone),
+    localDate: toLocalDate(at, config.timeZone),
     receivedAt: now,
     remark,
     reviewReasons,
   });
-  if (isVerified) markPassUsed(database, { passNo, at: assessment.at, checkpostId: user.checkpostId });
+  if (isVerified) markPassUsed(database, { passNo, at, checkpostId });
   if (reviewReasons.length > 0) reportReviewEntry(context, input);
 }
 

@@ -7,6 +7,7 @@ import { findAccount, updateLogin } from '../auth/account-queries.ts';
 import { ensureAccount, resetPassword, setTemporaryPassword } from '../auth/account-service.ts';
 import { generateTemporaryPassword } from '../auth/passwords.ts';
 import { revokeAccountSessions } from '../auth/session-service.ts';
+import { insertPastPosting } from '../etp/posting-queries.ts';
 import { movePendingLeaveRequests } from '../leave/action-service.ts';
 import { deleteScopeNotifications } from '../notifications/queries.ts';
 import type { OfficeFields } from '../offices/schemas.ts';
@@ -103,6 +104,9 @@ export function updateUser(context: OperationContext, id: string, { successorId,
       throw new ProblemError('LAST_ADMIN', `User ${id} is the last active administrator.`);
     }
     if (!user.active) revokeAccountSessions(context, user.authSubject, id);
+    if (currentUser.checkpostId && user.checkpostId !== currentUser.checkpostId) {
+      insertPastPosting(database, { userId: id, checkpostId: currentUser.checkpostId, endedAt: context.now });
+    }
     handOverRecords(context, id, successorId);
     if (successorId) moveReportingStaff(context, user, successorId);
     if (hasLostScope(currentUser, user)) deleteScopeNotifications(database, id);
