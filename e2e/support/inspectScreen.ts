@@ -59,6 +59,8 @@ export async function inspectScreen(page: Page, name: string) {
   );
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    // `findSmallControls` is stricter, and this rule fails at random while a toast covers a header button.
+    .disableRules('target-size')
     .exclude('#test-login')
     .setLegacyMode()
     .analyze();
