@@ -14,7 +14,7 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-function encodeCursor({ sortValue, sequence }: Cursor): string {
+export function encodeCursor({ sortValue, sequence }: Cursor): string {
   return Buffer.from(`${sequence}:${sortValue}`).toString('base64url');
 }
 
