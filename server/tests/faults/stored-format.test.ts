@@ -6,7 +6,7 @@ import { loadConfig } from '../../src/config.ts';
 import { startServer } from '../../src/server.ts';
 import { openServices } from '../../src/services.ts';
 import { buildPass } from '../support/etp.ts';
-import { createTemporaryDirectory, START_TIME } from '../support/test-server.ts';
+import { createTemporaryDirectory, START_TIME, startTestServer } from '../support/test-server.ts';
 import { PASSWORD } from './support/bodies.ts';
 import { findContractViolation } from './support/openapi.ts';
 import { buildRequest, sendRequest, type OperationInput } from './support/requests.ts';
@@ -38,7 +38,8 @@ async function openFixture(version: string) {
   const config = loadConfig({ PORT: '0', LOG_LEVEL: 'error', DATA_DIRECTORY: createTemporaryDirectory() });
   writeFileSync(config.databasePath, gunzipSync(readFileSync(path.join(fixtureDirectory, 'kshetra.db.gz'))));
   cpSync(path.join(fixtureDirectory, 'photos'), config.photoDirectory, { recursive: true });
-  const server = await startServer(openServices({ config, clock: () => Date.parse(START_TIME) }));
+  const services = openServices({ config, clock: () => Date.parse(START_TIME) });
+  const server = await startServer(services);
   onTestFinished(server.stop);
   const manifest = JSON.parse(readFileSync(path.join(fixtureDirectory, 'manifest.json'), 'utf8'));
 
@@ -54,10 +55,17 @@ async function openFixture(version: string) {
     });
     caller.accessToken = body.accessToken;
   }
-  return { ...manifest, fixtureDirectory, callOperation };
+  return { ...manifest, services, fixtureDirectory, callOperation };
 }
 
 describe.each(readdirSync(FIXTURE_DIRECTORY))('the data directory of version %s', (version) => {
+  // After editing a migration that is not yet released, run `npm run generate:fixture`.
+  it('migrates to the schema of a new database', async () => {
+    const listSchema = ({ services }) =>
+      services.database.listRows("SELECT name, sql FROM sqlite_schema WHERE name NOT LIKE 'sqlite%' ORDER BY name");
+    expect(listSchema(await openFixture(version))).toEqual(listSchema(await startTestServer()));
+  });
+
   it('answers every read as openapi.json describes', async () => {
     const { reads, callOperation } = await openFixture(version);
     for (const { callerName, operationId, input } of reads) {
