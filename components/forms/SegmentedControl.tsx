@@ -66,14 +66,20 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyleHook(() => ({
   track: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radius.control },
   wrappingTrack: { flexWrap: 'wrap' },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: controlHeight.segment, paddingVertical: spacing.xs },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: controlHeight.segment + spacing.sm,
+    minHeight: controlHeight.segment,
+    paddingVertical: spacing.xs,
+  },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.filterChip,
   },
 }));

@@ -12,7 +12,7 @@ import { TextButton } from '@/components/forms/TextButton';
 import { Card } from '@/components/layout/Card';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
-import { Column, Row } from '@/components/layout/Stack';
+import { Row } from '@/components/layout/Stack';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { api, type DateRange, type OfficeComparison, type OfficeFigures } from '@/services/api/generated';
@@ -52,16 +52,15 @@ export function OfficeComparisonScreen(): ReactNode {
       <ScrollBody onRefresh={query.refetch}>
         <OfflineBanner />
         <PeriodFilter period={period} onChange={setPeriod} />
-        <Row gap="none" style={{ marginVertical: -spacing.sm }}>
-          <Column isFlexible>
-            <FilterMenu
-              label={t('dashboard.sortBy')}
-              options={MEASURES.map((value) => ({ value, label: t(`dashboard.measures.${value}.name`) }))}
-              value={sort.measure}
-              // The office that needs attention comes first, which for compliance is the lowest.
-              onChange={(measure) => setSort({ measure, isAscending: measure === 'complianceRate' })}
-            />
-          </Column>
+        <Row gap="none" justify="space-between" isWrapping style={{ marginVertical: -spacing.sm }}>
+          <FilterMenu
+            label={t('dashboard.sortBy')}
+            options={MEASURES.map((value) => ({ value, label: t(`dashboard.measures.${value}.name`) }))}
+            value={sort.measure}
+            // The office that needs attention comes first, which for compliance is the lowest.
+            onChange={(measure) => setSort({ measure, isAscending: measure === 'complianceRate' })}
+          />
+
           <TextButton
             icon={sort.isAscending ? SortAsc : SortDesc}
             label={t(sort.isAscending ? 'dashboard.lowestFirst' : 'dashboard.highestFirst')}
