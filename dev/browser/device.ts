@@ -1,7 +1,7 @@
 import type { DeviceServices, KeyValueStorage, NetworkMonitor } from '@/services/device/types';
 import { BrowserDatePicker } from './BrowserDatePicker';
-import { pickDocument } from './documents';
 import { scannerCamera } from './camera';
+import { pickDocument } from './documents';
 import { fileSharing } from './files';
 import { locationProvider } from './location';
 import { pdfPrinter, renamePdfDownloads } from './pdf';

@@ -1,5 +1,5 @@
 import { mkdirSync } from 'node:fs';
-import { pino, type Logger } from 'pino';
+import { destination, pino, type Logger } from 'pino';
 import { assertNoPartialRestore } from './backup/service.ts';
 import type { Config } from './config.ts';
 import type { Clock, Services } from './context.ts';
@@ -22,7 +22,7 @@ export interface ServiceOptions {
 export function openServices({
   config,
   clock = Date.now,
-  logger = pino({ level: config.logLevel }),
+  logger = pino({ level: config.logLevel }, destination({ sync: false })),
   ocrEngine = tesseractEngine,
 }: ServiceOptions): Services {
   assertNoPartialRestore(config);

@@ -60,10 +60,16 @@ function createRouteHandler(services: Services, route: Route): RequestHandler {
   };
 }
 
+/** `response.json` also negotiates a charset and freshness, which this API does not use. */
+function sendJson(response: Response, status: number, body: unknown): void {
+  response.statusCode = status;
+  response.setHeader('Content-Type', 'application/json; charset=utf-8').end(JSON.stringify(body));
+}
+
 async function sendResult(response: Response, route: Route, result: unknown): Promise<void> {
   if ('created' in route.response) {
     const { isReplay, record } = result as Creation<unknown>;
-    response.status(isReplay ? 200 : 201).json(record);
+    sendJson(response, isReplay ? 200 : 201, record);
   } else if ('contentType' in route.response) {
     const { content, fileName } = result as FileResult;
     if (fileName) response.attachment(fileName);
@@ -71,6 +77,6 @@ async function sendResult(response: Response, route: Route, result: unknown): Pr
     if (content instanceof Readable) await pipeline(content, response);
     else response.send(content);
   } else {
-    response.json(result);
+    sendJson(response, 200, result);
   }
 }

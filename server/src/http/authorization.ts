@@ -1,5 +1,5 @@
 import type { Request } from 'express';
-import type { ApiKeyContext, PublicContext, Services, SessionContext } from '../context.ts';
+import type { ApiKeyContext, PublicContext, RequestContext, Services, SessionContext } from '../context.ts';
 import { authenticateApiKey } from '../modules/api-keys/service.ts';
 import { authenticateToken, requireActiveUser } from '../modules/auth/authentication.ts';
 import { hasPermission } from '../modules/auth/permissions.ts';
@@ -12,7 +12,7 @@ export function authorizeRequest(
   request: Request,
   access: Access,
   now: string,
-): PublicContext | SessionContext | ApiKeyContext {
+): PublicContext | SessionContext | ApiKeyContext | RequestContext {
   if (access === 'public') return { ...services, now, address: request.ip ?? '' };
   if (typeof access === 'object' && 'apiKeyOr' in access) {
     const key = request.get('X-Api-Key');
@@ -28,5 +28,5 @@ export function authorizeRequest(
   if (access !== 'user' && !access.some((permission) => hasPermission(user, permission))) {
     throw new ProblemError('FORBIDDEN', `This route needs one of these permissions: ${access.join(', ')}.`);
   }
-  return { ...services, now, address: request.ip ?? '', user };
+  return { now, user, ...services };
 }

@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { z } from 'zod';
-import type { ApiKeyContext, PublicContext, RequestContext, SessionContext } from '../context.ts';
+import type { ApiKeyContext, OperationContext, PublicContext, RequestContext, SessionContext } from '../context.ts';
 import type { Permission } from '../modules/auth/permissions.ts';
 import type { Creation } from '../modules/replay/service.ts';
 
@@ -83,7 +83,7 @@ export interface Route extends Omit<
   RouteDeclaration<Access, z.ZodObject, z.ZodObject, z.ZodObject, UploadLimit, ResponseDeclaration>,
   'handler'
 > {
-  handler(context: PublicContext, input: Record<'params' | 'query' | 'body' | 'file', unknown>): unknown;
+  handler(context: OperationContext, input: Record<'params' | 'query' | 'body' | 'file', unknown>): unknown;
 }
 
 /** Declares a route once. Registration, validation and the OpenAPI document all derive from the declaration. */

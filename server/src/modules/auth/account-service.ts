@@ -44,7 +44,7 @@ export async function signIn(context: PublicContext, credentials: Credentials): 
         )
       : new ProblemError('INVALID_CREDENTIALS', 'The login or the password is wrong.');
   }
-  return context.database.runInTransaction(() => {
+  return context.database.runInGroupCommit(() => {
     assertCredentialsUnchanged(context, account);
     markSignedIn(context.database, account.id, context.now);
     recordAuditEvent(context, { action: 'auth.signedIn', targetId: account.id, targetLabel: account.login, details });

@@ -35,12 +35,16 @@ export function findSession(database: Database, sessionId: string): Session | un
     { sessionId },
   );
   if (!row) return undefined;
-  const { accountId, login, mustChangePassword, userId, roles, hasStatewideScope, ...profile } = row;
+  const { accountId, login, mustChangePassword, userId, roles, hasStatewideScope } = row;
   const user =
     userId === null
       ? undefined
       : {
-          ...profile,
+          fullName: row.fullName,
+          officeId: row.officeId,
+          checkpostId: row.checkpostId,
+          vehicleId: row.vehicleId,
+          approverId: row.approverId,
           id: userId,
           permissions: getPermissions(JSON.parse(roles)),
           hasStatewideScope: hasStatewideScope === 1,

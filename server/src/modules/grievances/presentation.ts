@@ -10,8 +10,20 @@ import { getReopenDeadline, listAllowedActions, OPEN_STATUSES } from './transiti
 
 export function toGrievanceSummary(context: RequestContext, row: GrievanceSummaryRow): GrievanceSummary {
   const dueAt = addDuration(row.createdAt, GRIEVANCE_DUE_DAYS * DAY_MS);
+  // The fields are listed because spreading a row and adding to it is slow in V8, and a page does it 25 times.
   return {
-    ...row,
+    id: row.id,
+    refNo: row.refNo,
+    raisedBy: row.raisedBy,
+    raisedByName: row.raisedByName,
+    officeId: row.officeId,
+    category: row.category,
+    subject: row.subject,
+    status: row.status,
+    assignedTo: row.assignedTo,
+    createdAt: row.createdAt,
+    resolvedAt: row.resolvedAt,
+    updatedAt: row.updatedAt,
     isConfidential: row.isConfidential === 1,
     dueAt,
     isOverdue: dueAt < context.now && OPEN_STATUSES.includes(row.status),
