@@ -84,6 +84,9 @@ CREATE INDEX verifications_review_by_office ON verifications (office_id, review_
 
 CREATE VIRTUAL TABLE verification_search USING fts5 (search_key, content = '', columnsize = 0, tokenize = 'trigram');
 CREATE VIRTUAL TABLE verification_search_terms USING fts5vocab (verification_search, instance);
+-- One row: the last verification in the search index.
+CREATE TABLE verification_search_progress (last_sequence INTEGER NOT NULL) STRICT;
+INSERT INTO verification_search_progress VALUES (0);
 
 -- Totals come from these two tables, which the triggers below maintain.
 CREATE TABLE verification_daily_counts (
@@ -103,7 +106,6 @@ CREATE TABLE open_review_counts (
 ) STRICT, WITHOUT ROWID;
 
 CREATE TRIGGER verifications_after_insert AFTER INSERT ON verifications BEGIN
-  INSERT INTO verification_search (rowid, search_key) VALUES (new.sequence, new.search_key || '  ');
   INSERT INTO verification_daily_counts VALUES (new.local_date, new.office_id, new.checkpost_id, new.verdict, 1)
     ON CONFLICT DO UPDATE SET verification_count = verification_count + 1;
   INSERT INTO open_review_counts SELECT new.office_id, 1 WHERE new.review_status = 'Open'

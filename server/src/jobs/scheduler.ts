@@ -2,12 +2,13 @@ import { setImmediate } from 'node:timers/promises';
 import { createOperationContext, type OperationContext, type Services } from '../context.ts';
 import { MINUTE_MS } from '../domain/time.ts';
 import { removeExpiredSessions } from '../modules/auth/session-service.ts';
+import { indexVerifications } from '../modules/etp/list-service.ts';
 import { closeExpiredGrievances, notifyOverdueGrievances } from '../modules/grievances/deadline-service.ts';
 
 /** Processes one small batch, and returns whether more work may remain. */
 type Job = (context: OperationContext) => boolean;
 
-const JOBS: Job[] = [closeExpiredGrievances, notifyOverdueGrievances, removeExpiredSessions];
+const JOBS: Job[] = [indexVerifications, closeExpiredGrievances, notifyOverdueGrievances, removeExpiredSessions];
 
 /** Runs every job to completion, and lets requests run between batches. */
 export async function runJobs(services: Services, signal?: AbortSignal): Promise<void> {

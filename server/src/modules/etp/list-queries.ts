@@ -1,10 +1,9 @@
 import type { Actor, RequestContext } from '../../context.ts';
-import type { Database } from '../../database/database.ts';
 import { mapPage, toPage, toPageParameters, type Page } from '../../database/paging.ts';
-import { findLastMatch, findRareMatches, MATCH_CONDITION } from '../../database/search.ts';
+import { MATCH_CONDITION } from '../../database/search.ts';
 import { joinConditions } from '../../database/sql.ts';
 import { toRegistrationKey } from '../../domain/registrations.ts';
-import { addDays, addDuration, HOUR_MS } from '../../domain/time.ts';
+import { addDays } from '../../domain/time.ts';
 import { getDayStart } from '../../time-zone.ts';
 import { getScopeCondition } from './access.ts';
 import {
@@ -14,9 +13,7 @@ import {
   type VerificationRow,
 } from './queries.ts';
 import type { VerificationCounts, VerificationFilter, VerificationQuery, VerificationRange } from './schemas.ts';
-
-const SEARCH_INDEX = 'verification_search';
-const SELECTIVE_SUFFIX_LENGTH = 5;
+import { findCandidates, findScanEnd } from './search-queries.ts';
 
 function getScopeParameters(user: Actor): object {
   return { userOfficeId: user.officeId, userCheckpostId: user.checkpostId };
@@ -28,23 +25,6 @@ function getVerdictCondition(verdict: VerificationFilter['verdict']): string | u
   if (verdict === 'Invalid') return "verdict <> 'Verified'";
   if (verdict === 'NotFound') return "verdict <> 'Verified' AND verdict = 'NotFound'";
   return verdict && "verdict <> 'Verified' AND verdict = 'Flagged'";
-}
-
-/** Tries the end of the key first: every pass of a series starts alike, and those trigrams are slow to intersect. */
-function findCandidates(database: Database, searchKey: string): string | undefined {
-  const suffix = [...searchKey].slice(-SELECTIVE_SUFFIX_LENGTH).join('');
-  const suffixMatches = findRareMatches(database, SEARCH_INDEX, suffix);
-  return suffixMatches ?? (suffix === searchKey ? undefined : findRareMatches(database, SEARCH_INDEX, searchKey));
-}
-
-/** Returns an instant after which no row contains `searchKey`, so that a scan for an old pass series skips newer rows. */
-function findScanEnd(database: Database, searchKey: string): string | undefined {
-  const row = database.findRow<{ receivedAt: string }>(
-    'SELECT received_at AS receivedAt FROM verifications WHERE sequence = @sequence',
-    { sequence: findLastMatch(database, SEARCH_INDEX, searchKey) },
-  );
-  // A capture never follows its receipt. The hour covers slow requests, which are stored out of receipt order.
-  return row && addDuration(row.receivedAt, HOUR_MS);
 }
 
 /** Returns the verifications that match `query` in the caller's scope, by descending capture time. */

@@ -1,10 +1,11 @@
-import type { RequestContext } from '../../context.ts';
+import type { OperationContext, RequestContext } from '../../context.ts';
 import { mapPage, type Page } from '../../database/paging.ts';
 import { toLocalDate } from '../../time-zone.ts';
 import { hasPermission } from '../auth/permissions.ts';
 import { toVerification } from './access.ts';
 import { countOpenReviews, countVerifications, selectVerificationPage } from './list-queries.ts';
 import type { EtpOverview, Verification, VerificationCounts, VerificationQuery, VerificationRange } from './schemas.ts';
+import { indexNewVerifications } from './search-queries.ts';
 
 export function listVerifications(context: RequestContext, query: VerificationQuery): Page<Verification> {
   return mapPage(selectVerificationPage(context, query), (record) => toVerification(context.user, record));
@@ -29,4 +30,9 @@ export function getEtpOverview(context: RequestContext): EtpOverview | null {
     checkpostCountToday: isOperator ? countCheckpostVerificationsToday(context) : null,
     openReviewCount: isOfficial ? countOpenReviews(context) : null,
   };
+}
+
+/** Runs each minute, so that a search has little to catch up on. */
+export function indexVerifications({ database }: OperationContext): boolean {
+  return indexNewVerifications(database);
 }
