@@ -24,6 +24,8 @@ function createProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     createProject('android'),
     // Screens and native adapters differ by platform. The rest is plain logic, which one run covers.

@@ -6,6 +6,7 @@ export default defineConfig(({ mode }) => ({
     testTimeout: 60_000,
     hookTimeout: 60_000,
     isolate: false,
+    maxWorkers: '100%',
     // The import parser is a child process, which inherits these arguments and runs TypeScript source.
     execArgv: ['--import', 'tsx'],
   },
