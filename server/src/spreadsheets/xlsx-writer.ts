@@ -56,13 +56,16 @@ export function createXlsxStream({ name, columns, rows }: Spreadsheet): Readable
   const batches = generateBatches(rows);
   const worker = new Worker(WORKER_URL, { workerData: { name, columns }, stdout: true, execArgv: [] });
 
-  worker.on('message', () => {
+  function sendBatch(): void {
     try {
-      worker.postMessage(batches.next().value ?? []);
+      if (!output.destroyed) worker.postMessage(batches.next().value ?? []);
     } catch (error) {
       output.destroy(error as Error);
     }
-  });
+  }
+
+  // Node delivers up to 1,000 messages in one turn while they keep arriving, so each batch waits for the next turn.
+  worker.on('message', () => setImmediate(sendBatch));
   output.on('close', () => {
     batches.return();
     void worker.terminate();

@@ -28,14 +28,24 @@ import { resolveOfficeFilter } from '../auth/permissions.ts';
 
 const CHART_DAY_COUNT = 30;
 
+/** Lets waiting requests run first. A year's figures take tens of milliseconds each while they are not cached. */
+async function runInNextTurn<Result>(readFigures: () => Result): Promise<Result> {
+  await setImmediate();
+  return readFigures();
+}
+
 /** Each figure comes from the filter of the list that its tile opens, so the two cannot differ. */
-function computeFigures(context: RequestContext, ranges: DashboardRanges, officeId: string | undefined): Figures {
+async function computeFigures(
+  context: RequestContext,
+  ranges: DashboardRanges,
+  officeId: string | undefined,
+): Promise<Figures> {
   return {
     openGrievanceCount: countGrievances(context, { status: 'Open', officeId }),
     overdueGrievanceCount: countGrievances(context, { status: 'Overdue', officeId }),
-    ...selectResolutionFigures(context, { ...ranges.range, officeId }),
-    ...selectInspectionFigures(context, { ...ranges.range, officeId }),
     ...selectVerificationFigures(context, { ...ranges.verificationRange, officeId }),
+    ...(await runInNextTurn(() => selectResolutionFigures(context, { ...ranges.range, officeId }))),
+    ...(await runInNextTurn(() => selectInspectionFigures(context, { ...ranges.range, officeId }))),
   };
 }
 
@@ -47,13 +57,13 @@ function countGrievancesByDay(context: RequestContext, officeId: string | undefi
   });
 }
 
-export function getDashboard(context: RequestContext, query: DashboardQuery): Dashboard {
+export async function getDashboard(context: RequestContext, query: DashboardQuery): Promise<Dashboard> {
   assertOfficeVisible(context, query);
   const { officeId } = query;
   const ranges = resolveRanges(context, query);
   return {
     ...ranges,
-    ...computeFigures(context, ranges, officeId),
+    ...(await computeFigures(context, ranges, officeId)),
     openGrievancesByStatus: {
       Submitted: countGrievances(context, { status: 'Submitted', officeId }),
       Assigned: countGrievances(context, { status: 'Assigned', officeId }),
@@ -84,9 +94,8 @@ export async function getOfficeComparison(context: RequestContext, query: RangeQ
   const ranges = resolveRanges(context, query);
   const offices: OfficeFigures[] = [];
   for (const { id, name, active } of selectOffices(context.database)) {
-    const figures = computeFigures(context, ranges, id);
+    const figures = await computeFigures(context, ranges, id);
     if (active || Object.values(figures).some(Boolean)) offices.push({ id, name, ...figures });
-    await setImmediate();
   }
   return { ...ranges, offices };
 }
