@@ -3,12 +3,13 @@ import { expect, test, type Page } from '@playwright/test';
 import { MIN_TOUCH_TARGET } from '../../theme/dimensions';
 import { scaleFonts } from './fontScale';
 
-// The theme changes around the variant with a font scale, which re-renders all text.
+// The theme changes around each variant with a font scale, which re-renders all text.
 const VARIANTS = [
   { theme: 'dark', language: 'hi', width: 390, height: 844 },
   { theme: 'light', language: 'en', width: 390, height: 844, fontScale: 2 },
   { theme: 'dark', language: 'en', width: 320, height: 640 },
   { theme: 'light', language: 'hi', width: 320, height: 640 },
+  { theme: 'dark', language: 'hi', width: 320, height: 640, fontScale: 2 },
   // Last, because the test continues in it.
   { theme: 'light', language: 'en', width: 390, height: 844 },
 ];
@@ -17,12 +18,13 @@ const TRANSITION_MS = 400;
 const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'menuitem'];
 const CONTROL_SELECTOR = ['input', 'textarea', 'select', ...CONTROL_ROLES.map((role) => `[role=${role}]`)].join();
 
-export async function captureScreen(page: Page, fileName: string) {
+async function captureScreen(page: Page, fileName: string) {
   await page.waitForTimeout(TRANSITION_MS);
   await page.screenshot({ path: `screenshots/${fileName}.png`, style: '#test-login { display: none }' });
 }
 
-async function captureVariants(page: Page, name: string) {
+/** Writes a screenshot of the current screen in each theme, language, width and text size. */
+export async function captureVariants(page: Page, name: string) {
   for (const { theme, language, width, height, fontScale = 1 } of VARIANTS) {
     await page.setViewportSize({ width, height });
     await page.evaluate(`setPreviewFontScale(${fontScale})`);
@@ -31,7 +33,7 @@ async function captureVariants(page: Page, name: string) {
       await captureScreen(page, `${name}.${theme}-${language}-${width}`);
     } else {
       const restoreFonts = await scaleFonts(page, fontScale);
-      await captureScreen(page, `${name}.text-${fontScale * 100}`);
+      await captureScreen(page, `${name}.${theme}-${language}-${width}-text-${fontScale * 100}`);
       await restoreFonts();
     }
   }

@@ -1,0 +1,4 @@
+import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
+
+defineStateCaptures('official', ['/inspections', '/inspections/:id']);
+defineLongContentCaptures('official', ['/inspections']);
