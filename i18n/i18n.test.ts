@@ -72,6 +72,25 @@ it("does not interpret a user's text", () => {
   );
 });
 
+describe('numbers', () => {
+  it.each([
+    [999, '999 open'],
+    [23_450, '23,450 open'],
+    [123_450, '1,23,450 open'],
+    [1234.5678, '1,234.5678 open'],
+  ])('groups the digits of %d', (count, expected) => {
+    expect(i18n.t('grievances.openCount', { count })).toBe(expected);
+  });
+
+  it('does not group a year', () => {
+    expect(i18n.t('errors.INSUFFICIENT_BALANCE', { year: 2027, days: 4, available: 1 })).toContain('left in 2027.');
+  });
+
+  it('does not group a code', () => {
+    expect(i18n.t('grievances.assignedTo', { name: '104270' })).toBe('Assigned to 104270');
+  });
+});
+
 describe('dates', () => {
   const createFormatter = (language = 'en') =>
     createDateFormatter({ t: i18n.t, language, utcOffsetMinutes: 330, getTime: Date.now });

@@ -3,6 +3,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as en from './en';
 import * as hi from './hi';
+import { numberFormatter } from './numberFormatter';
 
 export type Language = 'en' | 'hi';
 
@@ -21,12 +22,15 @@ export function getDeviceLanguage(): Language {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  resources: { en: { translation: { ...en } }, hi: { translation: { ...hi } satisfies typeof en } },
-  lng: getDeviceLanguage(),
-  fallbackLng: 'en',
-  initAsync: false,
-  showSupportNotice: false,
-  // React Native renders text, never markup.
-  interpolation: { escapeValue: false },
-});
+void i18n
+  .use(numberFormatter)
+  .use(initReactI18next)
+  .init({
+    resources: { en: { translation: { ...en } }, hi: { translation: { ...hi } satisfies typeof en } },
+    lng: getDeviceLanguage(),
+    fallbackLng: 'en',
+    initAsync: false,
+    showSupportNotice: false,
+    // React Native renders text, never markup.
+    interpolation: { escapeValue: false, alwaysFormat: true },
+  });

@@ -16,7 +16,7 @@ export function getByteLength(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
-/** Groups digits the Indian way: 12,34,567. */
+/** Groups digits the Indian way: 12,34,567.5. */
 export function formatCount(count: number): string {
-  return String(count).replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
+  return String(count).replace(/\d+/, (integerPart) => integerPart.replace(/\B(?=(\d\d)*\d{3}$)/g, ','));
 }
