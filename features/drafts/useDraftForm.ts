@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useServices } from '@/services/ServicesContext';
@@ -47,6 +48,20 @@ export function useDraftForm<Values extends FieldValues>(
     dispatch(draftsRemoved([clientId]));
     setIdentity({ clientId: createId() });
   }
+
+  const loadStoredDraft = useEffectEvent(() => {
+    const storedDraft = store.getState().drafts.entries[key];
+    const values = { ...defaultValues, ...storedDraft?.values };
+    if (!storedDraft || JSON.stringify(values) === JSON.stringify(form.getValues())) return;
+    form.reset(values, { keepDefaultValues: true });
+    setIdentity(storedDraft);
+  });
+  // The next change overwrites the stored draft, so the form must hold it first. It may not after `formKey` changes,
+  // or after another screen in the stack has edited the same draft.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) loadStoredDraft();
+  }, [key, isFocused]);
 
   const handleChange = useEffectEvent(saveDraft);
   useEffect(

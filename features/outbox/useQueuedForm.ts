@@ -60,10 +60,15 @@ export function useQueuedForm<Values extends FieldValues, Result>({
   );
   const { form, clientId } = draft;
 
+  function resetForm(): void {
+    setEditedItem(undefined);
+    draft.resetDraft();
+  }
+
   // Two screens in the stack can restore the same draft. Once one submits it, the other needs a new `clientId`.
   const isSubmitted = useAppSelector((state) => selectIsSubmitted(state, kind.name, clientId));
   const resetStaleCopy = useEffectEvent(() => {
-    if (!pendingSubmission.current) draft.resetDraft();
+    if (!pendingSubmission.current) resetForm();
   });
   useEffect(() => {
     if (isSubmitted) resetStaleCopy();
@@ -86,14 +91,13 @@ export function useQueuedForm<Values extends FieldValues, Result>({
 
     const outcome = await waitForOutcome<Result>(store, clientId, outcomeTimeoutMs);
     // The user has left the form, so the outbox and its toast report the outcome.
-    if (!navigation.isFocused()) return draft.resetDraft();
+    if (!navigation.isFocused()) return resetForm();
     if (outcome.status === 'refused') {
       if (!editedItem) await withdrawItem().catch(() => undefined);
       setFieldErrors(form, outcome.error, t);
       return setSubmitError(outcome.error);
     }
-    setEditedItem(undefined);
-    draft.resetDraft();
+    resetForm();
     onAccepted?.({ ...outcome, id: clientId }, values);
   }
 

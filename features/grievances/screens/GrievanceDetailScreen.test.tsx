@@ -1,0 +1,71 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { createProblem } from '@/testing/fakeServer';
+import { advanceScreenTime, prepareApp } from '@/testing/renderApp';
+
+const GRIEVANCE = {
+  id: 'g1',
+  refNo: 'GRV-2027-00001',
+  category: 'pay',
+  subject: 'Allowance',
+  description: 'Not credited for November',
+  status: 'Submitted',
+  raisedBy: 'rohit',
+  raisedByName: 'Rohit Sahu',
+  createdAt: '2027-01-09T04:30:00Z',
+  dueAt: '2027-01-30T04:30:00Z',
+  photoUrls: [],
+  events: [],
+  allowedActions: ['comment'],
+};
+
+async function openGrievance() {
+  const app = await prepareApp();
+  app.server.respond('GET /grievances/g1', { body: GRIEVANCE });
+  await app.openScreen('/grievances/g1');
+  return app;
+}
+
+async function navigate(changeRoute: () => void) {
+  act(changeRoute);
+  await advanceScreenTime();
+}
+
+async function typeComment(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Add a comment'), text);
+  await advanceScreenTime();
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceScreenTime();
+}
+
+it('returns to the unsent draft after a refused comment is corrected', async () => {
+  const { server } = await openGrievance();
+  server.respond('POST /grievances/g1/comments', async () => {
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return createProblem(403, 'FORBIDDEN');
+  });
+  await typeComment('Refused comment');
+  await pressButton('Send');
+  await typeComment('Unsent draft');
+  await navigate(() => router.push('/outbox'));
+  await pressButton('Edit');
+  server.respond('POST /grievances/g1/comments', () => new Promise(() => undefined));
+
+  await pressButton('Send');
+
+  expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Unsent draft');
+});
+
+it('shows what was typed on a second copy of the screen', async () => {
+  await openGrievance();
+  await typeComment('First part');
+  await navigate(() => router.push('/grievances/g1'));
+  await typeComment('First part and second part');
+
+  await navigate(() => router.back());
+
+  expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('First part and second part');
+});
