@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import CheckboxCircleLine from 'react-native-remix-icon/src/icons/CheckboxCircleLine';
 import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 import { i18n } from '@/i18n';
 import { translateError } from '@/i18n/errorMessages';
 import type { ApiError } from '@/services/api/errors';
@@ -50,8 +50,35 @@ const TOAST_CONFIG: ToastConfig = {
   success: () => null,
 };
 
+function useTopOffset(): number {
+  return useSafeAreaInsets().top + spacing.xs;
+}
+
 export function ToastHost(): ReactNode {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.xs} />;
+  return <Toast config={TOAST_CONFIG} topOffset={useTopOffset()} />;
+}
+
+// A sheet would stay on top of the screen that a toast opens, so a press only dismisses the toast.
+const MODAL_TOAST_CONFIG: ToastConfig = {
+  ...TOAST_CONFIG,
+  message: ({ props, isVisible }) => isVisible && <ToastCard {...props} onPress={undefined} />,
+};
+
+/**
+ * A modal covers `ToastHost`, so it needs its own host, which receives every toast while it is mounted. A toast that is
+ * still visible when the modal closes moves to the host behind it.
+ */
+export function ModalToastHost(): ReactNode {
+  const visibleToast = useRef<ToastShowParams>(undefined);
+  useEffect(() => () => visibleToast.current && Toast.show(visibleToast.current), []);
+  return (
+    <Toast
+      config={MODAL_TOAST_CONFIG}
+      topOffset={useTopOffset()}
+      onShow={(toast) => (visibleToast.current = toast)}
+      onHide={() => (visibleToast.current = undefined)}
+    />
+  );
 }
 
 const useStyles = createStyleHook((colors) => ({

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 import { Text } from '../display/Text';
+import { ModalToastHost } from '../feedback/toast';
 import { KeyboardFrame } from './KeyboardFrame';
 import { Column } from './Stack';
 
@@ -51,6 +52,7 @@ export function BottomSheet({ title, message, onClose, footer, children }: Botto
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardFrame>
+      <ModalToastHost />
     </Modal>
   );
 }
