@@ -1,4 +1,4 @@
-import { startTestRuntime } from '@/testing/testRuntime';
+import { advanceTime, startTestRuntime } from '@/testing/testRuntime';
 import { signOut } from '../auth/sessionThunks';
 import { shareApiFile } from './fileThunks';
 
@@ -71,4 +71,15 @@ it('removes path separators from the file name', async () => {
   await app.dispatch(shareApiFile({ ...DOWNLOAD, fileName: 'खदान 12/4.xlsx' }));
 
   expect(app.shareBytes.mock.lastCall[1].fileName).toBe('खदान-12-4.xlsx');
+});
+
+it('reports that the share sheet opened, even if iOS never reports that it closed', async () => {
+  const app = await startApp();
+  app.shareBytes.mockReturnValue(new Promise(() => undefined));
+  const onSheetOpen = jest.fn();
+
+  void app.dispatch(shareApiFile(DOWNLOAD, onSheetOpen));
+  await advanceTime();
+
+  expect(onSheetOpen).toHaveBeenCalledTimes(1);
 });

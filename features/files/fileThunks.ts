@@ -28,20 +28,29 @@ function toSharingError(): ApiError {
   return { code: 'FILE_SHARING_FAILED' };
 }
 
-export function shareApiFile(download: FileDownload): AppThunk<Promise<ApiError | undefined>> {
+/**
+ * Resolves when the share sheet closes. On iOS it may never resolve if the user chooses an app and then cancels there,
+ * so a control that stays on screen must end its busy state in `onSheetOpen`.
+ */
+export function shareApiFile(
+  download: FileDownload,
+  onSheetOpen?: () => void,
+): AppThunk<Promise<ApiError | undefined>> {
   return async (_dispatch, getState, { http, device }) => {
     if (!getState().connection.isOnline) return { code: 'CONNECTION_REQUIRED' };
     const { url, method, params, body: data } = download;
     return http
       .request<ArrayBuffer>({ url, method, params, data, responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS })
-      .then(
-        (content) =>
-          device.files.shareBytes(new Uint8Array(content), toSafeFile(download)).then(() => undefined, toSharingError),
-        toApiError,
-      );
+      .then((content) => {
+        onSheetOpen?.();
+        return device.files
+          .shareBytes(new Uint8Array(content), toSafeFile(download))
+          .then(() => undefined, toSharingError);
+      }, toApiError);
   };
 }
 
+/** Opens the share sheet at once. Like `shareApiFile`, it may never resolve on iOS. */
 export function shareLocalFile(uri: string, file: SharedFile): AppThunk<Promise<ApiError | undefined>> {
   return (_dispatch, _getState, { device }) =>
     device.files.shareLocalFile(uri, toSafeFile(file)).then(() => undefined, toSharingError);
