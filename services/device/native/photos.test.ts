@@ -1,10 +1,13 @@
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { photoLibrary } from './photos';
 
 const mockFileSizes = new Map<string, number>();
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'photo-1' }));
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -31,6 +34,8 @@ jest.mock('expo-file-system', () => {
 });
 
 const resize = jest.fn();
+const downsampledImage = { release() {} };
+const setApiLevel = (apiLevel: number) => jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
 
 function preparePhoto(width: number, height: number, uri = 'cache/original') {
   mockFileSizes.set(uri, 4_000_000);
@@ -49,13 +54,28 @@ function preparePhoto(width: number, height: number, uri = 'cache/original') {
 beforeEach(() => {
   mockFileSizes.clear();
   resize.mockClear();
+  setApiLevel(26);
+  jest.mocked(Image.loadAsync).mockResolvedValue(downsampledImage);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+it('decodes at 1600 px, not at full size', async () => {
+  preparePhoto(8160, 6120);
+
+  await photoLibrary.pickPhotos('gallery', 3);
+
+  expect(Image.loadAsync).toHaveBeenLastCalledWith('cache/original', { maxWidth: 1600, maxHeight: 1600 });
+  expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(downsampledImage);
 });
 
 it.each([
   [4000, 3000, [[{ width: 1600 }]]],
   [3000, 4000, [[{ height: 1600 }]]],
   [800, 600, []],
-])('limits %i × %i to 1600 px', async (width, height, expectedCalls) => {
+])('limits %i × %i to 1600 px on Android 7', async (width, height, expectedCalls) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  setApiLevel(25);
   preparePhoto(width, height);
 
   await photoLibrary.pickPhotos('gallery', 3);

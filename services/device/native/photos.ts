@@ -1,7 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { MAX_PHOTO_EDGE_PIXELS } from '@domain/limits';
 import type { PhotoLibrary } from '../types';
 
@@ -9,6 +11,7 @@ const TARGET_BYTES = 500 * 1024;
 const INITIAL_QUALITY = 0.7;
 const FALLBACK_QUALITIES = [0.5, 0.35, 0.2];
 const EXTENSION = '.jpg';
+const ANDROID_8_API_LEVEL = 26;
 
 type SourceImage = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'width' | 'height'>;
 
@@ -23,12 +26,30 @@ function getPhotoFile(photoId: string): File {
   return new File(getPhotoDirectory(), photoId + EXTENSION);
 }
 
-async function compressPhoto({ uri, width, height }: SourceImage): Promise<File> {
+/** Downsamples while decoding. At full size, a 50-megapixel photo takes 200 MB of memory. */
+async function decodeDownsampled({ uri }: SourceImage): Promise<ImageRef> {
+  const source = await Image.loadAsync(uri, { maxWidth: MAX_PHOTO_EDGE_PIXELS, maxHeight: MAX_PHOTO_EDGE_PIXELS });
+  const context = ImageManipulator.manipulate(source);
+  const image = await context.renderAsync();
+  context.release();
+  source.release();
+  return image;
+}
+
+async function decodeAndResize({ uri, width, height }: SourceImage): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_PHOTO_EDGE_PIXELS) {
     context.resize(width >= height ? { width: MAX_PHOTO_EDGE_PIXELS } : { height: MAX_PHOTO_EDGE_PIXELS });
   }
   const image = await context.renderAsync();
+  context.release();
+  return image;
+}
+
+async function compressPhoto(asset: SourceImage): Promise<File> {
+  // The options of `Image.loadAsync` use a colour type that Expo cannot convert on Android 7.
+  const canDownsample = Platform.OS !== 'android' || Platform.Version >= ANDROID_8_API_LEVEL;
+  const image = await (canDownsample ? decodeDownsampled(asset) : decodeAndResize(asset));
   const saveImage = async (compress: number): Promise<File> =>
     new File((await image.saveAsync({ format: SaveFormat.JPEG, compress })).uri);
 
@@ -39,13 +60,12 @@ async function compressPhoto({ uri, width, height }: SourceImage): Promise<File>
     file = await saveImage(quality);
   }
   image.release();
-  context.release();
   return file;
 }
 
 /**
  * Replaces the full-size copies that the picker or the camera left in the cache with compressed photos. It decodes one
- * at a time, because a full-size bitmap can take most of a cheap phone's memory.
+ * at a time, because a cheap phone has little memory.
  */
 export async function storePhotos(assets: SourceImage[]): Promise<string[]> {
   const photoIds: string[] = [];
