@@ -5,7 +5,7 @@ import { showErrorToast } from '@/components/feedback/toast';
 import { translateFieldError } from '@/i18n/errorMessages';
 import type { ApiError } from '@/services/api/errors';
 
-/** Shows each field error of a refusal at its field. Returns whether the form has any of those fields. */
+/** Shows each field error of a refusal at its field. Returns false if none names a field of `form`. */
 export function setFieldErrors<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   error: ApiError,

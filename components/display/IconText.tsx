@@ -8,7 +8,7 @@ import { Text, type TextProps } from './Text';
 export function IconText({ icon, color = 'textTertiary', ...props }: TextProps & { icon: IconComponent }): ReactNode {
   return (
     <Row gap="xs" style={styles.row}>
-      <Icon icon={icon} size="inline" color={color} />
+      <Icon icon={icon} size="inline" color={color} isInline />
       <Text variant="bodySmall" color={color} {...props} />
     </Row>
   );

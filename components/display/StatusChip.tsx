@@ -17,7 +17,7 @@ export function StatusChip({ label, icon, tone }: Appearance & { label: string }
   const { colors } = useTheme();
   return (
     <Row gap="xs" style={[styles.chip, { backgroundColor: colors[getContainerColor(tone)] }]}>
-      <Icon icon={icon} size="chip" color={tone} />
+      <Icon icon={icon} size="chip" color={tone} isInline />
       <Text variant="caption" weight="semibold" color={tone}>
         {label}
       </Text>

@@ -48,7 +48,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[contentColor]} />
       ) : (
-        icon && <Icon icon={icon} color={contentColor} />
+        icon && <Icon icon={icon} color={contentColor} isInline />
       )}
       <Text variant={isCompact ? 'titleSmall' : 'titleMedium'} color={contentColor} align="center">
         {label}

@@ -45,7 +45,7 @@ export function FilterChips<Value extends string>({
               style={styles.target}
             >
               <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                {option.icon && <Icon icon={option.icon} size="inline" color={color} />}
+                {option.icon && <Icon icon={option.icon} size="inline" color={color} isInline />}
                 <Text weight={isSelected ? 'semibold' : 'medium'} color={color}>
                   {option.label}
                 </Text>

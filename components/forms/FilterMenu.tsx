@@ -24,7 +24,7 @@ interface FilterLabelProps {
 function FilterLabel({ icon = Filter3Line, label }: FilterLabelProps): ReactNode {
   return (
     <Row gap="xs" style={styles.control}>
-      <Icon icon={icon} size="inline" color="primary" />
+      <Icon icon={icon} size="inline" color="primary" isInline />
       <Text variant="label" color="primary">
         {label}
       </Text>

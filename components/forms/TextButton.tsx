@@ -16,7 +16,7 @@ interface TextButtonProps {
 export function TextButton({ label, onPress, icon, color = 'primary' }: TextButtonProps): ReactNode {
   return (
     <Touchable onPress={() => onPress()} style={styles.button}>
-      {icon && <Icon icon={icon} size="inline" color={color} />}
+      {icon && <Icon icon={icon} size="inline" color={color} isInline />}
       <Text variant="label" color={color}>
         {label}
       </Text>

@@ -43,7 +43,7 @@ export function Header({ title, subtitle, navigation = 'back', action, children 
   const isTab = navigation === 'none';
   return (
     <HeaderFrame>
-      <Row gap="none" style={[styles.bar, isTab && styles.tabBar]}>
+      <Row gap="none" style={[styles.bar, isTab && styles.tabBar, !action && styles.barWithoutAction]}>
         {!isTab && (
           <IconButton
             icon={navigation === 'close' ? CloseLine : ArrowLeftLine}
@@ -90,5 +90,6 @@ const useStyles = createStyleHook((colors) => ({
   },
   bar: { minHeight: barHeight.header, padding: spacing.xs },
   tabBar: { paddingLeft: layout.screenPadding },
+  barWithoutAction: { paddingRight: layout.screenPadding },
   extension: { paddingHorizontal: layout.screenPadding, paddingBottom: layout.screenPadding },
 }));
