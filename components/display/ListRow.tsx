@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import ArrowRightSLine from 'react-native-remix-icon/src/icons/ArrowRightSLine';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { controlHeight, layout } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 import { Touchable } from '../forms/Touchable';
@@ -37,19 +38,23 @@ interface ListRowProps extends Omit<RowFrameProps, 'children'> {
 }
 
 export function ListRow({ title, subtitle, leading, trailing, ...frameProps }: ListRowProps): ReactNode {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <RowFrame {...frameProps}>
       <Row gap="md">
         {leading}
-        <Column gap="none" isFlexible>
-          <Text variant="titleSmall">{title}</Text>
-          {subtitle ? (
-            <Text variant="bodySmall" color="textTertiary" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </Column>
-        {trailing ?? (frameProps.onPress && <Icon icon={ArrowRightSLine} color="textTertiary" />)}
+        <Row isFlexible isWrapping={isLargeText}>
+          <Column gap="none" style={isLargeText ? styles.largeTextLabels : styles.labels}>
+            <Text variant="titleSmall">{title}</Text>
+            {subtitle ? (
+              <Text variant="bodySmall" color="textTertiary" numberOfLines={4}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          {trailing ?? (frameProps.onPress && <Icon icon={ArrowRightSLine} color="textTertiary" />)}
+        </Row>
       </Row>
     </RowFrame>
   );
@@ -63,5 +68,8 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: layout.rowPaddingHorizontal,
     paddingVertical: 10,
   },
+  labels: { flex: 1 },
+  // A trailing chip moves under the labels, and an icon stays beside them.
+  largeTextLabels: { flexGrow: 1, flexBasis: '70%' },
   pending: { backgroundColor: colors.surfacePending },
 }));

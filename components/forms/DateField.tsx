@@ -5,8 +5,7 @@ import Calendar2Line from 'react-native-remix-icon/src/icons/Calendar2Line';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useServices } from '@/services/ServicesContext';
 import { Icon } from '../display/Icon';
-import { Text } from '../display/Text';
-import { Field, InputFrame } from './Field';
+import { Field, InputFrame, InputText } from './Field';
 import { TextButton } from './TextButton';
 import { Touchable } from './Touchable';
 import { useChoiceController, type ChoiceFieldProps } from './useChoiceController';
@@ -39,9 +38,7 @@ export function DateField<Values extends FieldValues>(props: DateFieldProps<Valu
     <Field label={label} note={note} hint={hint} error={fieldState.error?.message}>
       <Touchable aria-label={`${label}: ${text}`} onPress={() => setIsPickerOpen(true)}>
         <InputFrame isFocused={isPickerOpen} hasError={fieldState.invalid}>
-          <Text variant="bodyLarge" color={field.value ? 'textPrimary' : 'placeholder'} isFlexible>
-            {text}
-          </Text>
+          <InputText isPlaceholder={!field.value}>{text}</InputText>
           <Icon icon={Calendar2Line} color="primary" />
         </InputFrame>
       </Touchable>

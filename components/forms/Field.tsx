@@ -62,8 +62,23 @@ export function InputFrame({
   return <View {...props} style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid, style]} />;
 }
 
+/** The chosen value or the placeholder of a field that opens a picker. */
+export function InputText({ isPlaceholder, children }: { isPlaceholder: boolean; children: string }): ReactNode {
+  return (
+    <Text
+      variant="bodyLarge"
+      color={isPlaceholder ? 'placeholder' : 'textPrimary'}
+      isFlexible
+      style={useStyles().inputText}
+    >
+      {children}
+    </Text>
+  );
+}
+
 const useStyles = createStyleHook((colors) => ({
   labelRow: { marginBottom: spacing.xs },
+  inputText: { paddingVertical: spacing.sm },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',

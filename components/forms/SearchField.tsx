@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import CloseCircleLine from 'react-native-remix-icon/src/icons/CloseCircleLine';
 import SearchLine from 'react-native-remix-icon/src/icons/SearchLine';
 import { SEARCH_LENGTH } from '@domain/limits';
-import { controlHeight } from '@/theme/dimensions';
+import { controlHeight, MAX_HEADER_FONT_SCALE } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 import { Icon } from '../display/Icon';
 import { InputFrame } from './Field';
@@ -22,7 +22,7 @@ export function SearchField({ label, value, onChange, hasOutline = false }: Sear
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <InputFrame style={[styles.frame, !hasOutline && styles.borderless]}>
+    <InputFrame style={[styles.frame, value !== '' && styles.frameWithButton, !hasOutline && styles.borderless]}>
       <Icon icon={SearchLine} color="textTertiary" />
       <Input
         role="searchbox"
@@ -34,6 +34,7 @@ export function SearchField({ label, value, onChange, hasOutline = false }: Sear
         returnKeyType="search"
         autoCorrect={false}
         autoCapitalize="none"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (
@@ -49,7 +50,8 @@ export function SearchField({ label, value, onChange, hasOutline = false }: Sear
 }
 
 const useStyles = createStyleHook(() => ({
-  frame: { minHeight: controlHeight.search, paddingRight: 0 },
+  frame: { minHeight: controlHeight.search },
+  frameWithButton: { paddingRight: 0 },
   input: { minHeight: controlHeight.search },
   borderless: { borderWidth: 0 },
 }));

@@ -12,6 +12,8 @@ interface SearchSheetProps<Item> extends BottomSheetProps {
   search: string;
   onSearchChange(search: string): void;
   query: CachedQuery<{ items: Item[] }>;
+  /** Shown when there is no record although nothing is searched for. */
+  emptyMessage?: string;
   /** Returns a row with a `key`. */
   renderItem(item: Item): ReactNode;
 }
@@ -22,6 +24,7 @@ export function SearchSheet<Item>({
   search,
   onSearchChange,
   query,
+  emptyMessage,
   renderItem,
   children,
   ...sheetProps
@@ -37,7 +40,7 @@ export function SearchSheet<Item>({
             <Card>{items.map(renderItem)}</Card>
           ) : (
             <Text color="textTertiary" align="center">
-              {t('states.noMatchesTitle')}
+              {emptyMessage && search === '' ? emptyMessage : t('states.noMatchesTitle')}
             </Text>
           )
         }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ArrowDownSLine from 'react-native-remix-icon/src/icons/ArrowDownSLine';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { Field, InputFrame } from './Field';
+import { Field, InputFrame, InputText } from './Field';
 import { NativePicker, type Option } from './NativePicker';
 import { useChoiceController, type ChoiceFieldProps } from './useChoiceController';
 
@@ -25,9 +25,7 @@ export function SelectField<Values extends FieldValues>(props: SelectFieldProps<
       <NativePicker label={label} options={[emptyOption, ...options]} value={field.value} onChange={field.onChange}>
         <InputFrame hasError={fieldState.invalid}>
           {selectedOption?.icon && <Icon icon={selectedOption.icon} color="primary" />}
-          <Text variant="bodyLarge" color={selectedOption ? 'textPrimary' : 'placeholder'} isFlexible>
-            {(selectedOption ?? emptyOption).label}
-          </Text>
+          <InputText isPlaceholder={!selectedOption}>{(selectedOption ?? emptyOption).label}</InputText>
           {detail ? (
             <Text variant="bodySmall" color="textTertiary">
               {detail}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '@/theme/colors';
-import { MIN_TOUCH_TARGET, spacing } from '@/theme/dimensions';
+import { MAX_HEADER_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/theme/dimensions';
 import { Icon, type IconComponent } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
@@ -17,7 +17,11 @@ export function TextButton({ label, onPress, icon, color = 'primary' }: TextButt
   return (
     <Touchable onPress={() => onPress()} style={styles.button}>
       {icon && <Icon icon={icon} size="inline" color={color} isInline />}
-      <Text variant="label" color={color}>
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={color === 'onHeader' ? MAX_HEADER_FONT_SCALE : undefined}
+      >
         {label}
       </Text>
     </Touchable>

@@ -16,6 +16,8 @@ export interface DraftForm<Values extends FieldValues> {
   saveDraft(): void;
   /** Deletes the draft and empties the form for a new record. */
   resetDraft(): void;
+  /** Keeps the values, so that they can be submitted as another record. */
+  renewClientId(): void;
 }
 
 /**
@@ -36,17 +38,25 @@ export function useDraftForm<Values extends FieldValues>(
   );
   const form = useForm<Values>({ defaultValues: { ...defaultValues, ...restoredValues } as DefaultValues<Values> });
 
-  function saveDraft(): void {
+  function storeValues(draftClientId: string): void {
     const serializedValues = JSON.stringify(form.getValues());
     // The store freezes what it holds and react-hook-form mutates its values, so the draft is a copy.
     if (serializedValues === JSON.stringify(defaultValues)) dispatch(draftsRemoved([clientId]));
-    else dispatch(draftSaved({ key, clientId, values: JSON.parse(serializedValues) }));
+    else dispatch(draftSaved({ key, clientId: draftClientId, values: JSON.parse(serializedValues) }));
   }
+
+  const saveDraft = (): void => storeValues(clientId);
 
   function resetDraft(): void {
     form.reset(defaultValues);
     dispatch(draftsRemoved([clientId]));
     setIdentity({ clientId: createId() });
+  }
+
+  function renewClientId(): void {
+    const newClientId = createId();
+    storeValues(newClientId);
+    setIdentity({ clientId: newClientId, values: restoredValues });
   }
 
   const loadStoredDraft = useEffectEvent(() => {
@@ -76,5 +86,6 @@ export function useDraftForm<Values extends FieldValues>(
     isRestored: restoredValues !== undefined && !initialDraft,
     saveDraft,
     resetDraft,
+    renewClientId,
   };
 }
