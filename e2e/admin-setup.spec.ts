@@ -4,7 +4,6 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { chooseRecord } from './support/admin';
-import { startDevServer } from './support/devServer';
 import { test as base, clickButton, expect, fillField, findText } from './support/fixtures';
 
 const ADMIN_OPTIONS = [
@@ -32,10 +31,9 @@ const test = base.extend<{ installation: { dataDirectory: string; adminPassword:
     await provide({ dataDirectory, adminPassword: output.trim().split('\n').at(-1)! });
     rmSync(dataDirectory, { recursive: true });
   },
-  async server({ installation }, provide) {
-    const server = await startDevServer(['--data-directory', installation.dataDirectory]);
-    await provide(server);
-    await server.stop();
+  async server({ installation, serverProcess }, provide) {
+    await provide(await serverProcess.startServer(installation.dataDirectory));
+    await serverProcess.stopServer();
   },
 });
 

@@ -4,6 +4,7 @@ export function addCleanup(cleanup: () => unknown) {
   cleanups.push(cleanup);
 }
 
+/** Runs the last added cleanup first. */
 export async function runCleanups() {
-  for (const cleanup of cleanups.splice(0)) await cleanup();
+  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
 }

@@ -1,20 +1,10 @@
-import { spawn } from 'node:child_process';
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import type { Fault } from '../../dev/server/faults';
+import type { ServerCommand } from '../../dev/server/serverCommand';
 import { TEST_LOGINS, TEST_PASSWORD, type TestLoginName } from '../../dev/server/testLogins';
 
-/** Starts the real server with demo data, on an in-memory database unless `options` names a directory. */
-export async function startDevServer(options = ['--memory']) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts', '--port', '0', ...options], {
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exit = once(child, 'exit');
-  const [line] = await Promise.race([once(createInterface(child.stdout), 'line'), exit]);
-  const port = /port (\d+)/.exec(line)?.[1];
-  if (!port) throw new Error(`The dev server did not start: ${line}`);
-  const url = `http://127.0.0.1:${port}`;
-
+function createClient(url: string) {
   async function sendRequest(method: string, path: string, body?: object, accessToken = '') {
     const headers = { 'Content-Type': 'application/json', Authorization: `Bearer ${accessToken}` };
     const response = await fetch(url + path, { method, headers, body: body && JSON.stringify(body) });
@@ -32,11 +22,35 @@ export async function startDevServer(options = ['--memory']) {
       });
       return (method: string, path: string, body?: object) => sendRequest(method, path, body, tokens.accessToken);
     },
-    async stop() {
-      child.kill();
+  };
+}
+
+/** Forks a process that runs one dev server at a time. Each server has its own port, services and database. */
+export function forkServerProcess() {
+  const child = fork('dev/server/testProcess.ts', { execArgv: ['--import', 'tsx'] });
+  const exit = once(child, 'exit');
+
+  async function sendCommand(command: ServerCommand): Promise<{ port?: number }> {
+    child.send(command);
+    const [reply] = await Promise.race([once(child, 'message'), exit]);
+    if (!child.connected) throw new Error(`The server process exited during the ${command.type} command.`);
+    return reply;
+  }
+
+  return {
+    /** Starts the server on new demo data, or on the database in `dataDirectory`. */
+    async startServer(dataDirectory?: string) {
+      const { port } = await sendCommand({ type: 'start', dataDirectory });
+      return createClient(`http://127.0.0.1:${port}`);
+    },
+    stopServer: () => sendCommand({ type: 'stop' }),
+    /** Stops the running server, if any, and waits for the process to exit. */
+    async close() {
+      if (child.connected) child.disconnect();
       await exit;
     },
   };
 }
 
-export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
+export type ServerProcess = ReturnType<typeof forkServerProcess>;
+export type DevServer = ReturnType<typeof createClient>;

@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
 import serveStatic from 'serve-static';
 import { TEST_LOGINS, type TestLoginName } from '../../dev/server/testLogins';
-import { startDevServer, type DevServer } from './devServer';
+import { forkServerProcess, type DevServer, type ServerProcess } from './devServer';
 
 const PREVIEW_DIRECTORY = 'build/preview';
 
@@ -15,7 +15,12 @@ interface TestFixtures {
   openApp(loginName?: TestLoginName, options?: BrowserContextOptions): Promise<Page>;
 }
 
-export const test = base.extend<TestFixtures, { previewUrl: string }>({
+interface WorkerFixtures {
+  previewUrl: string;
+  serverProcess: ServerProcess;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
   previewUrl: [
     async ({}, provide) => {
       const serveFile = serveStatic(PREVIEW_DIRECTORY);
@@ -31,10 +36,18 @@ export const test = base.extend<TestFixtures, { previewUrl: string }>({
     { scope: 'worker' },
   ],
 
-  async server({}, provide) {
-    const server = await startDevServer();
-    await provide(server);
-    await server.stop();
+  serverProcess: [
+    async ({}, provide) => {
+      const serverProcess = forkServerProcess();
+      await provide(serverProcess);
+      await serverProcess.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ serverProcess }, provide) {
+    await provide(await serverProcess.startServer());
+    await serverProcess.stopServer();
   },
 
   // Depends on `server`, so the pages close before it stops.

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import axios from 'axios';
 import { TEST_LOGINS, TEST_PASSWORD } from '@/dev/server/testLogins';
-import { startDevServer } from '@/e2e/support/devServer';
+import { forkServerProcess } from '@/e2e/support/devServer';
 import { signIn, signOut } from '@/features/auth/sessionThunks';
 import { commentKind, grievanceKind } from '@/features/grievances/outboxKinds';
 import { retryRequested, selectOwnItems } from '@/features/outbox/outboxSlice';
@@ -49,13 +49,14 @@ it(
     jest.useRealTimers();
     // redux-persist logs each simulated storage failure.
     jest.spyOn(console, 'error').mockImplementation(() => undefined);
-    const server = await startDevServer();
+    const serverProcess = forkServerProcess();
+    addCleanup(serverProcess.close);
+    const server = await serverProcess.startServer();
     const isChosen = createRandomSource(SEED);
     const network = createFaultyNetwork(server.url, isChosen);
     axios.defaults.adapter = network.adapter;
     const phone = createSimulatedPhone(network, isChosen);
     addCleanup(() => phone.runtime.stop());
-    addCleanup(server.stop);
 
     const dispatch = (action) => phone.runtime.store.dispatch(action);
     const getState = () => phone.runtime.store.getState();

@@ -60,14 +60,11 @@ export function createClient(url: string, getAccessToken: () => string) {
   };
 }
 
-/** Starts a server with its own in-memory database, a clock that only the test moves, and one office. */
+/** Starts a server with its own data directory, a clock that only the test moves, and one office. */
 export async function startTestServer(environment: Record<string, string> = {}, ocrEngine = createFakeOcrEngine()) {
   let timeMs = Date.parse(START_TIME);
   const logLines: string[] = [];
-  const config = {
-    ...loadConfig({ PORT: '0', DATA_DIRECTORY: createTemporaryDirectory(), ...environment }),
-    databasePath: ':memory:',
-  };
+  const config = loadConfig({ PORT: '0', DATA_DIRECTORY: createTemporaryDirectory(), ...environment });
   const services = openServices({
     config,
     ocrEngine,
