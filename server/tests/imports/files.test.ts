@@ -4,9 +4,10 @@ import { zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { parseContent, PASS_HEADER } from '../support/imports.ts';
 
-async function createWorkbook(sheets: Record<string, unknown[][]>) {
+async function createWorkbook(sheets: Record<string, unknown[][]>, mergedRanges: string[] = []) {
   const workbook = new ExcelJS.Workbook();
   for (const [name, rows] of Object.entries(sheets)) workbook.addWorksheet(name).addRows(rows);
+  for (const range of mergedRanges) workbook.worksheets.at(-1).mergeCells(range);
   return Buffer.from(await workbook.xlsx.writeBuffer());
 }
 
@@ -82,6 +83,52 @@ describe('XLSX', () => {
     await expect(parseContent('holidays', content)).rejects.toMatchObject({
       extensions: { parameters: { cell: 'C2' } },
     });
+  });
+
+  it('ignores a formula error on another sheet', async () => {
+    const content = await createWorkbook({ Notes: [[{ error: '#N/A' }]], List: HOLIDAY_ROWS });
+
+    expect((await parseContent('holidays', content)).values).toEqual(HOLIDAYS);
+  });
+
+  it('applies a merged cell to each of its rows', async () => {
+    const rows = [
+      [],
+      [null, 'Date', 'Name', 'Office'],
+      [null, '04/03/2027', 'Holi', 'Katni'],
+      [],
+      [null, '24/06/2027', 'Fair'],
+      [null, '15/08/2027', 'Independence Day'],
+    ];
+
+    const { values } = await parseContent('holidays', await createWorkbook({ Notes: [], List: rows }, ['D3:D5']));
+
+    expect(values.map(({ office }) => office)).toEqual(['Katni', 'Katni', null]);
+  });
+
+  it('refuses a date cell whose day and month a spreadsheet with US settings swapped', async () => {
+    const rows = [
+      ['Date', 'Name'],
+      ['26/01/2027', 'Republic Day'],
+      [new Date('2027-04-03'), 'Holi'],
+    ];
+
+    const { rowErrors } = await parseContent('holidays', await createWorkbook({ List: rows }));
+
+    expect(rowErrors).toMatchObject([{ row: 3, column: 'Date', cause: 'UNEXPECTED_DATE' }]);
+  });
+
+  it('reads text and date cells in one column when a date cell has a day above 12', async () => {
+    const rows = [
+      ['Date', 'Name'],
+      ['26/01/2027', 'Republic Day'],
+      [new Date('2027-03-04'), 'Holi'],
+      [new Date('2027-08-15'), 'Independence Day'],
+    ];
+
+    const { values } = await parseContent('holidays', await createWorkbook({ List: rows }));
+
+    expect(values.map(({ date }) => date)).toEqual(['2027-01-26', '2027-03-04', '2027-08-15']);
   });
 
   it('refuses two sheets that both have rows', async () => {

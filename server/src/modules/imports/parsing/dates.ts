@@ -27,6 +27,7 @@ const OFFSET_CHANGE_STEP_MS = 15 * MINUTE_MS;
 const zoneOffsets = new Map<string, number>();
 
 const SERIAL_PATTERN = /^\d{5}(?:\.\d+)?$/;
+const DAY_ABOVE_12_PATTERN = /^\s*(?:1[3-9]|2\d|3[01])[/-]\d\d?[/-]\d\d/;
 const WEEKDAY_PATTERN = /\(?(?:\b(?:MON|TUE|WED|THU|FRI|SAT|SUN)[A-Z]*|[\u0900-\u097F]+वार)\)?/;
 const TIME_PATTERN =
   /(?:T|,? |, ?)(?<hour>\d{1,2})(?:[:.](?<minute>\d\d)(?:[:.](?<second>\d\d(?:[.,]\d+)?))?|(?= ?[AP]\.?M)) ?(?:(?<meridiem>[AP])\.?M\.?)? ?(?<zone>Z|IST|UTC|GMT)? ?(?:(?<sign>[+-])(?<offsetHour>[01]\d)(?::?(?<offsetMinute>[0-5]\d))?)?$/;
@@ -126,6 +127,19 @@ function toInstant({ timeMs, offsetMs }: WallClock, timeZone: string): string {
   // The zone's offset depends on the instant, so the first lookup only estimates that instant.
   const appliedOffsetMs = offsetMs ?? getZoneOffsetMs(timeZone, timeMs - getZoneOffsetMs(timeZone, timeMs));
   return new Date(timeMs - appliedOffsetMs).toISOString();
+}
+
+/**
+ * A spreadsheet with US settings stores a typed 04/03/2027 as 3 April, and keeps 26/01/2027 as text because there is
+ * no month 26. Its column then has such text, and no date cell with a day above 12.
+ */
+export function hasSwappedDates(columnCells: Cell[]): boolean {
+  const dates = columnCells.filter((cell) => cell instanceof Date);
+  return (
+    dates.some((date) => date.getUTCDate() !== date.getUTCMonth() + 1) &&
+    dates.every((date) => date.getUTCDate() <= 12) &&
+    columnCells.some((cell) => typeof cell === 'string' && DAY_ABOVE_12_PATTERN.test(cell))
+  );
 }
 
 /** Returns `YYYY-MM-DD`. A time with an offset gives the date on which it falls in `timeZone`. */

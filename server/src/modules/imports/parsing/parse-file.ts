@@ -55,7 +55,7 @@ export async function parseFile({ kind, content, timeZone }: ParseRequest): Prom
   if (file.report.errorCount > 0) return file;
   assertRowCount(table);
 
-  const parseRow = createRowParser({ kind, header: table.header, timeZone, report: file.report });
+  const parseRow = createRowParser({ kind, table, timeZone, report: file.report });
   const pendingRows: ParsedRow[] = [];
   table.visitRows((tableRow) => {
     const values = parseRow(tableRow);

@@ -1,16 +1,15 @@
 import { getImportColumns, type ImportColumn, type ImportKind } from '../../../domain/imports.ts';
 import { addRowError, CellError, type ErrorReport } from '../row-errors.ts';
 import { formatCell, isBlank, isPlaceholder, type Cell } from './cells.ts';
-import type { Header } from './header.ts';
 import { cacheReader, type CellReader } from './readers.ts';
 import { CELL_READERS, toComparisonKey } from './row-formats.ts';
-import type { TableRow } from './table.ts';
+import type { Table, TableRow } from './table.ts';
 
 type Values = Record<string, unknown>;
 
 interface RowParserOptions {
   kind: ImportKind;
-  header: Header;
+  table: Table;
   timeZone: string;
   report: ErrorReport;
 }
@@ -18,34 +17,38 @@ interface RowParserOptions {
 interface PresentColumn extends ImportColumn {
   field: string;
   index: number;
+  hasSwappedDates: boolean;
   readCell: CellReader<unknown>;
 }
 
-function listPresentColumns(kind: ImportKind, header: Header): PresentColumn[] {
+function listPresentColumns(kind: ImportKind, { header, swappedDateIndexes = [] }: Table): PresentColumn[] {
   const readers: Record<string, CellReader<unknown>> = CELL_READERS[kind];
   return Object.entries(getImportColumns(kind)).flatMap(([field, column]) => {
     const index = header.indexesByField.get(field)?.[0];
     const readCell = readers[field];
-    return index === undefined || !readCell ? [] : [{ ...column, field, index, readCell: cacheReader(readCell) }];
+    if (index === undefined || !readCell) return [];
+    const hasSwappedDates = swappedDateIndexes.includes(index);
+    return [{ ...column, field, index, hasSwappedDates, readCell: cacheReader(readCell) }];
   });
 }
 
 function readValue(column: PresentColumn, cell: Cell, timeZone: string): unknown {
   if (column.isOptional && (isBlank(cell) || isPlaceholder(cell))) return null;
   if (isBlank(cell)) throw new CellError('REQUIRED');
+  if (cell instanceof Date && column.hasSwappedDates) throw new CellError('UNEXPECTED_DATE');
   return column.readCell(cell, timeZone);
 }
 
 /** Returns a function that gives the values of a row, or adds its errors to `report` and gives undefined. */
 export function createRowParser(options: RowParserOptions): (tableRow: TableRow) => Values | undefined {
-  const { kind, header, timeZone, report } = options;
-  const columns = listPresentColumns(kind, header);
+  const { kind, table, timeZone, report } = options;
+  const columns = listPresentColumns(kind, table);
   const keyColumns = columns.filter(({ isKey }) => isKey);
   const rowsByKey = new Map<string, number>();
 
   /** Pasted pages and joined files repeat the header row. */
   function isRepeatedHeader(cells: Cell[]): boolean {
-    return columns.every(({ index }) => cells[index] === header.cells[index]);
+    return columns.every(({ index }) => cells[index] === table.header.cells[index]);
   }
 
   function readValues({ row, cells }: TableRow): Values {

@@ -12,6 +12,8 @@ export interface TableRow {
 
 export interface Table {
   header: Header;
+  /** The columns whose date cells have the day and the month swapped. See `hasSwappedDates`. */
+  swappedDateIndexes?: number[];
   /** Calls `visit` for each row below the header that is not empty. */
   visitRows(visit: (tableRow: TableRow) => void): void;
 }
