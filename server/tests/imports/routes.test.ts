@@ -75,6 +75,14 @@ describe('POST /admin/imports/{kind}', () => {
     expect((await uploadLines('offices', ...OFFICES)).body.code).toBe('IMPORT_INTERRUPTED');
   });
 
+  it('says that rows were saved when a full disk also refuses the audit event', async () => {
+    const { server, uploadLines } = await startImportServer();
+    server.services.database.connection.exec(`CREATE TRIGGER fail_audit BEFORE INSERT ON audit_events
+      WHEN new.action LIKE 'import.%' BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
+
+    expect((await uploadLines('offices', ...OFFICES)).body.code).toBe('IMPORT_INTERRUPTED');
+  });
+
   it('refuses a file over 20 MB', async () => {
     const { uploadLines } = await startImportServer();
 

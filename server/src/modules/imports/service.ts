@@ -46,6 +46,22 @@ async function saveRows<Kind extends ImportKind>(
   });
 }
 
+/** Part of the file may be saved, so the caller must not get the storage error, which says that nothing was. */
+function reportInterruption(
+  context: OperationContext,
+  error: unknown,
+  kind: ImportKind,
+  targetLabel: string,
+): ProblemError {
+  context.logger.error({ err: error }, 'Import interrupted');
+  try {
+    recordAuditEvent(context, { action: 'import.interrupted', targetLabel, details: { kind } });
+  } catch (auditError) {
+    context.logger.error({ err: auditError }, 'Audit event failed');
+  }
+  return new ProblemError('IMPORT_INTERRUPTED', 'Only part of the file was saved. Import it again to save the rest.');
+}
+
 async function runImport(context: OperationContext, request: ImportRequest): Promise<ImportResult> {
   const { kind } = request;
   const file = await parseInChildProcess({ kind, content: request.file.content, timeZone: context.config.timeZone });
@@ -62,18 +78,16 @@ async function runImport(context: OperationContext, request: ImportRequest): Pro
 
   // React Native percent-encodes the name of an uploaded file.
   const targetLabel = normalizeText(querystring.unescape(request.file.name));
-  try {
-    if (result.createdCount + result.updatedCount > 0) await saveRows(context, createJob('saving'));
-  } catch (error) {
-    context.logger.error({ err: error }, 'Import interrupted');
-    recordAuditEvent(context, { action: 'import.interrupted', targetLabel, details: { kind } });
-    throw new ProblemError('IMPORT_INTERRUPTED', 'Only part of the file was saved. Import it again to save the rest.');
-  }
   const { ignoredColumns, ...counts } = result;
-  context.database.runInTransaction(() => {
-    importer.completeImport?.(context);
-    recordAuditEvent(context, { action: 'import.completed', targetLabel, details: { kind, ...counts } });
-  });
+  try {
+    if (counts.createdCount + counts.updatedCount > 0) await saveRows(context, createJob('saving'));
+    context.database.runInTransaction(() => {
+      importer.completeImport?.(context);
+      recordAuditEvent(context, { action: 'import.completed', targetLabel, details: { kind, ...counts } });
+    });
+  } catch (error) {
+    throw reportInterruption(context, error, kind, targetLabel);
+  }
   return result;
 }
 
