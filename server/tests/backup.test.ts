@@ -68,6 +68,18 @@ it(
   },
 );
 
+it("resolves a relative output_directory against npm's calling directory", async () => {
+  const dataDirectory = createTemporaryDirectory();
+  const callerDirectory = createTemporaryDirectory();
+  await createInstallation(dataDirectory);
+  vi.stubEnv('INIT_CWD', callerDirectory);
+  onTestFinished(() => void vi.unstubAllEnvs());
+
+  await runCli(dataDirectory, 'create-backup', 'monday');
+
+  expect(readdirSync(callerDirectory)).toEqual(['monday']);
+});
+
 describe('createBackup', () => {
   it('writes the database and photos for the owner only', async () => {
     const { backup, photoFileName } = await prepareRestore();

@@ -6,11 +6,11 @@ import { IMPORT_KINDS, MAX_IMPORT_BYTES, type ImportKind } from '../domain/impor
 import type { UploadedFile } from '../http/route.ts';
 import type { ImportResult } from '../modules/imports/schemas.ts';
 import { importFile, type ImportProgress } from '../modules/imports/service.ts';
+import { resolveArgumentPath } from './paths.ts';
 import { runWithContext } from './run-command.ts';
 
 async function loadFile(filePath: string): Promise<UploadedFile> {
-  // npm runs a script in the package's directory, and names the caller's directory in INIT_CWD.
-  const absolutePath = path.resolve(process.env.INIT_CWD ?? '', filePath);
+  const absolutePath = resolveArgumentPath(filePath);
   const { size } = await stat(absolutePath);
   if (size > MAX_IMPORT_BYTES) throw new Error(`${filePath} has ${size} bytes; the limit is ${MAX_IMPORT_BYTES}.`);
   return { name: path.basename(filePath), content: await readFile(absolutePath) };

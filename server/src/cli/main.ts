@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { addAccountCommands } from './account-commands.ts';
-import { addImportCommand } from './import-command.ts';
 import { addBackupCommands } from './backup-commands.ts';
+import { addImportCommand } from './import-command.ts';
 
 // Files in the data directory hold personal data and the signing key.
 process.umask(0o077);
