@@ -10,12 +10,27 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+function isProxyList(text: string): boolean {
+  return text.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success);
+}
+
 const environmentSchema = z.object({
   HOST: z.string().min(1).default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PORT: z.string().regex(/^\d+$/, 'Expected a port number').transform(Number).pipe(z.int().max(65_535)).default(4000),
   DATA_DIRECTORY: z.string().min(1).default('data'),
   TIME_ZONE: z.string().refine(isTimeZone, 'Expected an IANA time zone such as Asia/Kolkata').default('Asia/Kolkata'),
-  TRUST_PROXY: z.string().min(1).default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .refine(isProxyList, 'Expected loopback, or comma-separated IP addresses or subnets')
+    .default('loopback'),
   LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

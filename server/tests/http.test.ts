@@ -58,6 +58,14 @@ it('logs a request without its token, query or body', async () => {
   expect(JSON.parse(server.logLines[0]).path).toBe('/grievances');
 });
 
-it('names the invalid variable in a configuration error', () => {
-  expect(() => loadConfig({ TIME_ZONE: 'Mars/Olympus' })).toThrow('TIME_ZONE');
+it.each([
+  ['TIME_ZONE', 'Mars/Olympus'],
+  ['PORT', ''],
+  ['TRUST_PROXY', '1'],
+])('names %s in the configuration error for %j', (name, value) => {
+  expect(() => loadConfig({ [name]: value })).toThrow(name);
+});
+
+it('accepts a list of proxies', () => {
+  expect(loadConfig({ TRUST_PROXY: 'loopback, 10.0.0.0/8' }).trustProxy).toBe('loopback, 10.0.0.0/8');
 });
