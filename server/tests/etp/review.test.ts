@@ -123,6 +123,16 @@ describe('notifications', () => {
     expect(await listNotificationTypes(otherOfficial)).toEqual([]);
   });
 
+  it("tell the statewide officials about a flag when the operator is the office's only official", async () => {
+    const { admin, operator, official, statewideOfficial } = await startCheckposts();
+    await admin.patch(`/admin/users/${official.id}`, { active: false }).expect(200);
+    await admin.patch(`/admin/users/${operator.id}`, { roles: ['official', 'checkpost'] }).expect(200);
+
+    await recordTruck(operator, MISMATCH);
+
+    expect(await listNotificationTypes(statewideOfficial)).toEqual(['verificationFlagged']);
+  });
+
   it('reach the sockets in scope only', async () => {
     const { operator, statewideOfficial, otherOfficial } = await startCheckposts();
     const [socket, otherSocket] = await Promise.all([statewideOfficial.openSocket(), otherOfficial.openSocket()]);

@@ -5,7 +5,7 @@ import { createFieldProblem, ProblemError } from '../../http/problems.ts';
 import { toLocalDate } from '../../time-zone.ts';
 import { recordAuditEvent } from '../audit/service.ts';
 import { writeOnce, type Creation } from '../replay/service.ts';
-import { listOfficeOfficialIds } from '../users/official-queries.ts';
+import { listResponsibleOfficialIds } from '../users/official-queries.ts';
 import { canReview, getVisibleVerification, toVerification } from './access.ts';
 import { notifyAboutVerification, publishReviewUpdate } from './changes.ts';
 import { findLastIntakeTime, findPass, markPassUsed } from './pass-queries.ts';
@@ -32,7 +32,7 @@ function reportReviewEntry(context: RequestContext, input: NewVerification): voi
   const { verdict, at, officeId, operatorId } = verification;
   publishReviewUpdate(context, verification);
   if (verdict === 'Flagged') {
-    const officialIds = listOfficeOfficialIds(context.database, officeId);
+    const officialIds = listResponsibleOfficialIds(context.database, officeId, operatorId);
     notifyAboutVerification(context, verification, 'verificationFlagged', officialIds);
   }
   const isPendingCheck = input.isPendingCheck || context.now > addDuration(at, PENDING_CHECK_DELAY_MS);
