@@ -25,6 +25,15 @@ describe('recount', () => {
     expect(await getRequest(id)).toMatchObject({ status: 'Cancelled', days: 0 });
   });
 
+  it("marks the approver's notification of a cancelled request as read", async () => {
+    const { approver, applyForLeave, addHoliday } = await startLeaveOffice();
+    await applyForLeave('2027-02-10', '2027-02-10');
+
+    await addHoliday('2027-02-10');
+
+    expect((await approver.get('/notifications/unread-counts')).body.total).toBe(0);
+  });
+
   it('uses the office in which the request was made', async () => {
     const { server, admin, employee, applyForLeave, addHoliday, getRequest } = await startLeaveOffice();
     const { id } = await applyForLeave('2027-02-08', '2027-02-12');

@@ -1,6 +1,5 @@
 import type { OperationContext, RequestContext } from '../../context.ts';
 import { recordAuditEvent } from '../audit/service.ts';
-import { updateReadTime } from '../notifications/queries.ts';
 import type { User } from '../users/schemas.ts';
 import { assertActionAllowed, getVisibleRequest } from './access.ts';
 import { changeRequestState } from './changes.ts';
@@ -25,11 +24,6 @@ function runAction(
   });
 }
 
-/** A request that no longer waits for its approver must not count as an unread update of theirs. */
-function clearApproverNotifications(context: OperationContext, request: LeaveRow): void {
-  updateReadTime(context.database, { userId: request.approverId, recordId: request.id, readAt: context.now });
-}
-
 function applyDecision(
   context: RequestContext,
   request: LeaveRow,
@@ -43,7 +37,6 @@ function applyDecision(
     approverRemark: remark ?? null,
     decidedAt: context.now,
   };
-  clearApproverNotifications(context, request);
   changeRequestState(context, request, state, { type: decision, text: remark });
   const details = { leaveType: leaveTypeName, startDate, endDate, days };
   recordAuditEvent(context, { action: `leave.${decision}`, targetId: id, targetLabel: userName, details });
@@ -66,7 +59,6 @@ export function revokeLeaveRequest(context: RequestContext, requestId: string, r
 
 export function cancelLeaveRequest(context: RequestContext, requestId: string): LeaveRequest {
   return runAction(context, requestId, 'cancel', (request) => {
-    clearApproverNotifications(context, request);
     changeRequestState(context, request, { status: 'Cancelled' }, { type: 'cancelled' });
   });
 }
@@ -82,7 +74,6 @@ export function movePendingLeaveRequests(
   if (!approverId) return;
   for (const request of listPendingRequests(context.database, id)) {
     if (request.approverId === approverId) continue;
-    clearApproverNotifications(context, request);
     changeRequestState(context, request, { approverId }, { type: 'moved', text: approverName ?? '' });
   }
 }

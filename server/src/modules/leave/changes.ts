@@ -1,5 +1,6 @@
 import type { OperationContext } from '../../context.ts';
 import { publishEvent } from '../../live/publish.ts';
+import { updateReadTime } from '../notifications/queries.ts';
 import { notifyUsers, toExcerpt } from '../notifications/service.ts';
 import type { NotificationType } from '../notifications/types.ts';
 import { insertLeaveEvent, updateRequestState, type LeaveRow, type LeaveState } from './queries.ts';
@@ -46,8 +47,12 @@ export function changeRequestState(
   event: NewEvent,
 ): void {
   const request = { ...currentRequest, ...state, updatedAt: context.now };
+  const hasNewApprover = request.approverId !== currentRequest.approverId;
   updateRequestState(context.database, request);
+  // A request that no longer waits for its approver must not count as an unread update of theirs.
+  if (hasNewApprover || request.status !== currentRequest.status) {
+    updateReadTime(context.database, { userId: currentRequest.approverId, recordId: request.id, readAt: context.now });
+  }
   recordLeaveEvent(context, request, event);
-  if (request.approverId !== currentRequest.approverId)
-    publishLeaveUpdate(context, request, [currentRequest.approverId]);
+  if (hasNewApprover) publishLeaveUpdate(context, request, [currentRequest.approverId]);
 }
