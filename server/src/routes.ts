@@ -4,19 +4,19 @@ import { apiKeyRoutes } from './modules/api-keys/routes.ts';
 import { auditRoutes } from './modules/audit/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { breakdownRoutes } from './modules/breakdowns/routes.ts';
+import { checklistTemplateRoutes } from './modules/checklist-templates/routes.ts';
 import { checkpostRoutes } from './modules/checkposts/routes.ts';
 import { dashboardRoutes } from './modules/dashboard/routes.ts';
 import { etpRoutes } from './modules/etp/routes.ts';
-import { checklistTemplateRoutes } from './modules/checklist-templates/routes.ts';
 import { exportRoutes } from './modules/exports/routes.ts';
 import { grievanceRoutes } from './modules/grievances/routes.ts';
 import { holidayRoutes } from './modules/holidays/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
+import { importRoutes } from './modules/imports/routes.ts';
 import { inspectionRoutes } from './modules/inspections/routes.ts';
 import { leaveRoutes } from './modules/leave/routes.ts';
 import { leaveBalanceRoutes } from './modules/leave-balances/routes.ts';
 import { leaveTypeRoutes } from './modules/leave-types/routes.ts';
-import { importRoutes } from './modules/imports/routes.ts';
 import { notificationRoutes } from './modules/notifications/routes.ts';
 import { ocrRoutes } from './modules/ocr/routes.ts';
 import { officeRoutes } from './modules/offices/routes.ts';
@@ -51,7 +51,6 @@ export const routes: Route[] = [
   ...importRoutes,
   ...vehicleRoutes,
   ...breakdownRoutes,
-  ...officeRoutes,
   ...adminVehicleRoutes,
   ...userRoutes,
   ...auditRoutes,
