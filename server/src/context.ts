@@ -6,6 +6,7 @@ import type { AccessTokens } from './modules/auth/access-tokens.ts';
 import type { Permission } from './modules/auth/permissions.ts';
 import type { PasswordThrottle } from './modules/auth/throttle.ts';
 import type { OcrQueue } from './modules/ocr/queue.ts';
+import type { ReportProcess } from './reports/report-process.ts';
 
 /** Returns the current time in epoch milliseconds. */
 export type Clock = () => number;
@@ -19,6 +20,7 @@ export interface Services {
   passwordThrottle: PasswordThrottle;
   live: LiveHub;
   ocrQueue: OcrQueue;
+  reports: ReportProcess;
 }
 
 /** The signed-in user, as stored when the request arrived. */
@@ -61,6 +63,9 @@ export interface SessionContext extends PublicContext {
 export interface RequestContext extends OperationContext {
   user: Actor;
 }
+
+/** What a query in the caller's scope needs. The report process has no more than this. */
+export type ReadContext = Pick<RequestContext, 'config' | 'database' | 'now' | 'user'>;
 
 /** Holds either `apiKey` or `user`. */
 export interface ApiKeyContext extends PublicContext {

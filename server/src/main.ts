@@ -8,6 +8,8 @@ process.umask(0o077);
 try {
   const services = openServices({ config: loadConfig(process.env) });
   const server = await startServer(services);
+  // Otherwise the first dashboard would wait for the process to load.
+  services.reports.start();
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.once(signal, () => {
       services.logger.info({ signal }, 'Stopping');

@@ -10,6 +10,7 @@ import { createAccessTokens, loadSigningKey } from './modules/auth/access-tokens
 import { createPasswordThrottle } from './modules/auth/throttle.ts';
 import { tesseractEngine, type OcrEngine } from './modules/ocr/engine.ts';
 import { OcrQueue } from './modules/ocr/queue.ts';
+import { ReportProcess } from './reports/report-process.ts';
 
 export interface ServiceOptions {
   config: Config;
@@ -38,11 +39,14 @@ export function openServices({
     passwordThrottle: createPasswordThrottle(),
     live: new LiveHub(),
     ocrQueue: new OcrQueue(ocrEngine),
+    reports: new ReportProcess(config.databasePath),
   };
 }
 
 export async function closeServices(services: Services): Promise<void> {
   services.passwordThrottle.stop();
   services.ocrQueue.close();
+  // First, because only the last connection to close removes the write-ahead log.
+  await services.reports.close();
   services.database.close();
 }

@@ -13,19 +13,19 @@ interface GroupedOperation {
 export class Database {
   readonly connection: Sqlite.Database;
   private readonly statements = new Map<string, Statement>();
-  private readonly runImmediately: (operation: () => unknown) => unknown;
+  private readonly transaction: Sqlite.Transaction<(operation: () => unknown) => unknown>;
   private readonly commitCallbacks: (() => void)[] = [];
   private readonly groupedOperations: GroupedOperation[] = [];
 
-  constructor(filePath: string) {
-    this.connection = new Sqlite(filePath);
+  constructor(filePath: string, options?: Sqlite.Options) {
+    this.connection = new Sqlite(filePath, options);
     this.connection.pragma('journal_mode = WAL');
     // An existing WAL file opens with synchronous=NORMAL, which can lose acknowledged writes in a power cut.
     this.connection.pragma('synchronous = FULL');
     this.connection.pragma('foreign_keys = ON');
     // Savepoint journals would otherwise spill into temporary files.
     this.connection.pragma('temp_store = MEMORY');
-    this.runImmediately = this.connection.transaction((operation: () => unknown) => operation()).immediate;
+    this.transaction = this.connection.transaction((operation: () => unknown) => operation());
   }
 
   findRow<Row>(sql: string, parameters: object = {}): Row | undefined {
@@ -53,13 +53,18 @@ export class Database {
     const callbackCount = this.commitCallbacks.length;
     let result: Result;
     try {
-      result = this.runImmediately(operation) as Result;
+      result = this.transaction.immediate(operation) as Result;
     } catch (error) {
       this.commitCallbacks.length = callbackCount;
       throw error;
     }
     if (!this.connection.inTransaction) this.commitCallbacks.splice(0).forEach((callback) => callback());
     return result;
+  }
+
+  /** Runs the reads of `operation` on one state of the database, without blocking writers. */
+  runInSnapshot<Result>(operation: () => Result): Result {
+    return this.transaction.deferred(operation) as Result;
   }
 
   /**

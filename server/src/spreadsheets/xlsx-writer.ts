@@ -26,17 +26,17 @@ export interface Spreadsheet {
   name: string;
   columns: SpreadsheetColumn[];
   /** Read lazily, so a generator can page through a table. */
-  rows: Iterable<SpreadsheetCell[]>;
+  rows: Iterable<SpreadsheetCell[]> | AsyncIterable<SpreadsheetCell[]>;
 }
 
 function estimateCharacterCount(row: SpreadsheetCell[]): number {
   return row.length * CELL_MARKUP_CHARACTER_COUNT + row.filter((cell) => typeof cell === 'string').join('').length;
 }
 
-function* generateBatches(rows: Spreadsheet['rows']): Generator<SpreadsheetCell[][], void> {
+async function* generateBatches(rows: Spreadsheet['rows']): AsyncGenerator<SpreadsheetCell[][], void> {
   let batch: SpreadsheetCell[][] = [];
   let characterCount = 0;
-  for (const row of rows) {
+  for await (const row of rows) {
     batch.push(row);
     characterCount += estimateCharacterCount(row);
     if (characterCount < BATCH_CHARACTER_COUNT) continue;
@@ -56,9 +56,9 @@ export function createXlsxStream({ name, columns, rows }: Spreadsheet): Readable
   const batches = generateBatches(rows);
   const worker = new Worker(WORKER_URL, { workerData: { name, columns }, stdout: true, execArgv: [] });
 
-  function sendBatch(): void {
+  async function sendBatch(): Promise<void> {
     try {
-      if (!output.destroyed) worker.postMessage(batches.next().value ?? []);
+      if (!output.destroyed) worker.postMessage((await batches.next()).value ?? []);
     } catch (error) {
       output.destroy(error as Error);
     }
@@ -67,7 +67,7 @@ export function createXlsxStream({ name, columns, rows }: Spreadsheet): Readable
   // Node delivers up to 1,000 messages in one turn while they keep arriving, so each batch waits for the next turn.
   worker.on('message', () => setImmediate(sendBatch));
   output.on('close', () => {
-    batches.return();
+    void batches.return();
     void worker.terminate();
   });
   // The output ends only after a clean exit, so that a failed worker does not yield a truncated file.

@@ -1,4 +1,4 @@
-import type { RequestContext } from '../../context.ts';
+import type { ReadContext } from '../../context.ts';
 import type { Database } from '../../database/database.ts';
 import { DAY_MS, SECOND_MS } from '../../domain/time.ts';
 import { getScopeCondition } from '../etp/access.ts';
@@ -9,7 +9,7 @@ import type { DashboardOffice, DashboardQuery, Figures } from './schemas.ts';
 const DAY_SECONDS = DAY_MS / SECOND_MS;
 
 export function selectResolutionFigures(
-  context: RequestContext,
+  context: ReadContext,
   { from, to, officeId }: DashboardQuery,
 ): Pick<Figures, 'resolvedGrievanceCount' | 'averageResolutionDays'> {
   const filter = { resolvedFrom: from, resolvedTo: to, officeId };
@@ -23,7 +23,7 @@ export function selectResolutionFigures(
 }
 
 export function selectInspectionFigures(
-  context: RequestContext,
+  context: ReadContext,
   query: DashboardQuery,
 ): Pick<Figures, 'completedInspectionCount' | 'complianceRate'> {
   const { sql, parameters } = buildInspectionSelection(context, 'compliance_score', { ...query, status: 'Completed' });
@@ -35,7 +35,7 @@ export function selectInspectionFigures(
 
 /** Names every office, so that the primary key yields the dates of the range and no others. */
 export function selectVerificationFigures(
-  { database, user }: RequestContext,
+  { database, user }: ReadContext,
   query: DashboardQuery,
 ): Pick<Figures, 'validVerificationCount' | 'invalidVerificationCount'> {
   return database.getRow(

@@ -1,4 +1,4 @@
-import type { Actor, RequestContext } from '../../context.ts';
+import type { Actor, ReadContext } from '../../context.ts';
 import { mapPage, toPage, toPageParameters, type Page } from '../../database/paging.ts';
 import { MATCH_CONDITION } from '../../database/search.ts';
 import { joinConditions } from '../../database/sql.ts';
@@ -28,7 +28,7 @@ function getVerdictCondition(verdict: VerificationFilter['verdict']): string | u
 }
 
 /** Returns the verifications that match `query` in the caller's scope, by descending capture time. */
-export function selectVerificationPage(context: RequestContext, query: VerificationQuery): Page<VerificationRecord> {
+export function selectVerificationPage(context: ReadContext, query: VerificationQuery): Page<VerificationRecord> {
   const { user, config, database } = context;
   const searchKey = toRegistrationKey(query.search ?? '');
   const matches = searchKey && findCandidates(database, searchKey);
@@ -67,7 +67,7 @@ export function selectVerificationPage(context: RequestContext, query: Verificat
   );
 }
 
-export function countVerifications({ database, user }: RequestContext, range: VerificationRange): VerificationCounts {
+export function countVerifications({ database, user }: ReadContext, range: VerificationRange): VerificationCounts {
   const conditions = joinConditions([
     getScopeCondition(user, range.view),
     range.officeId && 'office_id = @officeId',
@@ -83,7 +83,7 @@ export function countVerifications({ database, user }: RequestContext, range: Ve
   );
 }
 
-export function countOpenReviews({ database, user }: RequestContext): number {
+export function countOpenReviews({ database, user }: ReadContext): number {
   return database.getRow<{ count: number }>(
     `SELECT coalesce(sum(review_count), 0) AS count FROM open_review_counts WHERE ${getScopeCondition(user, 'scope')}`,
     getScopeParameters(user),

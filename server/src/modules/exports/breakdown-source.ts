@@ -1,4 +1,4 @@
-import type { RequestContext } from '../../context.ts';
+import type { ReadContext } from '../../context.ts';
 import { toInstantRange } from '../../time-zone.ts';
 import {
   countBreakdowns,
@@ -10,7 +10,7 @@ import type { DashboardQuery } from '../dashboard/schemas.ts';
 import type { ExportSource } from './source.ts';
 import { resolveOfficeFilter } from '../auth/permissions.ts';
 
-function toBreakdownFilter({ user, config }: RequestContext, filter: DashboardQuery): BreakdownFilter {
+function toBreakdownFilter({ user, config }: ReadContext, filter: DashboardQuery): BreakdownFilter {
   return { officeId: resolveOfficeFilter(user, filter.officeId), ...toInstantRange(filter, config.timeZone) };
 }
 

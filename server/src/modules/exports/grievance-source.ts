@@ -1,14 +1,16 @@
 import { mapPage } from '../../database/paging.ts';
-import { getGrievanceRow } from '../grievances/access.ts';
+import { requireRecord } from '../../http/problems.ts';
 import { countGrievances, selectGrievancePage } from '../grievances/list-queries.ts';
-import type { GrievanceRow } from '../grievances/queries.ts';
+import { findGrievance, type GrievanceRow } from '../grievances/queries.ts';
 import type { ExportSource } from './source.ts';
 
 export const grievanceSource: ExportSource<GrievanceRow> = {
   sheetName: 'Grievances',
   countRecords: countGrievances,
   selectPage: (context, query) =>
-    mapPage(selectGrievancePage(context, query), ({ id }) => getGrievanceRow(context, id)),
+    mapPage(selectGrievancePage(context, query), ({ id }) =>
+      requireRecord(findGrievance(context.database, id), 'Grievance', id),
+    ),
   columns: [
     { header: 'Reference', getValue: (row) => row.refNo },
     { header: 'Received', format: 'dateTime', getValue: (row) => row.createdAt },

@@ -1,4 +1,4 @@
-import type { RequestContext } from '../../context.ts';
+import type { ReadContext } from '../../context.ts';
 import type { Page, PageRequest } from '../../database/paging.ts';
 import type { SpreadsheetCell, SpreadsheetColumn } from '../../spreadsheets/xlsx-writer.ts';
 import type { DashboardQuery } from '../dashboard/schemas.ts';
@@ -16,6 +16,6 @@ export interface ExportColumn<Entity> extends Omit<SpreadsheetColumn, 'format'> 
 export interface ExportSource<Entity> {
   sheetName: string;
   columns: ExportColumn<Entity>[];
-  countRecords(context: RequestContext, filter: DashboardQuery): number;
-  selectPage(context: RequestContext, query: DashboardQuery & PageRequest): Page<Entity>;
+  countRecords(context: ReadContext, filter: DashboardQuery): number;
+  selectPage(context: ReadContext, query: DashboardQuery & PageRequest): Page<Entity>;
 }

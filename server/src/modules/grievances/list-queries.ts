@@ -1,4 +1,4 @@
-import type { RequestContext } from '../../context.ts';
+import type { ReadContext } from '../../context.ts';
 import { toPage, toPageParameters, type Page } from '../../database/paging.ts';
 import { findRareMatches, MATCH_CONDITION } from '../../database/search.ts';
 import { joinConditions } from '../../database/sql.ts';
@@ -28,7 +28,7 @@ function getOwnSource(condition: string): Source {
  * The SQL form of `canViewGrievance`. The sets are disjoint and each is one range of an index, so a UNION ALL of them
  * reads only the rows of one page, where an OR would sort the whole office.
  */
-function getScopeSources({ user }: RequestContext, view: GrievanceFilter['view']): Source[] {
+function getScopeSources({ user }: ReadContext, view: GrievanceFilter['view']): Source[] {
   const isHandler = hasPermission(user, 'grievances.handle');
   if (view === 'mine' || !isHandler) return [getOwnSource('TRUE')];
   if (user.hasStatewideScope) return [view === 'assigned' ? getAssignedSource('TRUE') : { condition: 'TRUE' }];
@@ -64,7 +64,7 @@ function toSearchText(search: string): string {
 
 /** Returns a compound SELECT of `columns` from the grievances that match `filter` in the caller's scope. */
 export function buildGrievanceSelection(
-  context: RequestContext,
+  context: ReadContext,
   columns: string,
   filter: GrievanceFilter,
   extraCondition?: string,
@@ -108,7 +108,7 @@ export function buildGrievanceSelection(
 }
 
 export function selectGrievancePage(
-  context: RequestContext,
+  context: ReadContext,
   query: GrievanceQuery,
   direction: 'ASC' | 'DESC' = 'DESC',
 ): Page<GrievanceSummaryRow> {
@@ -130,13 +130,13 @@ export function selectGrievancePage(
   return toPage(rows, query, (row) => (sortColumn === 'resolved_at' && row.resolvedAt) || row.createdAt);
 }
 
-export function countGrievances(context: RequestContext, filter: GrievanceFilter): number {
+export function countGrievances(context: ReadContext, filter: GrievanceFilter): number {
   const { sql, parameters } = buildGrievanceSelection(context, '1', filter);
   return context.database.getRow<{ count: number }>(`SELECT count(*) AS count FROM (${sql})`, parameters).count;
 }
 
 export function countOpenGrievancesByStatus(
-  context: RequestContext,
+  context: ReadContext,
   filter: GrievanceFilter,
 ): { status: GrievanceStatus; count: number; overdueCount: number }[] {
   const { sql, parameters } = buildGrievanceSelection(context, 'status, created_at', { ...filter, status: 'Open' });

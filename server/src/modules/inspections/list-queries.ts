@@ -1,4 +1,4 @@
-import type { RequestContext } from '../../context.ts';
+import type { ReadContext } from '../../context.ts';
 import { mapPage, toPage, toPageParameters, type Page } from '../../database/paging.ts';
 import { joinConditions } from '../../database/sql.ts';
 import { toNameKey } from '../../domain/text.ts';
@@ -7,7 +7,7 @@ import { SUMMARY_COLUMNS, type InspectionSummaryRow } from './queries.ts';
 import type { InspectionFilter, InspectionQuery } from './schemas.ts';
 
 /** The SQL form of `canViewInspection`. The conditions are disjoint, and each has its own index. */
-function getScopeConditions({ user }: RequestContext, view: InspectionFilter['view']): string[] {
+function getScopeConditions({ user }: ReadContext, view: InspectionFilter['view']): string[] {
   if (view === 'mine') return ['inspector_id = @userId'];
   if (user.hasStatewideScope) return ['TRUE'];
   return ['office_id = @userOfficeId', 'inspector_id = @userId AND office_id <> @userOfficeId'];
@@ -22,7 +22,7 @@ function getStatusCondition(status: InspectionFilter['status']): string | undefi
  * filter, the indexes cover `effective_date`, `office_id` and `compliance_score`.
  */
 export function buildInspectionSelection(
-  context: RequestContext,
+  context: ReadContext,
   columns: string,
   filter: InspectionFilter,
   extraCondition?: string,
@@ -51,7 +51,7 @@ export function buildInspectionSelection(
 }
 
 /** Work that is still to do is listed earliest first, and everything else newest first. */
-export function selectInspectionPage(context: RequestContext, query: InspectionQuery): Page<InspectionSummaryRow> {
+export function selectInspectionPage(context: ReadContext, query: InspectionQuery): Page<InspectionSummaryRow> {
   const isAscending = query.status === 'Scheduled' || query.status === 'Overdue';
   const [direction, comparison] = isAscending ? ['ASC', '>'] : ['DESC', '<'];
   const cursorCondition = query.cursor && `(effective_date, sequence) ${comparison} (@cursorValue, @cursorSequence)`;
@@ -67,7 +67,7 @@ export function selectInspectionPage(context: RequestContext, query: InspectionQ
   return mapPage(page, ({ effectiveDate, ...summary }) => summary);
 }
 
-export function countInspections(context: RequestContext, filter: InspectionFilter): number {
+export function countInspections(context: ReadContext, filter: InspectionFilter): number {
   const { sql, parameters } = buildInspectionSelection(context, '1', filter);
   return context.database.getRow<{ count: number }>(`SELECT count(*) AS count FROM (${sql})`, parameters).count;
 }
