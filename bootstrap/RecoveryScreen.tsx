@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
@@ -14,6 +15,7 @@ export function RecoveryScreen({ cause, onRetry }: { cause: 'storage' | 'render'
       header={<Header navigation="none" title="Kshetra" />}
       footer={<Button icon={RefreshLine} label={t('common.retry')} onPress={onRetry} />}
     >
+      <StatusBar style="light" />
       <ScrollBody>
         <EmptyState
           icon={ErrorWarningLine}

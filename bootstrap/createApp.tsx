@@ -59,7 +59,9 @@ export function createApp(options: AppOptions): ComponentType {
     if (runtime === 'failed')
       return (
         <SafeAreaProvider>
-          <RecoveryScreen cause="storage" onRetry={retryStartup} />
+          <ThemeProvider preference="system">
+            <RecoveryScreen cause="storage" onRetry={retryStartup} />
+          </ThemeProvider>
         </SafeAreaProvider>
       );
     return (

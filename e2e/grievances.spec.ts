@@ -92,7 +92,7 @@ test('a refused grievance is edited from the outbox and then accepted', async ({
   await expect(findText(page, 'Queued')).toBeVisible();
   await page.context().setOffline(false);
 
-  await clickButton(page, 'Open the outbox');
+  await clickButton(page, 'See unsent items');
   await clickButton(page, 'Edit');
   await fillField(page, 'Subject', 'Leak in the record room');
   await clickButton(page, 'Submit grievance');

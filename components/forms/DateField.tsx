@@ -23,7 +23,7 @@ export function DateField<Values extends FieldValues>(props: DateFieldProps<Valu
   const { t } = useTranslation();
   const { DatePicker } = useServices().device;
   const { formatWeekdayDate, getToday } = useDateFormatter();
-  const { field, fieldState } = useChoiceController({ requiredMessage: t('common.chooseDate'), ...props });
+  const { field, fieldState, attachField } = useChoiceController({ requiredMessage: t('common.chooseDate'), ...props });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const text = field.value ? formatWeekdayDate(field.value) : t('common.choose');
   const initialDate = minDate && minDate > getToday() ? minDate : getToday();
@@ -35,7 +35,7 @@ export function DateField<Values extends FieldValues>(props: DateFieldProps<Valu
   }
 
   return (
-    <Field label={label} note={note} hint={hint} error={fieldState.error?.message}>
+    <Field ref={attachField} label={label} note={note} hint={hint} error={fieldState.error?.message}>
       <Touchable aria-label={`${label}: ${text}`} onPress={() => setIsPickerOpen(true)}>
         <InputFrame isFocused={isPickerOpen} hasError={fieldState.invalid}>
           <InputText isPlaceholder={!field.value}>{text}</InputText>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -27,9 +27,16 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
 }
 
 /** The label above a control and the message under it. */
-export function Field({ label, note, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  ref,
+  label,
+  note,
+  hint,
+  error,
+  children,
+}: FieldProps & { ref?: Ref<View>; children: ReactNode }): ReactNode {
   return (
-    <Column gap="xs">
+    <Column ref={ref} gap="xs">
       <Row justify="space-between" style={useStyles().labelRow}>
         <Text variant="label" color="textSecondary">
           {label}

@@ -12,13 +12,15 @@ import { FieldError, InputFrame } from './Field';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
+const MAX_INPUT_HEIGHT = 120;
+
 interface MessageFieldProps<Values extends { text: string }> {
   control: Control<Values>;
   label: string;
   onSend(): void;
 }
 
-/** A one-line composer for the `text` value of a form. */
+/** A composer for the `text` value of a form. It grows with the text, up to `MAX_INPUT_HEIGHT`. */
 export function MessageField<Values extends { text: string }>({
   control,
   label,
@@ -47,9 +49,8 @@ export function MessageField<Values extends { text: string }>({
           placeholder={label}
           value={field.value}
           onChangeText={field.onChange}
-          returnKeyType="send"
-          submitBehavior="submit"
-          onSubmitEditing={sendText}
+          multiline
+          style={styles.input}
         />
         <IconButton icon={SendPlane2Line} label={t('common.send')} color="primary" onPress={sendText} />
       </InputFrame>
@@ -58,4 +59,7 @@ export function MessageField<Values extends { text: string }>({
   );
 }
 
-const styles = StyleSheet.create({ frame: { minHeight: controlHeight.search, paddingRight: 0 } });
+const styles = StyleSheet.create({
+  frame: { alignItems: 'flex-end', minHeight: controlHeight.search, paddingRight: 0 },
+  input: { maxHeight: MAX_INPUT_HEIGHT },
+});

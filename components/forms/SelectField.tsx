@@ -17,11 +17,11 @@ interface SelectFieldProps<Values extends FieldValues> extends ChoiceFieldProps<
 export function SelectField<Values extends FieldValues>(props: SelectFieldProps<Values>): ReactNode {
   const { label, note, hint, options, detail, isOptional } = props;
   const { t } = useTranslation();
-  const { field, fieldState } = useChoiceController(props);
+  const { field, fieldState, attachField } = useChoiceController(props);
   const selectedOption = options.find((option) => option.value === field.value);
   const emptyOption = { value: '', label: t(isOptional ? 'common.none' : 'common.choose') };
   return (
-    <Field label={label} note={note} hint={hint} error={fieldState.error?.message}>
+    <Field ref={attachField} label={label} note={note} hint={hint} error={fieldState.error?.message}>
       <NativePicker label={label} options={[emptyOption, ...options]} value={field.value} onChange={field.onChange}>
         <InputFrame hasError={fieldState.invalid}>
           {selectedOption?.icon && <Icon icon={selectedOption.icon} color="primary" />}

@@ -7,6 +7,7 @@ import { createStyleHook } from '@/theme/ThemeContext';
 import { Text } from '../display/Text';
 import { ModalToastHost } from '../feedback/toast';
 import { KeyboardFrame } from './KeyboardFrame';
+import { ScrollToViewContext } from './ScrollToViewContext';
 import { Column } from './Stack';
 
 export interface BottomSheetProps {
@@ -47,7 +48,8 @@ export function BottomSheet({ title, message, onClose, footer, children }: Botto
               </Text>
               {message ? <Text color="textTertiary">{message}</Text> : null}
             </Column>
-            {children}
+            {/* The screen's context reaches into a modal, whose views are not in its `ScrollBody`. */}
+            <ScrollToViewContext value={undefined}>{children}</ScrollToViewContext>
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { layout, spacing } from '@/theme/dimensions';
-import { useTheme } from '@/theme/ThemeContext';
 import { QueryPlaceholder } from '../feedback/QueryView';
+import { Spinner } from '../feedback/Spinner';
 import { TextButton } from '../forms/TextButton';
 import { CardSlice } from './Card';
 import { Section } from './Section';
@@ -38,14 +38,13 @@ interface Entry extends Identified {
 
 function ListFooter({ query }: { query: Partial<PagedQuery<unknown>> }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   if (!query.hasMore) return null;
   return (
     <Column align="center" style={styles.footer}>
       {query.loadMoreError ? (
         <TextButton label={t('states.loadMoreFailed')} onPress={() => query.loadMore?.()} />
       ) : (
-        <ActivityIndicator aria-label={t('states.loading')} color={colors.primary} />
+        <Spinner />
       )}
     </Column>
   );

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode, type Ref } from 'react';
+import { use, useCallback, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { borderWidth, layout, spacing, type Spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 import { KeyboardFrame } from './KeyboardFrame';
+import { ScrollToViewContext } from './ScrollToViewContext';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface ScreenProps {
@@ -40,15 +41,25 @@ interface ScrollBodyProps {
 }
 
 export function ScrollBody({ ref, gap = 'md', onRefresh, children }: ScrollBodyProps): ReactNode {
+  const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+  const contentView = useRef<View>(null);
+  useImperativeHandle(ref, () => scrollView.current as ScrollView);
+  const scrollToView = useCallback((view: View) => {
+    if (!contentView.current) return;
+    view.measureLayout(contentView.current, (_x, y) => scrollView.current?.scrollTo({ y: y - layout.screenPadding }));
+  }, []);
   return (
     <ScrollView
-      ref={ref}
+      ref={scrollView}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
-      contentContainerStyle={[useStyles().content, { gap: spacing[gap] }]}
+      contentContainerStyle={styles.scrollContainer}
     >
-      {children}
+      <View ref={contentView} collapsable={false} style={[styles.content, { gap: spacing[gap] }]}>
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      </View>
     </ScrollView>
   );
 }
@@ -56,6 +67,7 @@ export function ScrollBody({ ref, gap = 'md', onRefresh, children }: ScrollBodyP
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
+  scrollContainer: { flexGrow: 1 },
   content: { flexGrow: 1, padding: layout.screenPadding },
   footer: {
     gap: spacing.sm,

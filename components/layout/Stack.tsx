@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing, type Spacing } from '@/theme/dimensions';
 
 interface StackProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: Spacing;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

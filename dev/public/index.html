@@ -8,6 +8,8 @@
     <style>
       html, body { height: 100%; margin: 0; overflow: hidden; }
       #root { display: flex; position: relative; height: 100%; max-width: 480px; margin: auto; }
+      /* A multiline input on a phone is as tall as its text. */
+      textarea { field-sizing: content; }
     </style>
   </head>
   <body>

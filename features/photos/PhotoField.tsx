@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking, View } from 'react-native';
+import { Linking, View } from 'react-native';
 import CameraLine from 'react-native-remix-icon/src/icons/CameraLine';
 import CloseLine from 'react-native-remix-icon/src/icons/CloseLine';
 import ImageLine from 'react-native-remix-icon/src/icons/ImageLine';
@@ -11,6 +11,7 @@ import { IconBadge } from '@/components/display/IconBadge';
 import { ListRow } from '@/components/display/ListRow';
 import { Text } from '@/components/display/Text';
 import { Banner } from '@/components/feedback/Banner';
+import { Spinner } from '@/components/feedback/Spinner';
 import { Field } from '@/components/forms/Field';
 import { TextButton } from '@/components/forms/TextButton';
 import { Touchable } from '@/components/forms/Touchable';
@@ -19,7 +20,7 @@ import { Card } from '@/components/layout/Card';
 import type { PhotoSource } from '@/services/device/types';
 import { useServices } from '@/services/ServicesContext';
 import { borderWidth, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
-import { createStyleHook, useTheme } from '@/theme/ThemeContext';
+import { createStyleHook } from '@/theme/ThemeContext';
 import { pickDraftPhotos, recoverDraftPhotos } from './draftPhotos';
 import { PhotoStrip } from './PhotoStrip';
 
@@ -38,7 +39,6 @@ interface PhotoFieldProps<Values extends PhotoValues> {
 export function PhotoField<Values extends PhotoValues>({ control, draftKey }: PhotoFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const { device } = useServices();
   const { field } = useController({ control: control as unknown as Control<PhotoValues>, name: 'photoIds' });
   const [status, setStatus] = useState<'idle' | 'choosingSource' | 'picking' | 'denied' | 'failed'>('idle');
@@ -55,6 +55,11 @@ export function PhotoField<Values extends PhotoValues>({ control, draftKey }: Ph
     const result = await pickDraftPhotos(device, draftKey, source, remainingCount).catch(() => 'failed' as const);
     if (Array.isArray(result)) appendPhotos(result);
     setStatus(Array.isArray(result) ? 'idle' : result);
+  }
+
+  // A form that is submitted while a photo is being compressed would be sent without it.
+  function closeSheet(): void {
+    if (status !== 'picking') setStatus('idle');
   }
 
   const handleRecoveredPhotos = useEffectEvent(appendPhotos);
@@ -99,9 +104,9 @@ export function PhotoField<Values extends PhotoValues>({ control, draftKey }: Ph
         </Banner>
       )}
       {(status === 'choosingSource' || status === 'picking') && (
-        <BottomSheet title={t('photos.add')} onClose={() => setStatus('idle')}>
+        <BottomSheet title={t('photos.add')} onClose={closeSheet}>
           {status === 'picking' ? (
-            <ActivityIndicator aria-label={t('states.loading')} size="large" color={colors.primary} />
+            <Spinner size="large" />
           ) : (
             <Card>
               <ListRow

@@ -1,11 +1,15 @@
 import { Image, type ImageProps } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ImageLine from 'react-native-remix-icon/src/icons/ImageLine';
 import { Icon } from '@/components/display/Icon';
+import { Text } from '@/components/display/Text';
+import { Spinner } from '@/components/feedback/Spinner';
 import { useServices } from '@/services/ServicesContext';
 import { selectIsOnline } from '@/store/connectionSlice';
 import { useAppSelector } from '@/store/hooks';
+import { spacing } from '@/theme/dimensions';
 
 /** A photo on the server, by its relative URL, or one on this phone, by its id. */
 export type PhotoReference = { url: string } | { photoId: string };
@@ -28,15 +32,36 @@ function useRemoteSource(url: string | undefined): ImageProps['source'] {
   return { uri: config.apiUrl + url, cacheKey: url, headers: { Authorization: `Bearer ${accessToken}` } };
 }
 
-/** Fills its parent. An icon shows until the photo has loaded. */
+type LoadStatus = 'loading' | 'loaded' | 'failed';
+
+function ViewerPlaceholder({ status }: { status: LoadStatus }): ReactNode {
+  const { t } = useTranslation();
+  if (status === 'loaded') return null;
+  return status === 'loading' ? (
+    <Spinner size="large" color="onHeader" />
+  ) : (
+    <Text role="alert" variant="bodyLarge" color="onHeader" align="center" style={styles.message}>
+      {t('photos.loadFailed')}
+    </Text>
+  );
+}
+
+/** Fills its parent. A photo that failed to load is requested again when the connection changes. */
 export function PhotoImage({ photo, size }: PhotoImageProps): ReactNode {
   const { photos } = useServices().device;
+  const isOnline = useAppSelector(selectIsOnline);
+  const [status, setStatus] = useState<LoadStatus>('loading');
   const remoteSource = useRemoteSource('url' in photo ? `${photo.url}?size=${size}` : undefined);
   const source = 'photoId' in photo ? { uri: photos.getPhotoUri(photo.photoId) } : remoteSource;
   return (
-    <View aria-hidden style={styles.frame}>
-      <Icon icon={ImageLine} color="inputBorder" />
+    <View style={styles.frame}>
+      {size === 'full' ? <ViewerPlaceholder status={status} /> : <Icon icon={ImageLine} color="inputBorder" />}
       <Image
+        key={String(isOnline)}
+        aria-hidden
+        onLoadStart={() => setStatus('loading')}
+        onLoad={() => setStatus('loaded')}
+        onError={() => setStatus('failed')}
         alt=""
         source={source}
         contentFit={size === 'full' ? 'contain' : 'cover'}
@@ -46,4 +71,7 @@ export function PhotoImage({ photo, size }: PhotoImageProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  message: { padding: spacing.xxl },
+});

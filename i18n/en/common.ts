@@ -87,6 +87,7 @@ export const photos = {
   zoomOut: 'Zoom out',
   denied: 'Kshetra is not allowed to use the camera. You can continue without photos.',
   failed: 'That photo could not be added. Try another, or continue without it.',
+  loadFailed: 'Could not load this photo. Check your signal and open it again.',
   waitingCount_one: '{{count}} photo waiting to upload',
   waitingCount_other: '{{count}} photos waiting to upload',
 };

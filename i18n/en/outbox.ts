@@ -1,6 +1,6 @@
 export const outbox = {
   title: 'Waiting to send',
-  open: 'Open the outbox',
+  open: 'See unsent items',
   itemCount_one: '{{count}} item saved on this phone',
   itemCount_other: '{{count}} items saved on this phone',
   waitingCount_one: '{{count}} item waiting to send',

@@ -5,6 +5,7 @@ import { Avatar } from '@/components/display/Avatar';
 import { Icon } from '@/components/display/Icon';
 import { ListRow } from '@/components/display/ListRow';
 import { ErrorBanner } from '@/components/feedback/Banner';
+import { Spinner } from '@/components/feedback/Spinner';
 import { SearchSheet } from '@/components/forms/SearchSheet';
 import { useProfile } from '@/features/auth/useProfile';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
@@ -25,15 +26,25 @@ export function AssignSheet({ grievance, onAssign, onClose }: AssignSheetProps):
   const profile = useProfile();
   const [searchText, setSearchText] = useState('');
   const [error, setError] = useState<ApiError>();
+  const [pendingOfficialId, setPendingOfficialId] = useState<string>();
   const officials = useCachedQuery(api.endpoints.listGrievanceAssignees, {
     id: grievance.id,
     search: useDebouncedValue(searchText.trim()) || undefined,
   });
 
   async function assignOfficial(officialId: string): Promise<void> {
+    if (pendingOfficialId) return;
+    if (officialId === grievance.assignedTo) return onClose();
+    setPendingOfficialId(officialId);
     const result = await onAssign(officialId);
+    setPendingOfficialId(undefined);
     setError(result.error);
     if (!result.error) onClose();
+  }
+
+  function renderMarker(officialId: string): ReactNode {
+    if (officialId === pendingOfficialId) return <Spinner />;
+    return officialId === grievance.assignedTo ? <Icon icon={CheckLine} color="primary" /> : undefined;
   }
 
   const renderOfficial = ({ id, fullName, employeeCode, officeName }: Official): ReactNode => (
@@ -42,7 +53,7 @@ export function AssignSheet({ grievance, onAssign, onClose }: AssignSheetProps):
       title={id === profile.id ? t('common.nameAndYou', { name: fullName }) : fullName}
       subtitle={joinDetails(employeeCode, officeName)}
       leading={<Avatar name={fullName} />}
-      trailing={id === grievance.assignedTo ? <Icon icon={CheckLine} color="primary" /> : undefined}
+      trailing={renderMarker(id)}
       onPress={() => assignOfficial(id)}
     />
   );

@@ -63,6 +63,7 @@ export function QueuedGrievanceRow({ item }: { item: DisplayedItem<GrievanceValu
       <Text variant="titleSmall" numberOfLines={2}>
         {item.payload.subject}
       </Text>
+      {item.payload.isConfidential && <ConfidentialLabel />}
       <Row justify="space-between" isWrapping>
         <Text variant="bodySmall" color="textTertiary">
           {joinDetails(t(`grievances.categories.${item.payload.category}`), t('common.you'))}

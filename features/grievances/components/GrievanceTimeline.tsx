@@ -6,6 +6,8 @@ import { IconBadge } from '@/components/display/IconBadge';
 import { Timeline, type TimelineEntry } from '@/components/display/Timeline';
 import { Section } from '@/components/layout/Section';
 import { useProfile } from '@/features/auth/useProfile';
+import { isActionRequired } from '@/features/outbox/outboxSlice';
+import { SyncBanner } from '@/features/outbox/SyncBanner';
 import { SyncChip } from '@/features/outbox/SyncChip';
 import { useQueuedItems } from '@/features/outbox/useQueuedItems';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -23,9 +25,8 @@ function describeEvent(event: GrievanceEvent, userId: string, t: TFunction): str
       : t('grievances.assignedTo', { name: event.assignedToName });
   }
   if (event.actorId === null) return t('grievances.closedAutomatically');
-  return t(`grievances.events.${event.toStatus ?? 'Submitted'}`, {
-    name: isOwn ? t('grievances.byYou') : event.actorName,
-  });
+  const status = event.toStatus ?? 'Submitted';
+  return isOwn ? t(`grievances.ownEvents.${status}`) : t(`grievances.events.${status}`, { name: event.actorName });
 }
 
 function EventMarker({ event, isOwn }: { event: GrievanceEvent; isOwn: boolean }): ReactNode {
@@ -46,6 +47,7 @@ export function GrievanceTimeline({ grievanceId, events, fetchedAt }: GrievanceT
   const queuedComments = useQueuedItems(commentKind, { data: events, fetchedAt }).filter(
     ({ payload }) => payload.grievanceId === grievanceId,
   );
+  const blockedComment = queuedComments.find(isActionRequired);
 
   const entries: TimelineEntry[] = [
     ...queuedComments.map(({ id, status, payload }) => ({
@@ -66,6 +68,7 @@ export function GrievanceTimeline({ grievanceId, events, fetchedAt }: GrievanceT
   if (entries.length === 0) return null;
   return (
     <Section title={t('grievances.timeline')} accessory={t('common.newestFirst')}>
+      {blockedComment && <SyncBanner item={blockedComment} />}
       <Timeline entries={entries} />
     </Section>
   );

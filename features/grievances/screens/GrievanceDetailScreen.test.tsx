@@ -19,9 +19,9 @@ const GRIEVANCE = {
   allowedActions: ['comment'],
 };
 
-async function openGrievance() {
+async function openGrievance(fields = {}) {
   const app = await prepareApp();
-  app.server.respond('GET /grievances/g1', { body: GRIEVANCE });
+  app.server.respond('GET /grievances/g1', { body: { ...GRIEVANCE, ...fields } });
   await app.openScreen('/grievances/g1');
   return app;
 }
@@ -36,21 +36,45 @@ async function typeComment(text: string) {
   await advanceScreenTime();
 }
 
-async function pressButton(name: string) {
+async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
   await advanceScreenTime();
 }
 
-it('returns to the unsent draft after a refused comment is corrected', async () => {
-  const { server } = await openGrievance();
+async function sendRefusedComment(server) {
   server.respond('POST /grievances/g1/comments', async () => {
     await new Promise((resolve) => setTimeout(resolve, 100));
     return createProblem(403, 'FORBIDDEN');
   });
   await typeComment('Refused comment');
   await pressButton('Send');
+}
+
+it('shows why a comment was refused', async () => {
+  const { server } = await openGrievance();
+
+  await sendRefusedComment(server);
+
+  expect(screen.getByText('You do not have access')).toBeOnTheScreen();
+});
+
+it('sends one assignment for two taps on a slow connection', async () => {
+  const { server } = await openGrievance({ allowedActions: ['comment', 'assign'] });
+  server.respond('GET /grievances/g1/assignees', { body: { items: [{ id: 'anjali', fullName: 'Anjali Verma' }] } });
+  server.respond('POST /grievances/g1/assign', () => new Promise(() => undefined));
+  await pressButton('Assign');
+
+  await pressButton(/Anjali Verma/);
+  await pressButton(/Anjali Verma/);
+
+  expect(server.listRequests('POST /grievances/g1/assign')).toHaveLength(1);
+});
+
+it('returns to the unsent draft after a refused comment is corrected', async () => {
+  const { server } = await openGrievance();
+  await sendRefusedComment(server);
   await typeComment('Unsent draft');
-  await navigate(() => router.push('/outbox'));
+  await pressButton('See unsent items');
   await pressButton('Edit');
   server.respond('POST /grievances/g1/comments', () => new Promise(() => undefined));
 

@@ -23,6 +23,7 @@ import { STATUS_APPEARANCES } from '../appearances';
 import { CommentComposer } from '../components/CommentComposer';
 import { GrievanceActions } from '../components/GrievanceActions';
 import { GrievanceCard } from '../components/GrievanceCard';
+import { ConfidentialLabel } from '../components/GrievanceLabels';
 import { GrievanceTimeline } from '../components/GrievanceTimeline';
 import { grievanceKind, type GrievanceValues } from '../outboxKinds';
 
@@ -38,6 +39,7 @@ function QueuedGrievance({ item }: { item: DisplayedItem<GrievanceValues> }): Re
           <Text variant="titleLarge">{item.payload.subject}</Text>
           <Text color="textSecondary">{item.payload.description}</Text>
           <RecordPhotos recordId={item.id} />
+          {item.payload.isConfidential && <ConfidentialLabel />}
         </CardSection>
       </Card>
       <GrievanceTimeline grievanceId={item.id} />

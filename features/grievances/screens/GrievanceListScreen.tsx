@@ -17,6 +17,7 @@ import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { api, type GrievanceStatusFilter, type GrievanceView } from '@/services/api/generated';
+import { STATUS_APPEARANCES } from '../appearances';
 import { DateFilterNotice, type DateFilter } from '../components/DateFilterNotice';
 import { GrievanceFilters, type GrievanceFilter } from '../components/GrievanceFilters';
 import { GrievanceRow, QueuedGrievanceRow } from '../components/GrievanceRow';
@@ -66,6 +67,19 @@ export function GrievanceListScreen(): ReactNode {
     setSearchText(text);
   }
 
+  function renderEmptyState(): ReactNode {
+    if (isBlank) return <EmptyState title={t('grievances.emptyTitle')} message={t('grievances.emptyMessage')} />;
+    const isNarrowed = search !== '' || filter.category !== 'all' || Object.values(dateFilter).some(Boolean);
+    if (filter.status !== 'Open' || isNarrowed) return <NoMatchesState />;
+    return (
+      <EmptyState
+        {...STATUS_APPEARANCES.Resolved}
+        title={t('grievances.noneOpenTitle')}
+        message={t('grievances.noneOpenMessage')}
+      />
+    );
+  }
+
   const header = (
     <Header
       title={t('grievances.title')}
@@ -98,13 +112,7 @@ export function GrievanceListScreen(): ReactNode {
         queuedItems={queuedItems}
         renderQueuedItem={(item) => <QueuedGrievanceRow item={item} />}
         renderItem={(grievance) => <GrievanceRow grievance={grievance} />}
-        emptyState={
-          isBlank ? (
-            <EmptyState title={t('grievances.emptyTitle')} message={t('grievances.emptyMessage')} />
-          ) : (
-            <NoMatchesState />
-          )
-        }
+        emptyState={renderEmptyState()}
       />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { createProblem } from '@/testing/fakeServer';
 import { advanceScreenTime, prepareApp } from '@/testing/renderApp';
 
@@ -30,6 +30,15 @@ it('shows a length error at its field and sends nothing', async () => {
 
   expect(screen.getByText('Enter at least 5 characters')).toBeOnTheScreen();
   expect(server.listRequests('POST /grievances')).toEqual([]);
+});
+
+it('scrolls to a category that was not chosen', async () => {
+  await (await prepareApp()).openScreen('/grievances/new');
+  jest.mocked(View.prototype.measureLayout).mockImplementationOnce((_ancestor, onSuccess) => onSuccess(0, 100));
+
+  await pressButton('Submit grievance');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 84 });
 });
 
 it('queues one item for a double tap', async () => {
