@@ -14,6 +14,7 @@ const VARIANTS = [
   { theme: 'light', language: 'en', width: 390, height: 844 },
 ];
 
+const EMPTY_SCRIPT = ';';
 const TRANSITION_MS = 400;
 const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'menuitem'];
 const CONTROL_SELECTOR = ['input', 'textarea', 'select', ...CONTROL_ROLES.map((role) => `[role=${role}]`)].join();
@@ -39,6 +40,20 @@ export async function captureVariants(page: Page, name: string) {
   }
 }
 
+async function findAxeViolations(page: Page) {
+  // AxeBuilder evaluates `axeSource` twice in each analysis, and the default is all 1.3 MB of axe.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  const { violations } = await new AxeBuilder({ page, axeSource: isAxeLoaded ? EMPTY_SCRIPT : undefined })
+    .options({ resultTypes: ['violations'] })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    // `findSmallControls` is stricter, and this rule fails at random while a toast covers a header button.
+    .disableRules('target-size')
+    .exclude('#test-login')
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+}
+
 function findSmallControls(page: Page) {
   return page.locator(CONTROL_SELECTOR).evaluateAll(
     (controls: HTMLElement[], minSize) =>
@@ -59,14 +74,6 @@ export async function inspectScreen(page: Page, name: string) {
       .getAnimations()
       .every((animation) => animation.playState !== 'running' || animation.effect?.getTiming().iterations === Infinity),
   );
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    // `findSmallControls` is stricter, and this rule fails at random while a toast covers a header button.
-    .disableRules('target-size')
-    .exclude('#test-login')
-    .setLegacyMode()
-    .analyze();
-  const findings = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
-  expect.soft(findings, `axe findings on ${name}`).toEqual([]);
+  expect.soft(await findAxeViolations(page), `axe findings on ${name}`).toEqual([]);
   expect.soft(await findSmallControls(page), `controls under ${MIN_TOUCH_TARGET} dp on ${name}`).toEqual([]);
 }
