@@ -32,7 +32,8 @@ async function readSheets(kind: ImportKind, content: Buffer): Promise<Sheet[]> {
   try {
     assertUnpackedSize(content);
     const markups = readSheetMarkup(content);
-    return (await readXlsxFile(content)).map(({ sheet: name, data: rows }, index) => {
+    // A tab that holds only a chart has no data.
+    return (await readXlsxFile(content)).map(({ sheet: name, data: rows = [] }, index) => {
       fillMergedCells(rows, markups[index]?.mergedRanges ?? []);
       const firstRows = rows.slice(0, MAX_HEADER_ROW).map((row) => row.map(toCell));
       return { name, rows, header: findHeader(kind, firstRows), errorCell: markups[index]?.errorCell };
