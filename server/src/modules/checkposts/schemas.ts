@@ -1,41 +1,15 @@
 import { z } from 'zod';
-import {
-  flagSchema,
-  idSchema,
-  latitudeSchema,
-  longitudeSchema,
-  nameSchema,
-  pageQuerySchema,
-  searchSchema,
-} from '../../http/fields.ts';
+import { idSchema } from '../../http/fields.ts';
+import { locationFieldsSchema, locationQuerySchema, locationSchema } from '../offices/location-schemas.ts';
 
-export const checkpostSchema = z
-  .object({
-    id: z.string(),
-    name: z.string(),
-    district: z.string(),
-    officeId: z.string(),
-    officeName: z.string(),
-    lat: z.number().nullable(),
-    lng: z.number().nullable(),
-    active: z.boolean(),
-  })
+export const checkpostSchema = locationSchema
+  .extend({ officeId: z.string(), officeName: z.string() })
   .meta({ id: 'Checkpost' });
 
-const checkpostFieldsSchema = z.object({
-  name: nameSchema,
-  district: nameSchema,
-  officeId: idSchema,
-  lat: latitudeSchema.nullish(),
-  lng: longitudeSchema.nullish(),
-});
+const checkpostFieldsSchema = locationFieldsSchema.extend({ officeId: idSchema });
 export const newCheckpostSchema = checkpostFieldsSchema.extend({ clientId: idSchema });
 export const checkpostChangesSchema = checkpostFieldsSchema.extend({ active: z.boolean() }).partial();
-export const checkpostQuerySchema = pageQuerySchema.extend({
-  search: searchSchema.optional(),
-  officeId: idSchema.optional(),
-  active: flagSchema.optional(),
-});
+export const checkpostQuerySchema = locationQuerySchema.extend({ officeId: idSchema.optional() });
 
 export type Checkpost = z.output<typeof checkpostSchema>;
 export type CheckpostFields = z.output<typeof checkpostFieldsSchema>;

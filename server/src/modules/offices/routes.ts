@@ -1,6 +1,7 @@
 import { createPageSchema, idParamsSchema } from '../../http/fields.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
-import { newOfficeSchema, officeChangesSchema, officeQuerySchema, officeSchema } from './schemas.ts';
+import { locationQuerySchema } from './location-schemas.ts';
+import { newOfficeSchema, officeChangesSchema, officeSchema } from './schemas.ts';
 import { createOffice, getOffice, listOffices, updateOffice } from './service.ts';
 
 const tag = 'Offices';
@@ -13,7 +14,7 @@ export const officeRoutes: Route[] = [
     method: 'get',
     path: '/admin/offices',
     access: ['admin.manage'],
-    query: officeQuerySchema,
+    query: locationQuerySchema,
     response: createPageSchema(officeSchema),
     handler: (context, { query }) => listOffices(context, query),
   }),
