@@ -164,8 +164,8 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             search: queryArg.search,
-            officeId: queryArg.officeId,
             active: queryArg.active,
+            officeId: queryArg.officeId,
           },
         }),
         providesTags: ['Checkposts'],
@@ -990,8 +990,8 @@ export type ListCheckpostsApiArg = {
   cursor?: string;
   limit?: number;
   search?: string;
-  officeId?: string;
   active?: boolean;
+  officeId?: string;
 };
 export type CreateCheckpostApiResponse =
   /** status 200 Replay of an earlier request */ Checkpost | /** status 201 Created */ Checkpost;
@@ -999,9 +999,9 @@ export type CreateCheckpostApiArg = {
   body: {
     name: string;
     district: string;
-    officeId: string;
     lat?: number | null;
     lng?: number | null;
+    officeId: string;
     clientId: string;
   };
 };
@@ -1015,9 +1015,9 @@ export type UpdateCheckpostApiArg = {
   body: {
     name?: string;
     district?: string;
-    officeId?: string;
     lat?: number | null;
     lng?: number | null;
+    officeId?: string;
     active?: boolean;
   };
 };
@@ -1439,9 +1439,9 @@ export type CreateOfficeApiArg = {
   body: {
     name: string;
     district: string;
-    phone?: string | null;
     lat?: number | null;
     lng?: number | null;
+    phone?: string | null;
     clientId: string;
   };
 };
@@ -1455,9 +1455,9 @@ export type UpdateOfficeApiArg = {
   body: {
     name?: string;
     district?: string;
-    phone?: string | null;
     lat?: number | null;
     lng?: number | null;
+    phone?: string | null;
     active?: boolean;
   };
 };
@@ -2206,11 +2206,11 @@ export type Checkpost = {
   id: string;
   name: string;
   district: string;
-  officeId: string;
-  officeName: string;
   lat: number | null;
   lng: number | null;
   active: boolean;
+  officeId: string;
+  officeName: string;
 };
 export type ApiKey = {
   id: string;
@@ -2507,10 +2507,10 @@ export type Office = {
   id: string;
   name: string;
   district: string;
-  phone: string | null;
   lat: number | null;
   lng: number | null;
   active: boolean;
+  phone: string | null;
 };
 export type ImportResult = {
   createdCount: number;

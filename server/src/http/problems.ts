@@ -110,6 +110,13 @@ export function createFieldProblem(field: string, code: FieldError['code'], deta
   return new ProblemError('VALIDATION_FAILED', detail, { errors: [{ field, code }] });
 }
 
+/** Throws ALREADY_EXISTS for `field` if `holder`, the record that has `value` now, is not the record `id`. */
+export function assertUnique(field: string, value: string, id: string, holder: { id: string } | undefined): void {
+  if (holder && holder.id !== id) {
+    throw createFieldProblem(field, 'ALREADY_EXISTS', `${field} "${value}" already belongs to record ${holder.id}.`);
+  }
+}
+
 /** Returns `record`, or throws NOT_FOUND naming the entity and its id. */
 export function requireRecord<Entity>(record: Entity | undefined, entityName: string, id: string): Entity {
   if (record === undefined) throw new ProblemError('NOT_FOUND', `${entityName} ${id} does not exist.`);

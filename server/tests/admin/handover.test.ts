@@ -164,6 +164,18 @@ it("frees a deactivated driver's vehicle", async () => {
   expect((await admin.get(`/admin/vehicles/${vehicle.clientId}`)).body.driverId).toBeNull();
 });
 
+it('gives no vehicle to a driver who is already deactivated', async () => {
+  const { server, admin } = await startHandover();
+  const vehicle = { clientId: randomUUID(), regNo: 'MP 20 HB 4821', type: 'Jeep', officeId: server.officeId };
+  await admin.post('/admin/vehicles', vehicle).expect(201);
+  const driver = server.addUser(['driver']);
+  await admin.patch(`/admin/users/${driver.id}`, { active: false }).expect(200);
+
+  const { body } = await admin.patch(`/admin/users/${driver.id}`, { vehicleId: vehicle.clientId });
+
+  expect(body.vehicleId).toBeNull();
+});
+
 describe('reporting staff', () => {
   it('take their pending leave requests to the successor', async () => {
     const { server, admin, official, successor, updateOfficial } = await startHandover();

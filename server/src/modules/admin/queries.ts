@@ -1,4 +1,5 @@
 import type { Database } from '../../database/database.ts';
+import { getYearRange } from '../../domain/leave.ts';
 import type { RecordCounts } from './schemas.ts';
 
 export function countActiveRecords(database: Database, year: number): RecordCounts {
@@ -9,10 +10,10 @@ export function countActiveRecords(database: Database, year: number): RecordCoun
        (SELECT count(*) FROM checkposts WHERE active = 1) AS checkposts,
        (SELECT count(*) FROM vehicles WHERE active = 1) AS vehicles,
        (SELECT count(*) FROM leave_types WHERE active = 1) AS leaveTypes,
-       (SELECT count(*) FROM holidays WHERE active = 1 AND date BETWEEN @firstDate AND @lastDate) AS holidays,
+       (SELECT count(*) FROM holidays WHERE active = 1 AND date BETWEEN @startDate AND @endDate) AS holidays,
        (SELECT count(*) FROM checklist_templates) AS checklists,
        (SELECT count(*) FROM api_keys WHERE revoked_at IS NULL) AS apiKeys`,
-    { firstDate: `${year}-01-01`, lastDate: `${year}-12-31` },
+    getYearRange(year),
   );
 }
 

@@ -29,10 +29,10 @@ export function findReferencedName(database: Database, field: string, id: string
   return sql && database.findRow<{ name: string }>(sql, { id })?.name;
 }
 
-export function selectAuditPage(database: Database, query: AuditQuery & { before?: string }): Page<AuditRow> {
+export function selectAuditPage(database: Database, query: AuditQuery & { endTime?: string }): Page<AuditRow> {
   const conditions = joinConditions([
     query.action && 'action = @action',
-    query.before && 'at < @before',
+    query.endTime && 'at < @endTime',
     query.cursor && '(at, sequence) < (@cursorValue, @cursorSequence)',
   ]);
   // One limited scan per condition: a single OR would sort all of the user's events.

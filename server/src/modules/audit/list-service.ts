@@ -1,8 +1,7 @@
 import type { RequestContext } from '../../context.ts';
 import type { Database } from '../../database/database.ts';
 import { mapPage, type Page } from '../../database/paging.ts';
-import { addDays } from '../../domain/time.ts';
-import { getDayStart } from '../../time-zone.ts';
+import { toInstantRange } from '../../time-zone.ts';
 import { findReferencedName, selectAuditPage } from './list-queries.ts';
 import type { AuditDetail, AuditEvent, AuditQuery } from './schemas.ts';
 
@@ -25,8 +24,7 @@ function toDetail(database: Database, field: string, detail: StoredDetail): Audi
 }
 
 export function listAuditEvents({ database, config }: RequestContext, query: AuditQuery): Page<AuditEvent> {
-  const before = query.to && getDayStart(addDays(query.to, 1), config.timeZone);
-  return mapPage(selectAuditPage(database, { ...query, before }), (row) => ({
+  return mapPage(selectAuditPage(database, { ...query, ...toInstantRange(query, config.timeZone) }), (row) => ({
     ...row,
     details: Object.entries<StoredDetail>(JSON.parse(row.details)).map(([field, detail]) =>
       toDetail(database, field, detail),

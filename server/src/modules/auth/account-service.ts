@@ -10,6 +10,10 @@ import { issueTokens, revokeAccountSessions } from './session-service.ts';
 
 const TEMPORARY_PASSWORD_LIFETIME_MS = 7 * DAY_MS;
 
+function createCredentialsProblem(): ProblemError {
+  return new ProblemError('INVALID_CREDENTIALS', 'The login or the password is wrong.');
+}
+
 /** Returns the account if `password` is its current one. */
 async function checkCredentials(
   context: PublicContext,
@@ -26,24 +30,32 @@ async function checkCredentials(
 function assertCredentialsUnchanged(context: OperationContext, account: Account): void {
   const currentAccount = findAccount(context.database, account.login);
   if (!currentAccount?.active || currentAccount.passwordHash !== account.passwordHash) {
-    throw new ProblemError('INVALID_CREDENTIALS', 'The login or the password is wrong.');
+    throw createCredentialsProblem();
   }
 }
 
+/** An unknown login is not logged, because it may be a password typed into the wrong field. */
+function recordFailedSignIn(context: PublicContext, account: Account | undefined): void {
+  recordAuditEvent(context, {
+    action: 'auth.signInFailed',
+    targetId: account?.id,
+    targetLabel: account?.login ?? '',
+    details: { address: context.address },
+  });
+}
+
 export async function signIn(context: PublicContext, credentials: Credentials): Promise<Tokens> {
-  const details = { address: context.address };
   const account = await checkCredentials(context, credentials);
-  if (!account || (account.passwordExpiresAt && account.passwordExpiresAt <= context.now)) {
-    // An unknown login is not logged, because it may be a password typed into the wrong field.
-    const { id: targetId, login: targetLabel = '' } = findAccount(context.database, credentials.login) ?? {};
-    recordAuditEvent(context, { action: 'auth.signInFailed', targetId, targetLabel, details });
-    throw account
-      ? new ProblemError(
-          'TEMPORARY_PASSWORD_EXPIRED',
-          `The temporary password expired at ${account.passwordExpiresAt}.`,
-        )
-      : new ProblemError('INVALID_CREDENTIALS', 'The login or the password is wrong.');
+  if (!account) {
+    recordFailedSignIn(context, findAccount(context.database, credentials.login));
+    throw createCredentialsProblem();
   }
+  const { passwordExpiresAt } = account;
+  if (passwordExpiresAt && passwordExpiresAt <= context.now) {
+    recordFailedSignIn(context, account);
+    throw new ProblemError('TEMPORARY_PASSWORD_EXPIRED', `The temporary password expired at ${passwordExpiresAt}.`);
+  }
+  const details = { address: context.address };
   return context.database.runInGroupCommit(() => {
     assertCredentialsUnchanged(context, account);
     markSignedIn(context.database, account.id, context.now);

@@ -1,17 +1,37 @@
-/** Who may take an action on a record, and in which of its statuses. */
-export interface ActionRule<Party, Status> {
-  parties: Party[];
-  fromStatuses: Status[];
+import { ProblemError } from '../../http/problems.ts';
+
+/** For each action on a record: who may take it, and in which of the record's statuses. */
+export type ActionRules<Action extends string, Party, Status> = Record<
+  Action,
+  { parties: Party[]; fromStatuses: Status[] }
+>;
+
+function isPartyAllowed<Party>(rule: { parties: Party[] }, callerParties: Party[]): boolean {
+  return callerParties.some((party) => rule.parties.includes(party));
 }
 
-export type RuleViolation = 'FORBIDDEN' | 'INVALID_STATE';
-
-/** Returns the problem code for a caller who is each of `callerParties`, or undefined if `rule` allows the action. */
-export function findRuleViolation<Party, Status>(
-  rule: ActionRule<Party, Status>,
+/** Returns the actions that `rules` allow in `status` to a caller who is each of `callerParties`. */
+export function listRuleActions<Action extends string, Party, Status>(
+  rules: ActionRules<Action, Party, Status>,
   callerParties: Party[],
   status: Status,
-): RuleViolation | undefined {
-  if (!callerParties.some((party) => rule.parties.includes(party))) return 'FORBIDDEN';
-  return rule.fromStatuses.includes(status) ? undefined : 'INVALID_STATE';
+): Action[] {
+  return (Object.keys(rules) as Action[]).filter(
+    (action) => rules[action].fromStatuses.includes(status) && isPartyAllowed(rules[action], callerParties),
+  );
+}
+
+/** Throws FORBIDDEN for the wrong party, and otherwise INVALID_STATE for the wrong status. */
+export function assertRuleAllows<Action extends string, Party, Status>(
+  rules: ActionRules<Action, Party, Status>,
+  action: Action,
+  callerParties: Party[],
+  { id, status }: { id: string; status: Status },
+): void {
+  if (!isPartyAllowed(rules[action], callerParties)) {
+    throw new ProblemError('FORBIDDEN', `The caller may not take the action ${action} on record ${id}.`);
+  }
+  if (!rules[action].fromStatuses.includes(status)) {
+    throw new ProblemError('INVALID_STATE', `The action ${action} does not apply to record ${id} in status ${status}.`);
+  }
 }

@@ -1,5 +1,5 @@
 import type { OperationContext } from '../../context.ts';
-import type { Page } from '../../database/paging.ts';
+import { toSinglePage, type Page } from '../../database/paging.ts';
 import { SITE_TYPES } from '../../domain/inspections.ts';
 import { toNameKey } from '../../domain/text.ts';
 import { createFieldProblem } from '../../http/problems.ts';
@@ -12,7 +12,7 @@ export function getTemplate(context: OperationContext, siteType: SiteType): Chec
 }
 
 export function listTemplates(context: OperationContext): Page<ChecklistTemplate> {
-  return { items: SITE_TYPES.map((siteType) => getTemplate(context, siteType)), nextCursor: null };
+  return toSinglePage(SITE_TYPES.map((siteType) => getTemplate(context, siteType)));
 }
 
 /** A repeated item would count twice in the score. */

@@ -1,21 +1,14 @@
 import type { OperationContext, RequestContext } from '../../context.ts';
 import type { Page } from '../../database/paging.ts';
-import { createFieldProblem, requireRecord } from '../../http/problems.ts';
+import { assertUnique, requireRecord } from '../../http/problems.ts';
 import { describeChanges, recordAuditEvent } from '../audit/service.ts';
 import { assertActiveOffice } from '../offices/service.ts';
 import { writeOnce, type Creation } from '../replay/service.ts';
 import { findCheckpost, findCheckpostByName, selectCheckpostPage, upsertCheckpost } from './queries.ts';
 import type { Checkpost, CheckpostChanges, CheckpostFields, CheckpostQuery, NewCheckpost } from './schemas.ts';
 
-function assertNameAvailable(context: OperationContext, checkpostId: string, name: string): void {
-  const existingCheckpost = findCheckpostByName(context.database, name);
-  if (existingCheckpost && existingCheckpost.id !== checkpostId) {
-    throw createFieldProblem('name', 'ALREADY_EXISTS', `A checkpost named "${name}" already exists.`);
-  }
-}
-
 export function addCheckpost(context: OperationContext, id: string, fields: CheckpostFields): void {
-  assertNameAvailable(context, id, fields.name);
+  assertUnique('name', fields.name, id, findCheckpostByName(context.database, fields.name));
   assertActiveOffice(context, fields.officeId);
   upsertCheckpost(context.database, { ...fields, id, active: true });
   recordAuditEvent(context, { action: 'checkpost.created', targetId: id, targetLabel: fields.name });
@@ -42,7 +35,7 @@ export function updateCheckpost(context: OperationContext, id: string, changes: 
   return context.database.runInTransaction(() => {
     const currentCheckpost = getCheckpost(context, id);
     const checkpost = { ...currentCheckpost, ...changes };
-    assertNameAvailable(context, id, checkpost.name);
+    assertUnique('name', checkpost.name, id, findCheckpostByName(context.database, checkpost.name));
     if (checkpost.officeId !== currentCheckpost.officeId) assertActiveOffice(context, checkpost.officeId);
     upsertCheckpost(context.database, checkpost);
     const details = describeChanges(currentCheckpost, changes);

@@ -3,8 +3,7 @@ import { mapPage, toPage, toPageParameters, type Page } from '../../database/pag
 import { MATCH_CONDITION } from '../../database/search.ts';
 import { joinConditions } from '../../database/sql.ts';
 import { toRegistrationKey } from '../../domain/registrations.ts';
-import { addDays } from '../../domain/time.ts';
-import { getDayStart } from '../../time-zone.ts';
+import { toInstantRange } from '../../time-zone.ts';
 import { getScopeCondition } from './access.ts';
 import {
   toVerificationRecord,
@@ -13,7 +12,7 @@ import {
   type VerificationRow,
 } from './queries.ts';
 import type { VerificationCounts, VerificationFilter, VerificationQuery, VerificationRange } from './schemas.ts';
-import { findCandidates, findScanEnd } from './search-queries.ts';
+import { findSearchCandidates, findScanEnd } from './search-queries.ts';
 
 function getScopeParameters(user: Actor): object {
   return { userOfficeId: user.officeId, userCheckpostId: user.checkpostId };
@@ -31,8 +30,8 @@ function getVerdictCondition(verdict: VerificationFilter['verdict']): string | u
 export function selectVerificationPage(context: ReadContext, query: VerificationQuery): Page<VerificationRecord> {
   const { user, config, database } = context;
   const searchKey = toRegistrationKey(query.search ?? '');
-  const matches = searchKey && findCandidates(database, searchKey);
-  const rangeEnd = query.to && getDayStart(addDays(query.to, 1), config.timeZone);
+  const matches = searchKey && findSearchCandidates(database, searchKey);
+  const { startTime, endTime: rangeEnd } = toInstantRange(query, config.timeZone);
   const scanEnd = searchKey && !matches && findScanEnd(database, searchKey);
   const [endTime] = [rangeEnd, scanEnd].filter(Boolean).sort();
   const conditions = joinConditions([
@@ -55,7 +54,7 @@ export function selectVerificationPage(context: ReadContext, query: Verification
       ...query,
       ...getScopeParameters(user),
       ...toPageParameters(query),
-      startTime: query.from && getDayStart(query.from, config.timeZone),
+      startTime,
       endTime,
       searchKey,
       matches,

@@ -2,12 +2,12 @@ import type { OperationContext, RequestContext } from '../../context.ts';
 import { createFieldProblem } from '../../http/problems.ts';
 import { searchOfficials } from '../users/official-queries.ts';
 import type { Official } from '../users/schemas.ts';
-import { getEligibleAssigneeId, getVisibleGrievance, isEligibleAssignee, listResponsibleIds } from './access.ts';
+import { getEligibleAssigneeId, isEligibleAssignee, listResponsibleIds } from './access.ts';
 import { changeGrievanceState, notifyAboutGrievance } from './changes.ts';
 import { toGrievance } from './presentation.ts';
 import type { GrievanceRow } from './queries.ts';
 import type { Grievance, GrievanceAction } from './schemas.ts';
-import { assertActionAllowed } from './transitions.ts';
+import { getActionableGrievance } from './transitions.ts';
 
 function runAction(
   context: RequestContext,
@@ -15,11 +15,9 @@ function runAction(
   action: GrievanceAction,
   apply: (currentGrievance: GrievanceRow) => GrievanceRow,
 ): Grievance {
-  return context.database.runInTransaction(() => {
-    const currentGrievance = getVisibleGrievance(context, grievanceId);
-    assertActionAllowed(context, currentGrievance, action);
-    return toGrievance(context, apply(currentGrievance));
-  });
+  return context.database.runInTransaction(() =>
+    toGrievance(context, apply(getActionableGrievance(context, grievanceId, action))),
+  );
 }
 
 export function listAssignees(
@@ -27,8 +25,7 @@ export function listAssignees(
   grievanceId: string,
   search: string | undefined,
 ): { items: Official[] } {
-  const grievance = getVisibleGrievance(context, grievanceId);
-  assertActionAllowed(context, grievance, 'assign');
+  const grievance = getActionableGrievance(context, grievanceId, 'assign');
   const items = searchOfficials(context.database, {
     search,
     preferredOfficeId: grievance.officeId,

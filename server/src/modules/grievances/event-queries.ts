@@ -1,5 +1,5 @@
 import type { Database } from '../../database/database.ts';
-import { toPageParameters, type PageRequest } from '../../database/paging.ts';
+import { toPage, toPageParameters, type Page, type PageRequest } from '../../database/paging.ts';
 import { joinConditions } from '../../database/sql.ts';
 import type { GrievanceEvent } from './schemas.ts';
 
@@ -26,18 +26,15 @@ export function listTimeline(database: Database, grievanceId: string): Grievance
   );
 }
 
-export function listEventPageRows(
-  database: Database,
-  grievanceId: string,
-  page: PageRequest,
-): (GrievanceEvent & { sequence: number })[] {
+export function selectEventPage(database: Database, grievanceId: string, page: PageRequest): Page<GrievanceEvent> {
   const conditions = joinConditions([
     'grievance_id = @grievanceId',
     page.cursor && '(at, sequence) < (@cursorValue, @cursorSequence)',
   ]);
-  return database.listRows(
+  const rows = database.listRows<GrievanceEvent & { sequence: number }>(
     `SELECT sequence, ${EVENT_COLUMNS} FROM grievance_events WHERE ${conditions}
      ORDER BY at DESC, sequence DESC LIMIT +@rowLimit`,
     { ...toPageParameters(page), grievanceId },
   );
+  return toPage(rows, page, (row) => row.at);
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { RequestContext } from '../../context.ts';
-import { toPage, type Page, type PageRequest } from '../../database/paging.ts';
+import type { Page, PageRequest } from '../../database/paging.ts';
 import { clampCaptureTime } from '../../domain/time.ts';
 import { ProblemError, requireRecord } from '../../http/problems.ts';
-import { toLocalDate } from '../../time-zone.ts';
+import { getCurrentYear } from '../../time-zone.ts';
 import { createClientIdConflict, writeOnce, type Creation } from '../replay/service.ts';
 import {
   getGrievanceRow,
@@ -13,11 +13,11 @@ import {
   listResponsibleIds,
 } from './access.ts';
 import { notifyAboutGrievance, publishGrievanceUpdate } from './changes.ts';
-import { insertGrievanceEvent, listEventPageRows, listTimeline } from './event-queries.ts';
+import { insertGrievanceEvent, listTimeline, selectEventPage } from './event-queries.ts';
 import { toGrievance } from './presentation.ts';
 import { insertGrievance, takeReferenceNumber, updateGrievanceState } from './queries.ts';
 import type { Grievance, GrievanceEvent, NewComment, NewGrievance } from './schemas.ts';
-import { assertActionAllowed } from './transitions.ts';
+import { getActionableGrievance } from './transitions.ts';
 
 export function getGrievance(context: RequestContext, grievanceId: string): Grievance {
   return toGrievance(context, getVisibleGrievance(context, grievanceId));
@@ -29,13 +29,13 @@ export function listGrievanceEvents(
   page: PageRequest,
 ): Page<GrievanceEvent> {
   const grievance = getVisibleGrievance(context, grievanceId);
-  return toPage(listEventPageRows(context.database, grievance.id, page), page, (event) => event.at);
+  return selectEventPage(context.database, grievance.id, page);
 }
 
 /** The year is that of the receipt, so that references ascend in the order of arrival. */
 function issueReference(context: RequestContext): string {
-  const year = toLocalDate(context.now, context.config.timeZone).slice(0, 4);
-  return `GRV-${year}-${String(takeReferenceNumber(context.database, Number(year))).padStart(5, '0')}`;
+  const year = getCurrentYear(context);
+  return `GRV-${year}-${String(takeReferenceNumber(context.database, year)).padStart(5, '0')}`;
 }
 
 function submitGrievance(context: RequestContext, input: NewGrievance): void {
@@ -80,8 +80,7 @@ export function createGrievance(context: RequestContext, input: NewGrievance): C
 
 function addComment(context: RequestContext, grievanceId: string, { clientId, text, capturedAt }: NewComment): void {
   const { database, user, now } = context;
-  const grievance = getVisibleGrievance(context, grievanceId);
-  assertActionAllowed(context, grievance, 'comment');
+  const grievance = getActionableGrievance(context, grievanceId, 'comment');
   if (listTimeline(database, grievanceId).some(({ id }) => id === clientId)) {
     throw createClientIdConflict(clientId);
   }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { OperationContext, RequestContext } from '../../context.ts';
 import { getYearRange } from '../../domain/leave.ts';
-import { createFieldProblem, requireRecord } from '../../http/problems.ts';
+import { assertUnique, requireRecord } from '../../http/problems.ts';
 import { getCurrentYear } from '../../time-zone.ts';
 import { describeChanges, recordAuditEvent } from '../audit/service.ts';
 import { recountRequests } from '../leave/recount-service.ts';
@@ -19,10 +19,7 @@ import type { Holiday, HolidayChanges, HolidayFields, NewHoliday } from './schem
 import type { UpsertOutcome } from '../../domain/imports.ts';
 
 function saveHoliday(context: OperationContext, holiday: StoredHoliday): void {
-  const duplicate = findHolidayByKey(context.database, holiday);
-  if (duplicate && duplicate.id !== holiday.id) {
-    throw createFieldProblem('name', 'ALREADY_EXISTS', `Holiday "${holiday.name}" on ${holiday.date} already exists.`);
-  }
+  assertUnique('name', holiday.name, holiday.id, findHolidayByKey(context.database, holiday));
   upsertHoliday(context.database, holiday);
   if (holiday.active) recountRequests(context, holiday);
 }

@@ -1,5 +1,5 @@
 import type { Actor, OperationContext, RequestContext } from '../../context.ts';
-import { createFieldProblem, ProblemError, requireRecord } from '../../http/problems.ts';
+import { ProblemError, requireRecord } from '../../http/problems.ts';
 import { hasPermission, isOfficeInScope } from '../auth/permissions.ts';
 import { findActiveOfficial, listOfficialIdsInScope } from '../users/official-queries.ts';
 import { findInspection, type InspectionRow, type InspectionSummaryRow } from './queries.ts';
@@ -25,12 +25,6 @@ export function getVisibleInspection(context: RequestContext, inspectionId: stri
 export function listViewerIds({ database }: OperationContext, inspection: InspectionSummaryRow): string[] {
   const officialIds = listOfficialIdsInScope(database, inspection.officeId);
   return findActiveOfficial(database, inspection.inspectorId) ? [inspection.inspectorId, ...officialIds] : officialIds;
-}
-
-export function assertActiveOfficial(context: OperationContext, field: string, userId: string): void {
-  if (!findActiveOfficial(context.database, userId)) {
-    throw createFieldProblem(field, 'INVALID', `${field} ${userId} is not an active official.`);
-  }
 }
 
 export function listAllowedActions(user: Actor, inspection: InspectionSummaryRow): InspectionAction[] {

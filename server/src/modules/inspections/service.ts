@@ -5,8 +5,9 @@ import { clampCaptureTime } from '../../domain/time.ts';
 import { createFieldProblem, ProblemError } from '../../http/problems.ts';
 import { toLocalDate } from '../../time-zone.ts';
 import { writeOnce, type Creation } from '../replay/service.ts';
+import { findActiveOfficial } from '../users/official-queries.ts';
 import { findUser } from '../users/queries.ts';
-import { assertActiveOfficial, getInspectionRow, getVisibleInspection } from './access.ts';
+import { getInspectionRow, getVisibleInspection } from './access.ts';
 import { publishInspectionUpdate, reportInspectionChange } from './changes.ts';
 import { toInspection } from './presentation.ts';
 import {
@@ -41,7 +42,13 @@ export function createInspection(context: RequestContext, input: NewInspection):
     input,
     write() {
       assertCoordinatePair(input);
-      assertActiveOfficial(context, 'inspectorId', input.inspectorId);
+      if (!findActiveOfficial(context.database, input.inspectorId)) {
+        throw createFieldProblem(
+          'inspectorId',
+          'INVALID',
+          `inspectorId ${input.inspectorId} is not an active official.`,
+        );
+      }
       // A statewide official schedules work for the inspector's office.
       const { officeId } = (user.hasStatewideScope && findUser(context.database, input.inspectorId)) || user;
       const inspection = { ...input, id: input.clientId, officeId, createdBy: user.id };
@@ -94,19 +101,16 @@ export function cancelInspection(context: RequestContext, inspectionId: string):
   });
 }
 
-/** Moves an official's Scheduled inspections to `successorId` and returns their count. Call inside a transaction. */
+/** Moves an official's Scheduled inspections to `successorId`, an active official. Call inside a transaction. */
 export function reassignScheduledInspections(
   context: OperationContext,
   inspectorId: string,
   successorId: string,
-): number {
-  const inspections = listScheduledInspections(context.database, inspectorId);
-  if (inspections.length > 0) assertActiveOfficial(context, 'successorId', successorId);
-  for (const inspection of inspections) {
+): void {
+  for (const inspection of listScheduledInspections(context.database, inspectorId)) {
     updateInspector(context.database, inspection.id, successorId);
     reportInspectionChange(context, inspection.id, 'inspection.reassigned');
     // The former inspector may no longer be a viewer, and their phone must drop its offline copy.
     publishInspectionUpdate(context, inspection, [inspectorId]);
   }
-  return inspections.length;
 }

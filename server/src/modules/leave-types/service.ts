@@ -1,5 +1,5 @@
 import type { OperationContext, RequestContext } from '../../context.ts';
-import { createFieldProblem, requireRecord } from '../../http/problems.ts';
+import { assertUnique, requireRecord } from '../../http/problems.ts';
 import { getCurrentYear } from '../../time-zone.ts';
 import { describeChanges, recordAuditEvent } from '../audit/service.ts';
 import { writeOnce, type Creation } from '../replay/service.ts';
@@ -8,13 +8,6 @@ import type { LeaveType, LeaveTypeChanges, NewLeaveType } from './schemas.ts';
 
 // The first quota also covers earlier years, which a backdated request in January reaches.
 const INITIAL_QUOTA_YEAR = 0;
-
-function assertNameAvailable(context: OperationContext, leaveTypeId: string, name: string): void {
-  const existingLeaveType = findLeaveTypeByName(context.database, name);
-  if (existingLeaveType && existingLeaveType.id !== leaveTypeId) {
-    throw createFieldProblem('name', 'ALREADY_EXISTS', `A leave type named "${name}" already exists.`);
-  }
-}
 
 export function getLeaveType(context: OperationContext, id: string): LeaveType {
   return requireRecord(findLeaveType(context.database, id), 'Leave type', id);
@@ -34,7 +27,7 @@ export function createLeaveType(context: RequestContext, input: NewLeaveType): C
     operation: 'createLeaveType',
     input,
     write() {
-      assertNameAvailable(context, id, name);
+      assertUnique('name', name, id, findLeaveTypeByName(context.database, name));
       upsertLeaveType(context.database, { ...details, id, name, active: true }, INITIAL_QUOTA_YEAR);
       recordAuditEvent(context, { action: 'leaveType.created', targetId: id, targetLabel: name, details });
     },
@@ -46,7 +39,7 @@ export function updateLeaveType(context: OperationContext, id: string, changes: 
   return context.database.runInTransaction(() => {
     const currentLeaveType = getLeaveType(context, id);
     const leaveType = { ...currentLeaveType, ...changes };
-    assertNameAvailable(context, id, leaveType.name);
+    assertUnique('name', leaveType.name, id, findLeaveTypeByName(context.database, leaveType.name));
     upsertLeaveType(context.database, leaveType, getCurrentYear(context));
     const details = describeChanges(currentLeaveType, changes);
     recordAuditEvent(context, { action: 'leaveType.updated', targetId: id, targetLabel: leaveType.name, details });

@@ -1,20 +1,18 @@
 import type { Actor, OperationContext, RequestContext } from '../../context.ts';
 import { ProblemError, requireRecord } from '../../http/problems.ts';
+import { assertRuleAllows, listRuleActions, type ActionRules } from '../auth/action-rules.ts';
 import { hasPermission } from '../auth/permissions.ts';
 import { findRequest, type LeaveRow } from './queries.ts';
 import type { LeaveAction, LeaveStatus } from './schemas.ts';
-import { findRuleViolation, type ActionRule, type RuleViolation } from '../auth/action-rules.ts';
 
 type Party = 'requester' | 'approver';
 
-const ACTION_RULES: Record<LeaveAction, ActionRule<Party, LeaveStatus>> = {
+const ACTION_RULES: ActionRules<LeaveAction, Party, LeaveStatus> = {
   approve: { parties: ['approver'], fromStatuses: ['Pending'] },
   reject: { parties: ['approver'], fromStatuses: ['Pending'] },
   cancel: { parties: ['requester'], fromStatuses: ['Pending'] },
   revoke: { parties: ['approver'], fromStatuses: ['Approved'] },
 };
-
-const ACTIONS = Object.keys(ACTION_RULES) as LeaveAction[];
 
 /** Approved leave also belongs to the current approver, so that it stays revocable after its approver has left. */
 function listApproverIds({ status, approverId, currentApproverId }: LeaveRow): (string | null)[] {
@@ -38,20 +36,13 @@ export function getVisibleRequest(context: RequestContext, requestId: string): L
   return request;
 }
 
-function findRefusal(user: Actor, request: LeaveRow, action: LeaveAction): RuleViolation | undefined {
-  return findRuleViolation(ACTION_RULES[action], listParties(user, request), request.status);
-}
-
 export function listAllowedActions(user: Actor, request: LeaveRow): LeaveAction[] {
-  return ACTIONS.filter((action) => !findRefusal(user, request, action));
+  return listRuleActions(ACTION_RULES, listParties(user, request), request.status);
 }
 
-export function assertActionAllowed(user: Actor, request: LeaveRow, action: LeaveAction): void {
-  const code = findRefusal(user, request, action);
-  if (code) {
-    throw new ProblemError(
-      code,
-      `The caller cannot ${action} leave request ${request.id} in status ${request.status}.`,
-    );
-  }
+/** Returns the request, or throws unless the caller may take `action` on it now. */
+export function getActionableRequest(context: RequestContext, requestId: string, action: LeaveAction): LeaveRow {
+  const request = getVisibleRequest(context, requestId);
+  assertRuleAllows(ACTION_RULES, action, listParties(context.user, request), request);
+  return request;
 }

@@ -1,7 +1,7 @@
 import type { OperationContext, RequestContext } from '../../context.ts';
 import { recordAuditEvent } from '../audit/service.ts';
 import type { User } from '../users/schemas.ts';
-import { assertActionAllowed, getVisibleRequest } from './access.ts';
+import { getActionableRequest } from './access.ts';
 import { changeRequestState } from './changes.ts';
 import { listCharges, listPendingRequests, type LeaveRow } from './queries.ts';
 import type { LeaveAction, LeaveRequest } from './schemas.ts';
@@ -17,9 +17,7 @@ function runAction(
   apply: (currentRequest: LeaveRow) => void,
 ): LeaveRequest {
   return context.database.runInTransaction(() => {
-    const currentRequest = getVisibleRequest(context, requestId);
-    assertActionAllowed(context.user, currentRequest, action);
-    apply(currentRequest);
+    apply(getActionableRequest(context, requestId, action));
     return getLeaveRequest(context, requestId);
   });
 }
@@ -58,9 +56,9 @@ export function revokeLeaveRequest(context: RequestContext, requestId: string, r
 }
 
 export function cancelLeaveRequest(context: RequestContext, requestId: string): LeaveRequest {
-  return runAction(context, requestId, 'cancel', (request) => {
-    changeRequestState(context, request, { status: 'Cancelled' }, { type: 'cancelled' });
-  });
+  return runAction(context, requestId, 'cancel', (request) =>
+    changeRequestState(context, request, { status: 'Cancelled' }, { type: 'cancelled' }),
+  );
 }
 
 /**

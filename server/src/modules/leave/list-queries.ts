@@ -1,51 +1,48 @@
 import type { Database } from '../../database/database.ts';
-import { toPageParameters, type PageRequest } from '../../database/paging.ts';
+import { toPage, toPageParameters, type Page, type PageRequest } from '../../database/paging.ts';
 import { joinConditions } from '../../database/sql.ts';
 import type { DateRange } from '../../domain/leave.ts';
-import {
-  ACTIVE_CONDITION,
-  OVERLAP_CONDITION,
-  SELECT_REQUESTS,
-  type LeaveRow,
-  type SequencedLeaveRow,
-} from './queries.ts';
+import { ACTIVE_CONDITION, OVERLAP_CONDITION, SELECT_REQUESTS, type LeaveRow } from './queries.ts';
 import type { LeaveAbsence, LeaveQuery } from './schemas.ts';
+
+type SequencedLeaveRow = LeaveRow & { sequence: number };
 
 const PENDING_APPROVAL_CONDITION = "requests.approver_id = @approverId AND status = 'Pending'";
 
-function selectRowsByCreation(
+function selectPageByCreation(
   database: Database,
   condition: string,
   page: PageRequest,
   parameters: object,
-): SequencedLeaveRow[] {
+): Page<LeaveRow> {
   const conditions = joinConditions([
     condition,
     page.cursor && '(created_at, sequence) < (@cursorValue, @cursorSequence)',
   ]);
-  return database.listRows(
+  const rows = database.listRows<SequencedLeaveRow>(
     `${SELECT_REQUESTS} WHERE ${conditions} ORDER BY created_at DESC, sequence DESC LIMIT +@rowLimit`,
     { ...parameters, ...toPageParameters(page) },
   );
+  return toPage(rows, page, (row) => row.createdAt);
 }
 
-export function selectOwnRows(database: Database, userId: string, query: LeaveQuery): SequencedLeaveRow[] {
+export function selectOwnPage(database: Database, userId: string, query: LeaveQuery): Page<LeaveRow> {
   const condition = joinConditions(['user_id = @userId', query.status && 'status = @status']);
-  return selectRowsByCreation(database, condition, query, { userId, status: query.status });
+  return selectPageByCreation(database, condition, query, { userId, status: query.status });
 }
 
-export function selectPendingRows(database: Database, approverId: string, page: PageRequest): SequencedLeaveRow[] {
-  return selectRowsByCreation(database, PENDING_APPROVAL_CONDITION, page, { approverId });
+export function selectPendingPage(database: Database, approverId: string, page: PageRequest): Page<LeaveRow> {
+  return selectPageByCreation(database, PENDING_APPROVAL_CONDITION, page, { approverId });
 }
 
 /** Includes the current staff's leave that an earlier approver granted and that ends on or after `earliestEndDate`. */
-export function selectDecidedRows(
+export function selectDecidedPage(
   database: Database,
   filter: { approverId: string; earliestEndDate: string },
   page: PageRequest,
-): SequencedLeaveRow[] {
+): Page<LeaveRow> {
   const cursorCondition = page.cursor ? '(updated_at, sequence) < (@cursorValue, @cursorSequence)' : 'TRUE';
-  return database.listRows(
+  const rows = database.listRows<SequencedLeaveRow>(
     `${SELECT_REQUESTS} WHERE requests.approver_id = @approverId AND status <> 'Pending' AND ${cursorCondition}
      UNION ALL
      ${SELECT_REQUESTS} WHERE users.approver_id = @approverId AND requests.approver_id <> @approverId
@@ -53,6 +50,7 @@ export function selectDecidedRows(
      ORDER BY updatedAt DESC, sequence DESC LIMIT +@rowLimit`,
     { ...filter, ...toPageParameters(page) },
   );
+  return toPage(rows, page, (row) => row.updatedAt);
 }
 
 export function countPendingRows(database: Database, approverId: string): number {

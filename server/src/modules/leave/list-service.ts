@@ -1,5 +1,5 @@
 import type { RequestContext } from '../../context.ts';
-import { mapPage, toPage, type Page, type PageRequest } from '../../database/paging.ts';
+import { mapPage, type Page, type PageRequest } from '../../database/paging.ts';
 import { getAllowedLeaveRange } from '../../domain/leave.ts';
 import { getCurrentYear, toLocalDate } from '../../time-zone.ts';
 import { hasPermission } from '../auth/permissions.ts';
@@ -7,9 +7,9 @@ import { selectBalances } from '../leave-balances/queries.ts';
 import {
   countPendingRows,
   findEarliestPendingRow,
-  selectDecidedRows,
-  selectOwnRows,
-  selectPendingRows,
+  selectDecidedPage,
+  selectOwnPage,
+  selectPendingPage,
 } from './list-queries.ts';
 import { listRelevantAbsences, toLeaveApproval, toLeaveSummary } from './presentation.ts';
 import { listPendingRequests, type LeaveRow } from './queries.ts';
@@ -23,25 +23,19 @@ import type {
 } from './schemas.ts';
 
 export function listLeaveRequests(context: RequestContext, query: LeaveQuery): Page<LeaveSummary> {
-  const rows = selectOwnRows(context.database, context.user.id, query);
-  return mapPage(
-    toPage(rows, query, (row) => row.createdAt),
-    (row) => toLeaveSummary(context, row),
-  );
-}
-
-function getPendingPage({ database, user }: RequestContext, page: PageRequest): Page<LeaveRow> {
-  return toPage(selectPendingRows(database, user.id, page), page, (row) => row.createdAt);
+  return mapPage(selectOwnPage(context.database, context.user.id, query), (row) => toLeaveSummary(context, row));
 }
 
 function getDecidedPage({ database, config, user, now }: RequestContext, page: PageRequest): Page<LeaveRow> {
   const earliestEndDate = getAllowedLeaveRange(toLocalDate(now, config.timeZone)).startDate;
-  const rows = selectDecidedRows(database, { approverId: user.id, earliestEndDate }, page);
-  return toPage(rows, page, (row) => row.updatedAt);
+  return selectDecidedPage(database, { approverId: user.id, earliestEndDate }, page);
 }
 
 export function listLeaveApprovals(context: RequestContext, query: ApprovalQuery): Page<LeaveApproval> {
-  const page = query.view === 'decided' ? getDecidedPage(context, query) : getPendingPage(context, query);
+  const page =
+    query.view === 'decided'
+      ? getDecidedPage(context, query)
+      : selectPendingPage(context.database, context.user.id, query);
   const absences = listRelevantAbsences(context, page.items);
   return mapPage(page, (row) => toLeaveApproval(context, row, absences));
 }

@@ -8,8 +8,6 @@ export interface LeaveRow extends StoredRow<Omit<LeaveSummary, 'allowedActions'>
   currentApproverId: string | null;
 }
 
-export type SequencedLeaveRow = LeaveRow & { sequence: number };
-
 export type LeaveState = Pick<LeaveRow, 'status' | 'approverId' | 'approverRemark' | 'decidedAt'>;
 
 type NewLeaveRow = NewLeaveRequest & Pick<LeaveRow, 'userId' | 'officeId' | 'approverId' | 'createdAt' | 'updatedAt'>;

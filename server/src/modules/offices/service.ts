@@ -1,21 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { OperationContext, RequestContext } from '../../context.ts';
 import type { Page } from '../../database/paging.ts';
-import { createFieldProblem, requireRecord } from '../../http/problems.ts';
+import { assertUnique, createFieldProblem, requireRecord } from '../../http/problems.ts';
 import { describeChanges, recordAuditEvent } from '../audit/service.ts';
 import { writeOnce, type Creation } from '../replay/service.ts';
 import { findOffice, findOfficeByName, selectOfficePage, upsertOffice } from './queries.ts';
 import type { NewOffice, Office, OfficeChanges, OfficeFields, OfficeQuery } from './schemas.ts';
 
-function assertNameAvailable(context: OperationContext, officeId: string, name: string): void {
-  const existingOffice = findOfficeByName(context.database, name);
-  if (existingOffice && existingOffice.id !== officeId) {
-    throw createFieldProblem('name', 'ALREADY_EXISTS', `An office named "${name}" already exists.`);
-  }
-}
-
 function addOffice(context: OperationContext, id: string, fields: OfficeFields): void {
-  assertNameAvailable(context, id, fields.name);
+  assertUnique('name', fields.name, id, findOfficeByName(context.database, fields.name));
   upsertOffice(context.database, { ...fields, id, active: true });
   recordAuditEvent(context, { action: 'office.created', targetId: id, targetLabel: fields.name });
 }
@@ -57,7 +50,7 @@ export function updateOffice(context: OperationContext, id: string, changes: Off
   return context.database.runInTransaction(() => {
     const currentOffice = getOffice(context, id);
     const office = { ...currentOffice, ...changes };
-    assertNameAvailable(context, id, office.name);
+    assertUnique('name', office.name, id, findOfficeByName(context.database, office.name));
     upsertOffice(context.database, office);
     const details = describeChanges(currentOffice, changes);
     recordAuditEvent(context, { action: 'office.updated', targetId: id, targetLabel: office.name, details });

@@ -85,25 +85,9 @@ export function upsertUser(database: Database, user: UserFields & Pick<User, 'id
   );
 }
 
-export function hasActiveAdmin(database: Database): boolean {
-  return database.findRow(`SELECT 1 FROM users WHERE active = 1 AND instr(roles, '"admin"')`) !== undefined;
-}
-
 export function listActiveAdminCodes(database: Database): string[] {
   const sql = `SELECT employee_code AS code FROM users WHERE active = 1 AND instr(roles, '"admin"')`;
   return database.listRows<{ code: string }>(sql).map((row) => row.code);
-}
-
-export function isActiveCheckpost(database: Database, id: string): boolean {
-  return database.findRow('SELECT 1 FROM checkposts WHERE id = @id AND active = 1', { id }) !== undefined;
-}
-
-export function findActiveVehicle(database: Database, id: string): { driverId: string | null } | undefined {
-  return database.findRow(
-    `SELECT users.id AS driverId FROM vehicles LEFT JOIN users ON users.vehicle_id = vehicles.id
-     WHERE vehicles.id = @id AND vehicles.active = 1`,
-    { id },
-  );
 }
 
 export function listReportingStaffIds(database: Database, approverId: string): string[] {

@@ -14,7 +14,7 @@ import type { OfficeFields } from '../offices/schemas.ts';
 import { ensureOffice } from '../offices/service.ts';
 import { writeOnce, type Creation } from '../replay/service.ts';
 import { assertValidSuccessor, handOverRecords, listApproverChanges } from './handover-service.ts';
-import { findUser, hasActiveAdmin, selectUserPage, upsertUser } from './queries.ts';
+import { findUser, listActiveAdminCodes, selectUserPage, upsertUser } from './queries.ts';
 import type { CreatedUser, NewUser, User, UserChanges, UserFields, UserQuery } from './schemas.ts';
 import { assertValidLinks } from './validation.ts';
 
@@ -93,14 +93,14 @@ export function updateUser(context: OperationContext, id: string, { successorId,
   const { database } = context;
   return database.runInTransaction(() => {
     const currentUser = getUser(context, id);
-    // A vehicle has one driver, so a deactivated one must release it.
-    if (changes.active === false) changes.vehicleId = null;
+    // A vehicle has one driver, so a deactivated one must not hold it.
+    if (!(changes.active ?? currentUser.active)) changes.vehicleId = null;
     const user = { ...currentUser, ...changes };
     assertValidLinks(context, id, user, currentUser);
     assertValidSuccessor(context, currentUser, user, successorId);
     if (user.employeeCode !== currentUser.employeeCode) renameLogin(context, user);
     upsertUser(database, user);
-    if (currentUser.roles.includes('admin') && !hasActiveAdmin(database)) {
+    if (currentUser.roles.includes('admin') && listActiveAdminCodes(database).length === 0) {
       throw new ProblemError('LAST_ADMIN', `User ${id} is the last active administrator.`);
     }
     if (!user.active) revokeAccountSessions(context, user.authSubject, id);

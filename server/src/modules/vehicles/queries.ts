@@ -87,7 +87,7 @@ export function listLandmarks(database: Database, officeId?: string): Landmark[]
   );
 }
 
-export function saveVehicle(
+export function upsertVehicle(
   database: Database,
   vehicle: VehicleFields & Pick<Vehicle, 'id' | 'active' | 'updatedAt'>,
 ): void {

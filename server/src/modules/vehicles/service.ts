@@ -1,5 +1,5 @@
 import type { RequestContext } from '../../context.ts';
-import { mapPage, type Page } from '../../database/paging.ts';
+import { mapPage, toSinglePage, type Page } from '../../database/paging.ts';
 import { toCoordinates, type Coordinates } from '../../domain/geography.ts';
 import { ProblemError } from '../../http/problems.ts';
 import { recordAuditEvent } from '../audit/service.ts';
@@ -34,7 +34,7 @@ export function getVehicle(context: RequestContext, id: string): Vehicle {
 export function listVehicles(context: RequestContext, query: VehicleQuery): Page<Vehicle> {
   const { database, user } = context;
   const isManager = hasPermission(user, 'fleet.manage');
-  if (!isManager && !user.vehicleId) return { items: [], nextCursor: null };
+  if (!isManager && !user.vehicleId) return toSinglePage([]);
   const scope = isManager
     ? { officeId: resolveOfficeFilter(user, query.officeId) }
     : { id: user.vehicleId ?? undefined };

@@ -3,7 +3,7 @@ import { findCheckpostByName } from '../../checkposts/queries.ts';
 import { addCheckpost, updateCheckpost } from '../../checkposts/service.ts';
 import { findOfficeByName } from '../../offices/queries.ts';
 import { ensureOffice, updateOffice } from '../../offices/service.ts';
-import { upsertVehicle } from '../../vehicles/admin-service.ts';
+import { addVehicle, updateVehicle } from '../../vehicles/admin-service.ts';
 import { findVehicleByRegNo } from '../../vehicles/queries.ts';
 import { requireOfficeId, updateIfChanged } from './records.ts';
 import type { Importer } from './types.ts';
@@ -32,7 +32,9 @@ export const checkpostImporter: Importer<'checkposts'> = {
 export const vehicleImporter: Importer<'vehicles'> = {
   applyRow(context, { regNo, type, office }) {
     const vehicle = findVehicleByRegNo(context.database, regNo);
-    const officeId = requireOfficeId(context, office, vehicle?.officeId);
-    return upsertVehicle(context, { regNo: vehicle?.regNo ?? regNo, type, officeId });
+    const fields = { type, officeId: requireOfficeId(context, office, vehicle?.officeId) };
+    if (vehicle) return updateIfChanged(vehicle, fields, (changes) => updateVehicle(context, vehicle.id, changes));
+    addVehicle(context, randomUUID(), { regNo, ...fields });
+    return 'created';
   },
 };
