@@ -4,11 +4,22 @@ import { toLocalDate } from '../../time-zone.ts';
 import { hasPermission } from '../auth/permissions.ts';
 import { toVerification } from './access.ts';
 import { countOpenReviews, countVerifications, selectVerificationPage } from './list-queries.ts';
+import type { VerificationRecord } from './queries.ts';
 import type { EtpOverview, Verification, VerificationCounts, VerificationQuery, VerificationRange } from './schemas.ts';
 import { indexNewVerifications } from './search-queries.ts';
 
-export function listVerifications(context: RequestContext, query: VerificationQuery): Page<Verification> {
-  return mapPage(selectVerificationPage(context, query), (record) => toVerification(context.user, record));
+/** Text that thousands of passes share takes about 100 ms to find, which is too long for the event loop. */
+function searchVerifications(context: RequestContext, query: VerificationQuery): Promise<Page<VerificationRecord>> {
+  while (indexNewVerifications(context.database));
+  return context.reports.run(context, 'selectVerificationPage', query);
+}
+
+export async function listVerifications(
+  context: RequestContext,
+  query: VerificationQuery,
+): Promise<Page<Verification>> {
+  const page = query.search ? await searchVerifications(context, query) : selectVerificationPage(context, query);
+  return mapPage(page, (record) => toVerification(context.user, record));
 }
 
 /** An absent bound of `range` is today. */

@@ -26,11 +26,10 @@ export function indexNewVerifications(database: Database): boolean {
 }
 
 /**
- * Brings the index up to date and returns rows that may contain `searchKey`. It tries the end of the key first: every
- * pass of a series starts alike, and those trigrams are slow to intersect.
+ * Returns the indexed rows that may contain `searchKey`. It tries the end of the key first: every pass of a series
+ * starts alike, and those trigrams are slow to intersect.
  */
 export function findSearchCandidates(database: Database, searchKey: string): string | undefined {
-  while (indexNewVerifications(database));
   const suffix = [...searchKey].slice(-SELECTIVE_SUFFIX_LENGTH).join('');
   const suffixMatches = findRareMatches(database, SEARCH_INDEX, suffix);
   return suffixMatches ?? (suffix === searchKey ? undefined : findRareMatches(database, SEARCH_INDEX, searchKey));
