@@ -60,6 +60,16 @@ export function useQueuedForm<Values extends FieldValues, Result>({
   );
   const { form, clientId } = draft;
 
+  // A refusal is about the values that were submitted, so the user's next edit clears it.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && setSubmitError(undefined),
+      }),
+    [form],
+  );
+
   function resetForm(): void {
     setEditedItem(undefined);
     draft.resetDraft();

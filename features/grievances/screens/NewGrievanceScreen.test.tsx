@@ -74,6 +74,17 @@ it('keeps the text and shows the reason when the server refuses', async () => {
   expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Allowance');
 });
 
+it('clears a refusal when the user edits the form', async () => {
+  const { server } = await openFilledForm();
+  server.respond('POST /grievances', createProblem(403, 'FORBIDDEN'));
+  await pressButton('Submit grievance');
+
+  fireEvent.changeText(screen.getByLabelText('Subject'), 'Field allowance');
+  await advanceScreenTime();
+
+  expect(screen.queryByText('You do not have access')).toBeNull();
+});
+
 it('lets the user continue when the camera is denied', async () => {
   const { server, device } = await openFilledForm();
   server.respond('POST /grievances', () => new Promise(() => undefined));
