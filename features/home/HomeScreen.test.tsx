@@ -12,9 +12,9 @@ const SUMMARY = {
   },
 };
 
-async function openHome() {
+async function openHome(response = { body: SUMMARY }) {
   const app = await prepareApp();
-  app.server.respond('GET /home', { body: SUMMARY });
+  app.server.respond('GET /home', response);
   await app.openScreen();
   await advanceScreenTime();
 }
@@ -50,4 +50,10 @@ it('omits the quick action of a module that the user may not open', async () => 
   await openHome();
 
   expect(screen.queryByText('Apply for leave')).toBeNull();
+});
+
+it('says so when the summary cannot be loaded', async () => {
+  await openHome({ status: 500 });
+
+  expect(screen.getByText('Could not check what needs your attention.')).toBeOnTheScreen();
 });

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppsLine from 'react-native-remix-icon/src/icons/AppsLine';
-import { OfflineBanner } from '@/components/feedback/Banner';
+import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
+import { Banner, OfflineBanner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { LastUpdated } from '@/components/feedback/LastUpdated';
+import { Button } from '@/components/forms/Button';
 import { Card } from '@/components/layout/Card';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
@@ -21,6 +23,16 @@ import { AttentionSection } from './AttentionSection';
 import { HomeHeader } from './HomeHeader';
 import { ModuleTile } from './ModuleTile';
 
+/** Without the summary, Home would look as if nothing needed attention. */
+function SummaryFailure({ onRetry }: { onRetry(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Banner tone="warning" icon={ErrorWarningLine} message={t('home.summaryFailed')}>
+      <Button variant="outline" isCompact label={t('common.retry')} onPress={onRetry} />
+    </Banner>
+  );
+}
+
 function ModulesHome(): ReactNode {
   const { t } = useTranslation();
   const summary = useCachedQuery(api.endpoints.getHomeSummary, undefined);
@@ -32,12 +44,14 @@ function ModulesHome(): ReactNode {
   const attentionItems = [...(syncSummary.itemCount > 0 ? [syncSummary] : []), ...moduleItems];
   const shortcuts = useHomeShortcuts();
   const isLargeText = useIsLargeText();
+  const refreshHome = (): Promise<unknown> => Promise.all([summary.refetch(), unreadCounts.refetch()]);
 
   return (
     <Screen header={<HomeHeader />}>
-      <ScrollBody onRefresh={() => Promise.all([summary.refetch(), unreadCounts.refetch()])}>
+      <ScrollBody onRefresh={refreshHome}>
         <OfflineBanner />
         <LastUpdated query={summary} isStaleOnly />
+        {summary.error && !summary.data && <SummaryFailure onRetry={refreshHome} />}
         <AttentionSection items={attentionItems} />
         {tiles.length > 0 ? (
           <Section title={t('home.modules')}>

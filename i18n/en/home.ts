@@ -6,6 +6,7 @@ export const home = {
   },
   openProfile: 'Open your profile',
   attention: 'Needs your attention',
+  summaryFailed: 'Could not check what needs your attention.',
   showMore: 'Show {{hiddenCount}} more',
   shortcuts: 'Quick actions',
   modules: 'Modules',

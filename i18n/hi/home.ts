@@ -6,6 +6,7 @@ export const home = {
   },
   openProfile: 'अपनी प्रोफ़ाइल खोलें',
   attention: 'इन पर ध्यान दें',
+  summaryFailed: 'आपके बाकी कामों की जानकारी लोड नहीं हो सकी।',
   showMore: '{{hiddenCount}} और दिखाएँ',
   shortcuts: 'सीधे शुरू करें',
   modules: 'सेवाएँ',
