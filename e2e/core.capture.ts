@@ -47,10 +47,7 @@ test('recovery from a render error', async ({ openApp, server }) => {
   const page = await openApp('employee');
   // React reports the caught error to the page, where the fixture would count it as a failure.
   page.removeAllListeners('pageerror');
-  await page.route(`${server.url}/notifications?*`, async (route) =>
-    route.fulfill({ response: await route.fetch(), json: { items: [null], nextCursor: null } }),
-  );
-  await page.route(`${server.url}/notifications`, async (route) =>
+  await page.route(`${server.url}/notifications*`, async (route) =>
     route.fulfill({ response: await route.fetch(), json: { items: [null], nextCursor: null } }),
   );
   await page.getByRole('tab', { name: 'Updates' }).click();
@@ -64,7 +61,13 @@ test('recovery from unreadable storage', async ({ openApp }) => {
     colorScheme: 'dark',
     viewport: { width: 320, height: 640 },
   });
-  await page.addInitScript(() => localStorage.setItem('persist:outbox', '{'));
+  await page.addInitScript(() => {
+    const getItem = localStorage.getItem.bind(localStorage);
+    Storage.prototype.getItem = (key) => {
+      if (key === 'persist:outbox') throw new Error(`Cannot read ${key}.`);
+      return getItem(key);
+    };
+  });
   await page.reload();
   await page.getByRole('heading', { level: 2 }).waitFor();
   // Without the store there are no preferences to vary.

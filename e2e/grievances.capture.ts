@@ -1,5 +1,5 @@
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
-import { clickButton, expect, findText, test } from './support/fixtures';
+import { clickButton, expect, fillField, findText, test } from './support/fixtures';
 import { fillGrievanceForm, openGrievanceForm } from './support/grievances';
 import { captureVariants } from './support/inspectScreen';
 
@@ -17,13 +17,34 @@ test('grievance drafts and photos', async ({ openApp }) => {
   await captureVariants(page, 'photo-source');
 });
 
-test('grievance timeline and confirmation', async ({ openApp }) => {
+test('closing a grievance', async ({ openApp }) => {
   const page = await openApp('employee');
   await clickButton(page, /Grievances/);
   await clickButton(page, 'Printer in the lease section');
   await expect(findText(page, 'Is the problem solved?')).toBeVisible();
-  await findText(page, 'Submitted by you').scrollIntoViewIfNeeded();
-  await captureVariants(page, 'grievance-timeline');
   await clickButton(page, 'Yes, close it');
   await captureVariants(page, 'grievance-close');
+});
+
+test('a refused comment and a long draft', async ({ openApp, server }) => {
+  const page = await openApp('official');
+  await clickButton(page, /Grievances/);
+  await clickButton(page, 'Washroom light');
+  await server.setFaults([{ pattern: 'POST /grievances/.*/comments', delayMs: 500, status: 403 }]);
+  await fillField(page, 'Add a comment', 'The electrician comes on Tuesday.');
+  await clickButton(page, /^Send$/);
+  await expect(findText(page, 'See unsent items')).toBeVisible();
+  await fillField(page, 'Add a comment', 'The fitting is cracked too, so the store will issue a new one this week.');
+  await captureVariants(page, 'grievance-comment-refused');
+});
+
+test('a photo that cannot be loaded', async ({ openApp, server }) => {
+  const page = await openApp('official');
+  await clickButton(page, /Grievances/);
+  await clickButton(page, 'Water seepage');
+  await expect(findText(page, 'Timeline')).toBeVisible();
+  await server.setFaults([{ pattern: '^GET ', drop: 'request' }]);
+  await clickButton(page, 'Photo 1 of 2');
+  await expect(findText(page, 'Could not load this photo')).toBeVisible();
+  await captureVariants(page, 'photo-viewer-error');
 });

@@ -27,7 +27,7 @@ export const controlHeight = {
 export const barHeight = { header: 60, tabBar: 60 };
 export const iconSize = { chip: 14, inline: 16, control: 20, row: 22, navigation: 24, hero: 40 };
 export const MIN_TOUCH_TARGET = 48;
-/** A header does not scroll, so its text grows less than the content's. */
+/** A header or a bar does not scroll, so its text grows less than the content's. */
 export const MAX_HEADER_FONT_SCALE = 1.4;
 
 export type Spacing = keyof typeof spacing;

@@ -14,7 +14,7 @@ import { Text } from '@/components/display/Text';
 import { Touchable } from '@/components/forms/Touchable';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { api } from '@/services/api/generated';
-import { barHeight, borderWidth, controlHeight, radius, spacing } from '@/theme/dimensions';
+import { barHeight, borderWidth, controlHeight, MAX_HEADER_FONT_SCALE, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 
 const MAX_BADGE_COUNT = 99;
@@ -52,7 +52,12 @@ function TabBar({ state, navigation, insets, unreadCount }: BottomTabBarProps & 
                   </View>
                 )}
               </View>
-              <Text variant="caption" weight={isActive ? 'bold' : 'medium'} color={color}>
+              <Text
+                variant="caption"
+                weight={isActive ? 'bold' : 'medium'}
+                color={color}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
                 {t(labelKey)}
               </Text>
             </Touchable>

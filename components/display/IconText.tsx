@@ -1,15 +1,25 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row } from '../layout/Stack';
+import { PixelRatio, StyleSheet } from 'react-native';
+import { getTextStyle } from '@/theme/typography';
+import { Column, Row } from '../layout/Stack';
 import { Icon, type IconComponent } from './Icon';
 import { Text, type TextProps } from './Text';
 
-/** One line of metadata after a small icon. */
-export function IconText({ icon, color = 'textTertiary', ...props }: TextProps & { icon: IconComponent }): ReactNode {
+/** Metadata after a small icon, which stays beside the first line. */
+export function IconText({
+  icon,
+  color = 'textTertiary',
+  variant = 'bodySmall',
+  ...props
+}: TextProps & { icon: IconComponent }): ReactNode {
+  const fontScale = Math.min(PixelRatio.getFontScale(), props.maxFontSizeMultiplier ?? Infinity);
+  const { lineHeight } = getTextStyle(variant);
   return (
-    <Row gap="xs" style={styles.row}>
-      <Icon icon={icon} size="inline" color={color} isInline />
-      <Text variant="bodySmall" color={color} {...props} />
+    <Row gap="xs" align="flex-start" style={styles.row}>
+      <Column justify="center" style={{ height: lineHeight * fontScale }}>
+        <Icon icon={icon} size="inline" color={color} isInline />
+      </Column>
+      <Text variant={variant} color={color} {...props} />
     </Row>
   );
 }

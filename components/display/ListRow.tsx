@@ -32,12 +32,20 @@ export function RowFrame({ onPress, isPending = false, children }: RowFrameProps
 interface ListRowProps extends Omit<RowFrameProps, 'children'> {
   title: string;
   subtitle?: string;
+  subtitleLineCount?: number;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, ...frameProps }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  subtitleLineCount = 4,
+  leading,
+  trailing,
+  ...frameProps
+}: ListRowProps): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
@@ -48,7 +56,7 @@ export function ListRow({ title, subtitle, leading, trailing, ...frameProps }: L
           <Column gap="none" style={isLargeText ? styles.largeTextLabels : styles.labels}>
             <Text variant="titleSmall">{title}</Text>
             {subtitle ? (
-              <Text variant="bodySmall" color="textTertiary" numberOfLines={4}>
+              <Text variant="bodySmall" color="textTertiary" numberOfLines={subtitleLineCount}>
                 {subtitle}
               </Text>
             ) : null}

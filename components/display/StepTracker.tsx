@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 const MARKER_SIZE = 24;
 // Five labels share one line, and the status chip repeats the current one at full size.
-const MAX_FONT_SCALE = 1.15;
+const MAX_FONT_SCALE = 1.05;
 const NARROW_WINDOW_WIDTH = 360;
 
 export interface Step extends Appearance {

@@ -4,6 +4,7 @@ import { spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 import { Card, CardSection } from '../layout/Card';
 import { Column, Row } from '../layout/Stack';
+import { TitleRow } from '../layout/TitleRow';
 import { Bubble } from './Bubble';
 import { Text } from './Text';
 
@@ -30,19 +31,20 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactNode {
                 {marker}
                 {!isLast && <View style={styles.connector} />}
               </Column>
-              <Column gap="xs" isFlexible style={!isLast && styles.spaced}>
-                <Row align="baseline" style={styles.titleRow}>
-                  <Text weight="medium" isFlexible>
-                    {title}
-                  </Text>
-                  {typeof accessory === 'string' ? (
-                    <Text variant="caption" color="textTertiary">
-                      {accessory}
-                    </Text>
-                  ) : (
-                    accessory
-                  )}
-                </Row>
+              <Column gap="xs" isFlexible style={[styles.content, !isLast && styles.spaced]}>
+                <TitleRow
+                  accessory={
+                    typeof accessory === 'string' ? (
+                      <Text variant="caption" color="textTertiary">
+                        {accessory}
+                      </Text>
+                    ) : (
+                      accessory
+                    )
+                  }
+                >
+                  <Text weight="medium">{title}</Text>
+                </TitleRow>
                 {text ? (
                   <Bubble>
                     <Text selectable>{text}</Text>
@@ -60,6 +62,6 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactNode {
 const useStyles = createStyleHook((colors) => ({
   list: { gap: 0 },
   connector: { flex: 1, width: 2, backgroundColor: colors.divider },
-  titleRow: { paddingTop: spacing.xs },
+  content: { paddingTop: spacing.xs },
   spaced: { paddingBottom: spacing.lg },
 }));

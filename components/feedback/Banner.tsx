@@ -5,6 +5,7 @@ import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine
 import InformationLine from 'react-native-remix-icon/src/icons/InformationLine';
 import WifiOffLine from 'react-native-remix-icon/src/icons/WifiOffLine';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { translateError } from '@/i18n/errorMessages';
 import type { ApiError } from '@/services/api/errors';
 import { selectIsOnline } from '@/store/connectionSlice';
@@ -28,13 +29,14 @@ interface BannerProps {
 
 export function Banner({ message, title, tone = 'primary', icon = InformationLine, children }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Column
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[getContainerColor(tone)] }]}
     >
-      <Row gap={title ? 'md' : 'sm'} align={title ? 'center' : 'flex-start'}>
-        {title ? <IconBadge icon={icon} tone={tone} size="tile" isSolid /> : <Icon icon={icon} color={tone} />}
+      <Row gap={title ? 'md' : 'sm'} align={title && !isLargeText ? 'center' : 'flex-start'}>
+        {title ? <IconBadge icon={icon} tone={tone} size="tile" isSolid /> : <Icon icon={icon} color={tone} isInline />}
         <Column gap="none" isFlexible>
           {title ? (
             <Text variant="label" color={tone}>

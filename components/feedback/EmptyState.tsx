@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import SearchLine from 'react-native-remix-icon/src/icons/SearchLine';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/dimensions';
 import { useTheme } from '@/theme/ThemeContext';
@@ -10,6 +11,8 @@ import type { IconComponent } from '../display/Icon';
 import { IconBadge } from '../display/IconBadge';
 import { Text } from '../display/Text';
 import { Column } from '../layout/Stack';
+
+const SHORT_WINDOW_HEIGHT = 700;
 
 function ClipboardIllustration(): ReactNode {
   const { colors } = useTheme();
@@ -52,11 +55,15 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ title, message, icon, tone = 'primary', children }: EmptyStateProps): ReactNode {
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  // With large text, the picture would push the message and its action off the screen.
+  const isLargeText = useIsLargeText();
+  const picture = icon ? <IconBadge icon={icon} tone={tone} size="hero" /> : <ClipboardIllustration />;
   return (
-    <Column gap="xl" align="center" style={styles.container}>
-      {icon ? <IconBadge icon={icon} tone={tone} size="hero" /> : <ClipboardIllustration />}
+    <Column gap="xl" align="center" style={isShortWindow || isLargeText ? styles.compactContainer : styles.container}>
+      {!isLargeText && picture}
       <Column gap="xs">
-        <Text role="heading" aria-level={2} variant="headline" align="center">
+        <Text role="heading" aria-level={2} variant={isLargeText ? 'titleLarge' : 'headline'} align="center">
           {title}
         </Text>
         <Text variant="bodyLarge" color="textTertiary" align="center">
@@ -69,7 +76,7 @@ export function EmptyState({ title, message, icon, tone = 'primary', children }:
 }
 
 /** For a list that a search or a filter has emptied. */
-export function NoMatchesState(): ReactNode {
+export function NoMatchesState({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -77,8 +84,13 @@ export function NoMatchesState(): ReactNode {
       tone="neutral"
       title={t('states.noMatchesTitle')}
       message={t('states.noMatchesMessage')}
-    />
+    >
+      {children}
+    </EmptyState>
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingVertical: 2 * spacing.xxl, paddingHorizontal: spacing.xxl } });
+const styles = StyleSheet.create({
+  container: { paddingVertical: 2 * spacing.xxl, paddingHorizontal: spacing.xxl },
+  compactContainer: { paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
+});

@@ -7,6 +7,7 @@ import { createStyleHook } from '@/theme/ThemeContext';
 import { IconText } from '../display/IconText';
 import { Text } from '../display/Text';
 import { Column, Row } from '../layout/Stack';
+import { TitleRow } from '../layout/TitleRow';
 
 export interface FieldProps {
   label: string;
@@ -37,7 +38,7 @@ export function Field({
 }: FieldProps & { ref?: Ref<View>; children: ReactNode }): ReactNode {
   return (
     <Column ref={ref} gap="xs">
-      <Row justify="space-between" style={useStyles().labelRow}>
+      <Row justify="space-between" isWrapping style={useStyles().labelRow}>
         <Text variant="label" color="textSecondary">
           {label}
         </Text>
@@ -69,22 +70,35 @@ export function InputFrame({
   return <View {...props} style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid, style]} />;
 }
 
+interface InputTextProps {
+  isPlaceholder: boolean;
+  detail?: string;
+  children: string;
+}
+
 /** The chosen value or the placeholder of a field that opens a picker. */
-export function InputText({ isPlaceholder, children }: { isPlaceholder: boolean; children: string }): ReactNode {
+export function InputText({ isPlaceholder, detail, children }: InputTextProps): ReactNode {
   return (
-    <Text
-      variant="bodyLarge"
-      color={isPlaceholder ? 'placeholder' : 'textPrimary'}
-      isFlexible
-      style={useStyles().inputText}
-    >
-      {children}
-    </Text>
+    <Column isFlexible style={useStyles().inputText}>
+      <TitleRow
+        accessory={
+          detail ? (
+            <Text variant="bodySmall" color="textTertiary">
+              {detail}
+            </Text>
+          ) : null
+        }
+      >
+        <Text variant="bodyLarge" color={isPlaceholder ? 'placeholder' : 'textPrimary'}>
+          {children}
+        </Text>
+      </TitleRow>
+    </Column>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  labelRow: { marginBottom: spacing.xs },
+  labelRow: { rowGap: 0, marginBottom: spacing.xs },
   inputText: { paddingVertical: spacing.sm },
   frame: {
     flexDirection: 'row',

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { borderWidth, controlHeight, layout, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 import { formatCount } from '@/utils/text';
@@ -25,8 +25,22 @@ export function FilterChips<Value extends string>({
   onChange,
 }: FilterChipsProps<Value>): ReactNode {
   const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  // A link can open the screen with a choice that lies beyond the right edge.
+  function revealChip({
+    nativeEvent: {
+      layout: { x, width },
+    },
+  }: LayoutChangeEvent): void {
+    const overflowWidth = x + width + layout.screenPadding - windowWidth;
+    if (overflowWidth > 0) scrollView.current?.scrollTo({ x: overflowWidth, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -42,6 +56,7 @@ export function FilterChips<Value extends string>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
+              onLayout={(event) => isSelected && revealChip(event)}
               style={styles.target}
             >
               <View style={[styles.chip, isSelected && styles.selectedChip]}>

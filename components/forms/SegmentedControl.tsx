@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ColorName } from '@/theme/colors';
-import { controlHeight, radius, spacing } from '@/theme/dimensions';
+import { controlHeight, MAX_HEADER_FONT_SCALE, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook, useTheme } from '@/theme/ThemeContext';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -51,8 +51,13 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors[palette.selected] }]}>
-              {option.icon && <Icon icon={option.icon} color={color} />}
-              <Text variant="label" color={color} align="center">
+              {option.icon && <Icon icon={option.icon} color={color} isInline />}
+              <Text
+                variant="label"
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={background === 'header' ? MAX_HEADER_FONT_SCALE : undefined}
+              >
                 {option.label}
               </Text>
             </View>

@@ -3,7 +3,6 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import ArrowDownSLine from 'react-native-remix-icon/src/icons/ArrowDownSLine';
 import { Icon } from '../display/Icon';
-import { Text } from '../display/Text';
 import { Field, InputFrame, InputText } from './Field';
 import { NativePicker, type Option } from './NativePicker';
 import { useChoiceController, type ChoiceFieldProps } from './useChoiceController';
@@ -24,13 +23,10 @@ export function SelectField<Values extends FieldValues>(props: SelectFieldProps<
     <Field ref={attachField} label={label} note={note} hint={hint} error={fieldState.error?.message}>
       <NativePicker label={label} options={[emptyOption, ...options]} value={field.value} onChange={field.onChange}>
         <InputFrame hasError={fieldState.invalid}>
-          {selectedOption?.icon && <Icon icon={selectedOption.icon} color="primary" />}
-          <InputText isPlaceholder={!selectedOption}>{(selectedOption ?? emptyOption).label}</InputText>
-          {detail ? (
-            <Text variant="bodySmall" color="textTertiary">
-              {detail}
-            </Text>
-          ) : null}
+          {selectedOption?.icon && <Icon icon={selectedOption.icon} color="primary" isInline />}
+          <InputText isPlaceholder={!selectedOption} detail={detail}>
+            {(selectedOption ?? emptyOption).label}
+          </InputText>
           <Icon icon={ArrowDownSLine} />
         </InputFrame>
       </NativePicker>

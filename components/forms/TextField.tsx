@@ -64,7 +64,7 @@ export function TextField<Values extends FieldValues>({
   return (
     <Field label={label} note={counter ?? note} hint={hint} error={error?.message}>
       <InputFrame isFocused={isFocused} hasError={error !== undefined}>
-        {icon && <Icon icon={icon} color={isFocused ? 'primary' : 'textTertiary'} />}
+        {icon && <Icon icon={icon} color={isFocused ? 'primary' : 'textTertiary'} isInline />}
         <Input
           ref={ref}
           aria-label={label}

@@ -94,7 +94,7 @@ export function PagedList<Item extends Identified, QueuedItem extends Identified
       renderItem={renderEntry}
       ListHeaderComponent={
         header ? (
-          <Column gap="sm" style={styles.header}>
+          <Column gap="sm" style={entries[0]?.sectionTitle ? styles.spaced : styles.header}>
             {header}
           </Column>
         ) : null

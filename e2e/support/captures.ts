@@ -64,6 +64,7 @@ export function defineLongContentCaptures(loginName: TestLoginName, paths: (stri
       await enlargeResponses(page, server);
       await signIn(page, loginName);
       await page.goto(path.replace(':id', id), { waitUntil: 'networkidle' });
+      await page.getByRole('heading', { level: 1 }).first().waitFor();
       await captureVariants(page, `${getCaptureName(path)}-long-content`);
       await page.unrouteAll({ behavior: 'ignoreErrors' });
     });

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import { useKeyboardTop } from '@/hooks/useKeyboardTop';
 import type { Language } from '@/i18n';
 import { useServices } from '@/services/ServicesContext';
-import { layout, spacing } from '@/theme/dimensions';
+import { layout, MAX_HEADER_FONT_SCALE, spacing } from '@/theme/dimensions';
 import { useTheme } from '@/theme/ThemeContext';
 import { joinDetails } from '@/utils/text';
 import { LanguageControl } from './LanguageControl';
@@ -37,7 +37,13 @@ export function SignInHeader(): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const isCompact = useKeyboardTop() !== undefined || height / fontScale < MIN_ARTWORK_WINDOW_HEIGHT;
   const appName = (
-    <Text role="heading" aria-level={1} variant={isCompact ? 'titleLarge' : 'display'} color="onHeader">
+    <Text
+      role="heading"
+      aria-level={1}
+      variant={isCompact ? 'titleLarge' : 'display'}
+      color="onHeader"
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+    >
       Kshetra
     </Text>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,21 +21,22 @@ import { signIn } from './sessionThunks';
 import { SignInHeader } from './SignInHeader';
 
 export function SignInScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
   const { version } = useServices().config;
   const hasExpired = useAppSelector((state) => state.session.hasExpired);
   const [error, setError] = useState<ApiError>();
-  const { control, handleSubmit, setFocus, formState } = useForm({ defaultValues: { login: '', password: '' } });
+  const { control, handleSubmit, setFocus, clearErrors, formState } = useForm({
+    defaultValues: { login: '', password: '' },
+  });
   const submitForm = handleSubmit(async (credentials) => setError(await dispatch(signIn(credentials))));
+  // A field error is stored as text, so it would stay in the previous language.
+  useEffect(() => clearErrors(), [clearErrors, i18n.language]);
 
   const footer = (
     <>
       <ErrorBanner error={error} />
       <Button label={t('auth.signIn')} isBusy={formState.isSubmitting} onPress={submitForm} />
-      <Text variant="caption" color="textTertiary" align="center">
-        {t('common.version', { version })}
-      </Text>
     </>
   );
   return (
@@ -73,9 +74,12 @@ export function SignInScreen(): ReactNode {
           />
           <IconText icon={InformationLine}>{t('auth.forgotPassword')}</IconText>
         </Column>
+        <Text variant="caption" color="textTertiary" align="center">
+          {t('common.version', { version })}
+        </Text>
       </ScrollBody>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ form: { padding: spacing.sm } });
+const styles = StyleSheet.create({ form: { flexGrow: 1, padding: spacing.sm } });

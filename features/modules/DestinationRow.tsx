@@ -13,6 +13,7 @@ export function DestinationRow({
     <ListRow
       title={title}
       subtitle={subtitle}
+      subtitleLineCount={2}
       leading={<IconBadge icon={icon} tone={tone} />}
       onPress={() => router.push(href)}
     />

@@ -7,6 +7,7 @@ import { IconBadge } from '@/components/display/IconBadge';
 import { RowFrame } from '@/components/display/ListRow';
 import { Text } from '@/components/display/Text';
 import { Column, Row } from '@/components/layout/Stack';
+import { TitleRow } from '@/components/layout/TitleRow';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { api, type Notification } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
@@ -45,24 +46,25 @@ export const NotificationRow = memo(function NotificationRow({
     router.push(href);
   }
 
+  const weight = isUnread ? 'semibold' : 'regular';
+  const time = (
+    <Row gap="xs">
+      <Text variant="caption" weight={weight} color={isUnread ? 'primary' : 'textTertiary'}>
+        {dates.formatTimeOrDate(notification.createdAt)}
+      </Text>
+      {isUnread && <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />}
+    </Row>
+  );
   return (
     <RowFrame onPress={openRecord}>
       <Row gap="md" align="flex-start">
         <IconBadge icon={icon} tone={tone} isSolid={isUnread} />
         <Column gap="none" isFlexible>
-          <Row gap="xs">
-            <Text variant="titleSmall" weight={isUnread ? 'semibold' : 'regular'} isFlexible>
+          <TitleRow accessory={time}>
+            <Text variant="titleSmall" weight={weight}>
               {title}
             </Text>
-            <Text
-              variant="caption"
-              weight={isUnread ? 'semibold' : 'regular'}
-              color={isUnread ? 'primary' : 'textTertiary'}
-            >
-              {dates.formatTimeOrDate(notification.createdAt)}
-            </Text>
-            {isUnread && <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />}
-          </Row>
+          </TitleRow>
           <Text variant="bodySmall" color="textTertiary" numberOfLines={2}>
             {subtitle}
           </Text>

@@ -14,6 +14,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
 import { selectIsOnline } from '@/store/connectionSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { MAX_HEADER_FONT_SCALE } from '@/theme/dimensions';
 import { OutboxCard } from './OutboxCard';
 import { isActionRequired, retryRequested, selectListedItems, selectOwnItems } from './outboxSlice';
 import { photoKind } from './photoKind';
@@ -44,7 +45,9 @@ export function OutboxScreen(): ReactNode {
   const footer = items.some((item) => item.status !== 'refused') && (
     <>
       <Row justify="center">
-        <IconText icon={ShieldCheckLine}>{t('outbox.keptNotice')}</IconText>
+        <IconText icon={ShieldCheckLine} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          {t('outbox.keptNotice')}
+        </IconText>
       </Row>
       <Button icon={RefreshLine} label={t('outbox.retryNow')} onPress={retryItems} />
     </>

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/display/Text';
 import { IconButton } from '@/components/forms/IconButton';
 import { Row } from '@/components/layout/Stack';
+import { MAX_HEADER_FONT_SCALE } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 import { PhotoImage, type PhotoReference } from './PhotoImage';
 
@@ -44,7 +45,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <Row>
           <IconButton icon={CloseLine} label={t('common.close')} color="onHeader" onPress={onClose} />
-          <Text variant="titleMedium" color="onHeader" isFlexible>
+          <Text variant="titleMedium" color="onHeader" isFlexible maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {position}
           </Text>
           <IconButton

@@ -8,6 +8,7 @@ import { DetailRow } from '@/components/display/DetailRow';
 import { IconBadge } from '@/components/display/IconBadge';
 import { ListRow } from '@/components/display/ListRow';
 import { Text } from '@/components/display/Text';
+import { Banner } from '@/components/feedback/Banner';
 import { ConfirmSheet } from '@/components/feedback/ConfirmSheet';
 import { Field } from '@/components/forms/Field';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
@@ -16,25 +17,29 @@ import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Column, Row } from '@/components/layout/Stack';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Profile } from '@/services/api/generated';
 import { useServices } from '@/services/ServicesContext';
+import { selectIsOnline } from '@/store/connectionSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { preferencesChanged } from '@/store/preferencesSlice';
 import { LanguageControl } from '../auth/LanguageControl';
 import { signOut } from '../auth/sessionThunks';
 import { useProfile } from '../auth/useProfile';
 import { DestinationRow } from '../modules/DestinationRow';
+import { SYNC_APPEARANCES } from '../outbox/SyncChip';
 import { useSyncSummary } from '../outbox/useSyncSummary';
 
 const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
 function IdentityCard({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <CardSection>
         <Row gap="md">
-          <Avatar name={profile.fullName} size="large" />
+          {!isLargeText && <Avatar name={profile.fullName} size="large" />}
           <Column gap="none" isFlexible>
             <Text variant="titleLarge">{profile.fullName}</Text>
             <Text color="textTertiary">{profile.employeeCode}</Text>
@@ -60,7 +65,7 @@ export function ProfileScreen(): ReactNode {
   const syncSummary = useSyncSummary();
   const { version } = useServices().config;
   const theme = useAppSelector((state) => state.preferences.theme);
-  const isOnline = useAppSelector((state) => state.connection.isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const themeOptions = THEME_PREFERENCES.map((value) => ({ value, label: t(`profile.themes.${value}`) }));
 
@@ -107,16 +112,19 @@ export function ProfileScreen(): ReactNode {
       {isConfirmingSignOut && (
         <ConfirmSheet
           title={t('profile.signOutTitle')}
-          message={
-            syncSummary.itemCount > 0
-              ? t('profile.unsentWarning', { count: syncSummary.itemCount })
-              : t('profile.signOutMessage')
-          }
+          message={t('profile.signOutMessage')}
           confirmLabel={t('auth.signOut')}
           tone="danger"
           onConfirm={() => dispatch(signOut())}
           onClose={() => setIsConfirmingSignOut(false)}
-        />
+        >
+          {syncSummary.itemCount > 0 && (
+            <Banner
+              {...SYNC_APPEARANCES.queued}
+              message={t('profile.unsentWarning', { count: syncSummary.itemCount })}
+            />
+          )}
+        </ConfirmSheet>
       )}
     </Screen>
   );

@@ -9,7 +9,7 @@ export const grievances = {
   newHint: 'Pay, safety, facilities or anything else',
   search: 'Search subject or reference',
   raisedByYou: 'Raised by you',
-  raisedBy: 'raised by {{name}}',
+  raisedBy: 'Raised by {{name}}',
   emptyTitle: 'No grievances yet',
   emptyMessage: 'Raise a problem with pay, safety or facilities and follow each step here.',
   noneOpenTitle: 'No open grievances',

@@ -5,6 +5,7 @@ import { ConfirmSheet } from '@/components/feedback/ConfirmSheet';
 import { showErrorToast } from '@/components/feedback/toast';
 import { Button, ButtonRow } from '@/components/forms/Button';
 import { NoteSheet } from '@/features/drafts/NoteSheet';
+import { useKeyboardTop } from '@/hooks/useKeyboardTop';
 import { useRecordAction } from '@/hooks/useRecordAction';
 import { api, type Grievance, type GrievanceAction } from '@/services/api/generated';
 import { STATUS_APPEARANCES } from '../appearances';
@@ -21,6 +22,8 @@ export function GrievanceActions({ grievance, onChange }: GrievanceActionsProps)
   const { id, allowedActions, assignedTo } = grievance;
   const { sendAction, checkConnection, isSending } = useRecordAction(onChange);
   const [openSheet, setOpenSheet] = useState<GrievanceAction>();
+  // With the keyboard open for a comment, the buttons would leave a small phone no room for the timeline.
+  const isKeyboardOpen = useKeyboardTop() !== undefined;
   const closeSheet = (): void => setOpenSheet(undefined);
   const isAllowed = (action: GrievanceAction): boolean => allowedActions.includes(action);
 
@@ -31,46 +34,48 @@ export function GrievanceActions({ grievance, onChange }: GrievanceActionsProps)
 
   return (
     <>
-      <ButtonRow>
-        {isAllowed('assign') && (
-          <Button
-            variant={assignedTo ? 'outline' : 'solid'}
-            icon={UserSharedLine}
-            label={t(assignedTo ? 'grievances.reassign' : 'grievances.assign')}
-            onPress={() => checkConnection() && setOpenSheet('assign')}
-          />
-        )}
-        {isAllowed('start') && (
-          <Button
-            icon={STATUS_APPEARANCES.InProgress.icon}
-            label={t('grievances.start')}
-            isBusy={isSending && !openSheet}
-            onPress={startWork}
-          />
-        )}
-        {isAllowed('resolve') && (
-          <Button
-            icon={STATUS_APPEARANCES.Resolved.icon}
-            label={t('grievances.resolve')}
-            onPress={() => setOpenSheet('resolve')}
-          />
-        )}
-        {isAllowed('reopen') && (
-          <Button
-            variant="outline"
-            icon={STATUS_APPEARANCES.Reopened.icon}
-            label={t('grievances.reopen')}
-            onPress={() => setOpenSheet('reopen')}
-          />
-        )}
-        {isAllowed('close') && (
-          <Button
-            icon={STATUS_APPEARANCES.Resolved.icon}
-            label={t('grievances.close')}
-            onPress={() => setOpenSheet('close')}
-          />
-        )}
-      </ButtonRow>
+      {!isKeyboardOpen && (
+        <ButtonRow>
+          {isAllowed('assign') && (
+            <Button
+              variant={assignedTo ? 'outline' : 'solid'}
+              icon={UserSharedLine}
+              label={t(assignedTo ? 'grievances.reassign' : 'grievances.assign')}
+              onPress={() => checkConnection() && setOpenSheet('assign')}
+            />
+          )}
+          {isAllowed('start') && (
+            <Button
+              icon={STATUS_APPEARANCES.InProgress.icon}
+              label={t('grievances.start')}
+              isBusy={isSending && !openSheet}
+              onPress={startWork}
+            />
+          )}
+          {isAllowed('resolve') && (
+            <Button
+              icon={STATUS_APPEARANCES.Resolved.icon}
+              label={t('grievances.resolve')}
+              onPress={() => setOpenSheet('resolve')}
+            />
+          )}
+          {isAllowed('reopen') && (
+            <Button
+              variant="outline"
+              icon={STATUS_APPEARANCES.Reopened.icon}
+              label={t('grievances.reopen')}
+              onPress={() => setOpenSheet('reopen')}
+            />
+          )}
+          {isAllowed('close') && (
+            <Button
+              icon={STATUS_APPEARANCES.Resolved.icon}
+              label={t('grievances.close')}
+              onPress={() => setOpenSheet('close')}
+            />
+          )}
+        </ButtonRow>
+      )}
       {openSheet === 'assign' && (
         <AssignSheet
           grievance={grievance}

@@ -5,6 +5,7 @@ import { FilterMenu } from '@/components/forms/FilterMenu';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { Column, Row } from '@/components/layout/Stack';
 import { useHasPermission } from '@/features/auth/useProfile';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type {
   GrievanceCategory,
   GrievanceCounts,
@@ -43,6 +44,7 @@ interface GrievanceFiltersProps {
 export function GrievanceFilters({ filter, counts, onChange, children }: GrievanceFiltersProps): ReactNode {
   const { t } = useTranslation();
   const isHandler = useHasPermission('grievances.handle');
+  const isLargeText = useIsLargeText();
   // Only Home links to `Unassigned`, so its chip appears only while it applies.
   const statuses = filter.status === 'Unassigned' ? [filter.status, ...STATUS_FILTERS] : STATUS_FILTERS;
   const statusOptions = statuses.map((value) => ({
@@ -67,7 +69,7 @@ export function GrievanceFilters({ filter, counts, onChange, children }: Grievan
         value={filter.status}
         onChange={(status) => onChange({ ...filter, status })}
       />
-      <Row justify="space-between" isWrapping style={{ marginVertical: -spacing.sm }}>
+      <Row gap="xxs" justify="space-between" isWrapping style={!isLargeText && { marginVertical: -spacing.sm }}>
         <Row>{children}</Row>
         <FilterMenu<GrievanceFilter['category']>
           label={t('grievances.category')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RowFrame } from '@/components/display/ListRow';
 import { Text } from '@/components/display/Text';
 import { Row } from '@/components/layout/Stack';
+import { TitleRow } from '@/components/layout/TitleRow';
 import { useProfile } from '@/features/auth/useProfile';
 import { isActionRequired } from '@/features/outbox/outboxSlice';
 import { SyncChip } from '@/features/outbox/SyncChip';
@@ -19,6 +20,13 @@ export const GrievanceRow = memo(function GrievanceRow({ grievance }: { grievanc
   const { formatDateTime, formatTimeOrDate, countDaysSince } = useDateFormatter();
   const isOwn = grievance.raisedBy === useProfile().id;
   const formatCreation = countDaysSince(grievance.createdAt) === 0 ? formatDateTime : formatTimeOrDate;
+  const timing = grievance.isOverdue ? (
+    <OverdueLabel dueAt={grievance.dueAt} />
+  ) : (
+    <Text variant="bodySmall" color="textTertiary">
+      {formatCreation(grievance.createdAt)}
+    </Text>
+  );
   return (
     <RowFrame onPress={() => router.push(`/grievances/${grievance.id}`)}>
       <Row justify="space-between" isWrapping>
@@ -31,21 +39,14 @@ export const GrievanceRow = memo(function GrievanceRow({ grievance }: { grievanc
         {grievance.subject}
       </Text>
       {grievance.isConfidential && <ConfidentialLabel />}
-      <Row justify="space-between">
-        <Text variant="bodySmall" color="textTertiary" numberOfLines={1} isFlexible>
+      <TitleRow align="center" accessory={timing}>
+        <Text variant="bodySmall" color="textTertiary" numberOfLines={1}>
           {joinDetails(
             t(`grievances.categories.${grievance.category}`),
             isOwn ? t('common.you') : grievance.raisedByName,
           )}
         </Text>
-        {grievance.isOverdue ? (
-          <OverdueLabel dueAt={grievance.dueAt} />
-        ) : (
-          <Text variant="bodySmall" color="textTertiary">
-            {formatCreation(grievance.createdAt)}
-          </Text>
-        )}
-      </Row>
+      </TitleRow>
     </RowFrame>
   );
 });
