@@ -7,6 +7,13 @@ export async function openAdminList(page: Page, title: string) {
   await clickButton(page, new RegExp(`^${title}`));
 }
 
+/** Loads `path` and waits for its content. */
+export async function openPath(page: Page, path: string) {
+  await page.goto(path);
+  await page.getByRole('heading', { level: 1 }).first().waitFor();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+}
+
 export async function openUser(page: Page, name: string) {
   await openAdminList(page, 'Users');
   await page.getByRole('searchbox').fill(name);

@@ -1,4 +1,5 @@
 import type { Services } from '../../../server/src/context.ts';
+import { seedAdmin } from './admin.ts';
 import { seedEtp } from './etp.ts';
 import { seedFleet } from './fleet.ts';
 import { seedGrievances } from './grievances.ts';
@@ -9,6 +10,7 @@ import { seedStaff } from './staff.ts';
 /** Creates every record through the real services, with dates relative to now. */
 export async function seedDemoData(services: Services): Promise<void> {
   const directorate = await seedStaff(services);
+  seedAdmin(directorate);
   seedFleet(directorate);
   seedEtp(directorate);
   await seedGrievances(directorate);

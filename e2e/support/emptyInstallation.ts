@@ -1,0 +1,48 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import { test as base, clickButton, fillField } from './fixtures';
+
+const ADMIN_OPTIONS = [
+  '--employee-code',
+  'ADM-1',
+  '--full-name',
+  'Neha Saxena',
+  '--office-name',
+  'Headquarters',
+  '--district',
+  'Bhopal',
+];
+
+/** Its server holds only what `create-admin` makes. */
+export const test = base.extend<{ installation: { dataDirectory: string; adminPassword: string } }>({
+  async installation({}, provide) {
+    const dataDirectory = mkdtempSync(path.join(tmpdir(), 'kshetra-e2e-'));
+    const output = execFileSync(
+      process.execPath,
+      ['--import', 'tsx', 'server/src/cli/main.ts', 'create-admin', ...ADMIN_OPTIONS],
+      {
+        env: { ...process.env, DATA_DIRECTORY: dataDirectory },
+        encoding: 'utf8',
+      },
+    );
+    await provide({ dataDirectory, adminPassword: output.trim().split('\n').at(-1)! });
+    rmSync(dataDirectory, { recursive: true });
+  },
+  async server({ installation, serverProcess }, provide) {
+    await provide(await serverProcess.startServer(installation.dataDirectory));
+    await serverProcess.stopServer();
+  },
+});
+
+export async function signInForTheFirstTime(page: Page, employeeCode: string, temporaryPassword: string) {
+  await fillField(page, 'Employee code', employeeCode);
+  await fillField(page, 'Password', temporaryPassword);
+  await clickButton(page, 'Sign in');
+  await fillField(page, 'Temporary password', temporaryPassword);
+  await fillField(page, 'New password', 'river sand quarry');
+  await fillField(page, 'Repeat new password', 'river sand quarry');
+  await clickButton(page, 'Save password');
+}
