@@ -12,9 +12,8 @@ export const admin = {
   save: 'Save',
   saved: 'Saved',
   import: 'Import',
-  importTitle: 'Import from a spreadsheet',
   importHint: 'Add or update many records at once',
-  emptyTitle: 'None yet',
+  noneYet: 'None yet',
   offlineMessage: 'Saving needs a connection. What you enter stays on this phone.',
   checkFields: 'Correct the marked fields',
   invalidPhone: 'Enter a phone number of 6 to 20 digits',
@@ -23,6 +22,9 @@ export const admin = {
   positionHint: 'Optional, for the fleet map. For example 23.17 and 79.95.',
   previousYear: 'Previous year',
   nextYear: 'Next year',
+  lookup: {
+    partial: 'Only the first ones are listed. Search to find any other.',
+  },
   sections: {
     organisation: 'People and places',
     rules: 'Leave and inspections',
@@ -61,7 +63,7 @@ export const admin = {
       },
       passwords: {
         title: 'Issue temporary passwords',
-        hint: 'Imported users cannot sign in until then',
+        hint: 'Imported users need one to sign in',
       },
       leaveTypes: {
         title: 'Add leave types',
@@ -98,7 +100,6 @@ export const admin = {
   users: {
     title: 'Users',
     summary: '{{total}} active',
-    purpose: 'Add your staff, or import them from a spreadsheet.',
     add: 'Add user',
     edit: 'Edit user',
     detailTitle: 'User',
@@ -111,7 +112,17 @@ export const admin = {
       noApprover: 'No approver',
       noPassword: 'No password',
     },
-    noPasswordHint: 'Choose an office to issue passwords to all of its new users at once.',
+    missing: {
+      doneTitle: 'Nothing left to do',
+      approver: {
+        hint: 'These employees cannot apply for leave. Open each one and choose a leave approver.',
+        done: 'Every employee here has a leave approver.',
+      },
+      password: {
+        hint: 'Choose an office above to issue passwords to all of its new users at once.',
+        done: 'Everyone here has been issued a password.',
+      },
+    },
     employeeCodeHint: 'They sign in with this code.',
     rolesRequired: 'Choose at least one role',
     roleHints: {
@@ -124,6 +135,7 @@ export const admin = {
     statewideHint: 'A state-level official, who also handles confidential grievances.',
     checkpostHint: 'Needed to verify passes.',
     vehicleHint: 'A vehicle has one driver.',
+    vehicleTaken: 'Another driver has this vehicle. Remove it from that driver first.',
     approverHint: 'Needed to apply for leave. Pending requests move to a new approver.',
     notAssigned: 'Not assigned',
     neverSignedIn: 'Never',
@@ -137,7 +149,7 @@ export const admin = {
       'They sign in with employee code {{employeeCode}} and this password within 7 days, then choose their own.',
     passwordMessage:
       'Sign in to Kshetra within 7 days.\nEmployee code: {{employeeCode}}\nTemporary password: {{password}}',
-    savedWithoutPassword: 'Saved. A password was issued earlier; reset it if they do not have it.',
+    savedWithoutPassword: 'Saved. The password can no longer be shown, so reset it if they do not have it.',
   },
   handover: {
     transferTitle: 'Transfer {{name}}?',
@@ -161,7 +173,6 @@ export const admin = {
   offices: {
     title: 'Offices',
     summary: '{{total}} active',
-    purpose: 'Add the offices to which staff, checkposts and vehicles belong.',
     add: 'Add office',
     edit: 'Edit office',
     deactivation: 'Nobody new can be posted to it. Its present staff and records stay.',
@@ -176,6 +187,7 @@ export const admin = {
   checkposts: {
     title: 'Checkposts',
     summary: '{{total}} active',
+    emptyTitle: 'No checkposts yet',
     purpose: 'Add the checkposts where operators verify transit passes.',
     add: 'Add checkpost',
     edit: 'Edit checkpost',
@@ -184,17 +196,20 @@ export const admin = {
   vehicles: {
     title: 'Vehicles',
     summary: '{{total}} active',
+    emptyTitle: 'No vehicles yet',
     purpose: 'Add the directorate’s vehicles, then give each to a driver.',
     add: 'Add vehicle',
     edit: 'Edit vehicle',
     deactivation: 'It leaves the fleet board and is taken from its driver. Its breakdown reports stay.',
     typePlaceholder: 'Jeep, pickup, car',
     noDriver: 'No driver',
-    driverHint: 'To give it to a driver, edit that driver under Users.',
+    assignHint: 'Edit a driver and choose this vehicle',
+    driverHint: 'After saving, give it to a driver by editing that driver under Users.',
   },
   leaveTypes: {
     title: 'Leave types',
     summary: '{{total}} active',
+    emptyTitle: 'No leave types yet',
     purpose: 'Add leave types, such as casual and earned leave, so that staff can apply.',
     add: 'Add leave type',
     edit: 'Edit leave type',
@@ -206,7 +221,8 @@ export const admin = {
   holidays: {
     title: 'Holidays',
     summary: '{{total}} this year',
-    purpose: 'Add or import the holidays of this year, so that they are not counted as leave.',
+    emptyTitle: 'No holidays in this year',
+    purpose: 'Add or import them, so that they are not counted as leave.',
     add: 'Add holiday',
     edit: 'Edit holiday',
     deactivation: 'New leave requests count it as a working day. Existing requests keep their days.',
@@ -229,12 +245,14 @@ export const admin = {
   apiKeys: {
     title: 'API keys',
     summary: '{{total}} active',
+    emptyTitle: 'No keys yet',
     purpose: 'A key lets the pass-issuing system send transit passes to Kshetra, and nothing else.',
     add: 'Create key',
     edit: 'API key',
+    importInstead: 'Import passes instead',
     nameHint: 'The system that will use the key.',
     instructions: 'Give it to the team that runs the pass-issuing system. They send it in the X-Api-Key header.',
-    keyLost: 'The key was created earlier and cannot be shown again. Revoke it and create another.',
+    keyLost: 'The key was created, but it can no longer be shown. Revoke it and create another.',
     lastUsed: 'Last used: {{time}}',
     neverUsed: 'Never used',
     revoke: 'Revoke',

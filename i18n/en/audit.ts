@@ -25,13 +25,6 @@ export const audit = {
     'leave-balances': 'Leave balances',
     passes: 'Transit passes',
   },
-  statuses: {
-    Reported: 'Reported',
-    Acknowledged: 'Acknowledged',
-    Dispatched: 'Dispatched',
-    Resolved: 'Resolved',
-    Closed: 'Closed',
-  },
 };
 
 export const auditActions = {

@@ -25,13 +25,6 @@ export const audit = {
     'leave-balances': 'बची छुट्टी',
     passes: 'ट्रांज़िट पास',
   },
-  statuses: {
-    Reported: 'सूचित',
-    Acknowledged: 'देख लिया',
-    Dispatched: 'मदद रवाना',
-    Resolved: 'हल हुआ',
-    Closed: 'बंद',
-  },
 };
 
 export const auditActions = {

@@ -13,7 +13,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { AuditEvent } from '@/services/api/generated';
 import { RECORD_KINDS } from '../recordKinds';
-import { describeDetail, describeTarget } from './auditText';
+import { describeAction, describeDetail, describeTarget } from './auditText';
 
 const DEFAULT_APPEARANCE: Appearance = { icon: HistoryLine, tone: 'neutral' };
 
@@ -48,7 +48,7 @@ export const AuditRow = memo(function AuditRow({ event }: { event: AuditEvent })
         <Column gap="xxs" isFlexible>
           <Row align="flex-start">
             <Text variant="titleSmall" isFlexible>
-              {t(`auditActions.${event.action}`)}
+              {describeAction(event, t)}
             </Text>
             <Text variant="bodySmall" color="textTertiary">
               {dates.formatTime(event.at)}

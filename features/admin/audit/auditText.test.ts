@@ -15,6 +15,8 @@ it.each<[AuditDetail, string]>([
   ],
   [{ field: 'items', previousValue: ['A', 'B'], value: ['B', 'A'] }, 'Items: Order changed'],
   [{ field: 'date', value: '2025-01-26' }, 'Date: 26 Jan 2025'],
+  [{ field: 'createdCount', value: 123456 }, 'Added: 1,23,456'],
+  [{ field: 'year', value: 2027 }, 'Year: 2027'],
   [{ field: 'futureField', value: 3 }, 'futureField: 3'],
 ])('describes %j', (detail, expectedText) => {
   expect(describeDetail(detail, { t: i18n.t, dates })).toBe(expectedText);

@@ -2,12 +2,16 @@ import type { TFunction } from 'i18next';
 import type { TextContext } from '@/features/modules/types';
 import { auditActions } from '@/i18n/en/audit';
 import type { AuditAction, AuditDetail, AuditEvent } from '@/services/api/generated';
-import { joinDetails } from '@/utils/text';
+import { formatCount, joinDetails } from '@/utils/text';
 
 const DATE_FIELDS = ['date', 'startDate', 'endDate', 'from', 'to'];
 
 /** The fields whose values are codes, and the texts that translate them. */
-const TEXT_PREFIX_BY_FIELD: Record<string, string> = { roles: 'roles', kind: 'audit.kinds', status: 'audit.statuses' };
+const TEXT_PREFIX_BY_FIELD: Record<string, string> = {
+  roles: 'roles',
+  kind: 'audit.kinds',
+  status: 'fleet.breakdownStatus',
+};
 
 export const AUDIT_ACTIONS = Object.entries(auditActions).flatMap(([subject, verbs]) =>
   Object.keys(verbs).map((verb) => `${subject}.${verb}` as AuditAction),
@@ -22,7 +26,7 @@ function formatValue(field: string, value: AuditDetail['value'], context: TextCo
   const { t, dates } = context;
   if (value === null || value === '') return t('common.none');
   if (typeof value === 'boolean') return t(value ? 'admin.yes' : 'admin.no');
-  if (typeof value === 'number') return `${value}`;
+  if (typeof value === 'number') return field.endsWith('Count') ? formatCount(value) : `${value}`;
   if (Array.isArray(value)) return value.map((item) => formatValue(field, item, context)).join(', ');
   if (DATE_FIELDS.includes(field)) return dates.formatDate(value);
   const prefix = TEXT_PREFIX_BY_FIELD[field];
@@ -43,6 +47,10 @@ function describeValue({ field, previousValue, value }: AuditDetail, context: Te
 
 export function describeDetail(detail: AuditDetail, context: TextContext): string {
   return `${translateName(context.t, 'admin.fields', detail.field)}: ${describeValue(detail, context)}`;
+}
+
+export function describeAction({ action }: AuditEvent, t: TFunction): string {
+  return translateName(t, 'auditActions', action);
 }
 
 export function describeTarget({ action, targetLabel, accountHolderName }: AuditEvent, t: TFunction): string {

@@ -49,6 +49,7 @@ export function LookupSheet(props: LookupSheetProps): ReactNode {
   return (
     <SearchSheet
       title={title}
+      message={query.data?.nextCursor ? t('admin.lookup.partial') : undefined}
       searchLabel={t(isPerson ? 'common.searchPeople' : 'admin.search')}
       search={searchField.value}
       onSearchChange={searchField.onChange}

@@ -3,7 +3,7 @@ import { useWatch, type Control, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/display/Text';
 import { Column, Row } from '@/components/layout/Stack';
-import { NumberField, parseNumber } from './textFields';
+import { NumberField, parseOptionalNumber } from './textFields';
 
 const COORDINATE_LIMITS = [
   { name: 'lat', limit: 90 },
@@ -25,7 +25,7 @@ export function toPositionValues(position: Position | undefined): PositionValues
 }
 
 export function toPosition({ lat, lng }: PositionValues): Position {
-  return { lat: lat.trim() ? parseNumber(lat) : null, lng: lng.trim() ? parseNumber(lng) : null };
+  return { lat: parseOptionalNumber(lat), lng: parseOptionalNumber(lng) };
 }
 
 /** Latitude and longitude: both or neither. */

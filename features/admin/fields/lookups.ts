@@ -12,7 +12,7 @@ export interface LookupOption {
 /** A list on the server from which one record is chosen by searching. */
 export interface Lookup<Item = unknown> {
   kind: RecordKind;
-  endpoint: Endpoint<{ search?: string }, { items: Item[] }>;
+  endpoint: Endpoint<{ search?: string }, { items: Item[]; nextCursor: string | null }>;
   filter: object;
   toOption(item: Item): LookupOption;
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_LEAVE_QUOTA_DAYS } from '@domain/leave';
 import { NAME_LENGTH, PHONE_PATTERN } from '@domain/limits';
 import { normalizeCode } from '@domain/text';
+import type { InputProps } from '@/components/forms/Input';
 import { TextField, type TextFieldProps } from '@/components/forms/TextField';
 import { translateFieldError } from '@/i18n/errorMessages';
 
@@ -13,6 +14,18 @@ const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
 export function parseNumber(text: string): number {
   const normalizedText = normalizeCode(text).replace(',', '.');
   return DECIMAL_PATTERN.test(normalizedText) ? Number(normalizedText) : NaN;
+}
+
+export function parseOptionalNumber(text: string): number | null {
+  return text.trim() ? parseNumber(text) : null;
+}
+
+/** Returns the props with which a field's return key moves to the field `nextName`. */
+export function getNextFieldProps<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  nextName: Path<Values>,
+): Pick<InputProps, 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'> {
+  return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextName) };
 }
 
 export function NameField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactNode {

@@ -36,6 +36,8 @@ export function ActivationRow({
   const { sendAction } = useRecordAction(() => showToast({ message: t(`admin.${action}.done`, { name }) }));
   return (
     <ActionRow
+      // `key` closes the sheet when a lost response turns out to have succeeded, so that a retry does not undo it.
+      key={action}
       icon={active ? ForbidLine : ArrowGoBackLine}
       tone={active ? 'danger' : 'success'}
       title={t(`admin.${action}.label`)}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import AddLine from 'react-native-remix-icon/src/icons/AddLine';
 import FileUploadLine from 'react-native-remix-icon/src/icons/FileUploadLine';
 import { OfflineBanner } from '@/components/feedback/Banner';
-import { EmptyState, NoMatchesState } from '@/components/feedback/EmptyState';
+import { NoMatchesState } from '@/components/feedback/EmptyState';
 import { LastUpdated } from '@/components/feedback/LastUpdated';
 import { Button } from '@/components/forms/Button';
 import { SearchField } from '@/components/forms/SearchField';
@@ -24,21 +24,24 @@ interface RecordListScreenProps<Item> {
   searchField?: { value: string; onChange(value: string): void; label?: string };
   /** Filters or an explanation above the rows. */
   header?: ReactNode;
-  /** An empty list then says that nothing matches, not that nothing exists. */
-  isFiltered?: boolean;
+  /** Shown for an empty list while there is no search text. */
+  emptyState?: ReactNode;
   canAdd?: boolean;
+  /** Route parameters of the form for a new record. */
+  newRecordParameters?: Record<string, string>;
 }
 
 export function RecordListScreen<Item extends { id: string }>({
   kind,
   searchField,
   header,
-  isFiltered = Boolean(searchField?.value),
+  emptyState,
   canAdd = true,
+  newRecordParameters,
   ...listProps
 }: RecordListScreenProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const { icon, tone, path, isImportable } = RECORD_KINDS[kind];
+  const { path, isImportable } = RECORD_KINDS[kind];
   const importButton = isImportable && (
     <TextButton
       icon={FileUploadLine}
@@ -55,7 +58,13 @@ export function RecordListScreen<Item extends { id: string }>({
         </Header>
       }
       footer={
-        canAdd && <Button icon={AddLine} label={t(`admin.${kind}.add`)} onPress={() => router.push(`${path}/new`)} />
+        canAdd && (
+          <Button
+            icon={AddLine}
+            label={t(`admin.${kind}.add`)}
+            onPress={() => router.push({ pathname: `${path}/new`, params: newRecordParameters })}
+          />
+        )
       }
     >
       <PagedList
@@ -67,13 +76,7 @@ export function RecordListScreen<Item extends { id: string }>({
             <LastUpdated query={listProps.query} />
           </>
         }
-        emptyState={
-          isFiltered ? (
-            <NoMatchesState />
-          ) : (
-            <EmptyState icon={icon} tone={tone} title={t('admin.emptyTitle')} message={t(`admin.${kind}.purpose`)} />
-          )
-        }
+        emptyState={emptyState && !searchField?.value ? emptyState : <NoMatchesState />}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ForbidLine from 'react-native-remix-icon/src/icons/ForbidLine';
@@ -19,9 +19,11 @@ interface RecordRowProps {
   subtitle: string;
   /** Replaces the icon of the kind. */
   leading?: ReactNode;
+  /** Replaces the route of the record. */
+  href?: Href;
 }
 
-export function RecordRow({ kind, record, leading, ...texts }: RecordRowProps): ReactNode {
+export function RecordRow({ kind, record, leading, href, ...texts }: RecordRowProps): ReactNode {
   const { icon, tone, path } = RECORD_KINDS[kind];
   const isInactive = record.active === false;
   return (
@@ -29,7 +31,7 @@ export function RecordRow({ kind, record, leading, ...texts }: RecordRowProps): 
       {...texts}
       leading={leading ?? <IconBadge icon={icon} tone={isInactive ? 'neutral' : tone} />}
       trailing={isInactive ? <InactiveChip /> : undefined}
-      onPress={() => router.push(`${path}/${record.id}`)}
+      onPress={() => router.push(href ?? `${path}/${record.id}`)}
     />
   );
 }

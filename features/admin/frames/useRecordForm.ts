@@ -1,7 +1,8 @@
+import { router, useNavigation, type Href } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '@/components/feedback/toast';
+import { showErrorToast, showToast } from '@/components/feedback/toast';
 import { navigateBack } from '@/components/layout/Header';
 import { useDraftForm, type DraftForm } from '@/features/drafts/useDraftForm';
 import { setFieldErrors } from '@/hooks/useServerErrors';
@@ -21,8 +22,12 @@ interface RecordFormOptions<Values, Fields, Created> {
   toFields(values: Values): Fields;
   create?(body: Fields & { clientId: string }): Write<Created>;
   update?(id: string, body: Partial<Fields>): Write<unknown>;
-  /** Replaces the return to the list. */
-  onCreated?(record: Created): void;
+  /** Replaces the return to the list. `isFormOpen` is false if the user left before the response arrived. */
+  onCreated?(record: Created, isFormOpen: boolean): void;
+  /** Returns the list that shows the saved record, where that may not be the one behind the form. */
+  getListHref?(values: Values): Href;
+  /** Replaces the general message for an ALREADY_EXISTS error, by field name. */
+  conflictMessages?: Record<string, string>;
 }
 
 export interface RecordForm<Values extends FieldValues> extends DraftForm<Values> {
@@ -42,57 +47,65 @@ function pickChanges<Fields extends object>(originalFields: Fields, fields: Fiel
 }
 
 /**
- * A form that creates or edits one record. The draft keeps the values that the edit started from as `baseline`, and an
- * update sends only what differs from them, so it never reverts another administrator's change.
+ * A form that creates or edits one record. An update sends only the fields that differ from the record, so it never
+ * reverts another administrator's change. The draft stores the record's values as `baseline`, to tell edits from them.
  */
 export function useRecordForm<Values extends FieldValues, Fields extends object, Created>(
   options: RecordFormOptions<Values, Fields, Created>,
 ): RecordForm<Values> {
-  const { kind, recordId, initialValues, toFields, create, update, onCreated } = options;
+  const { kind, recordId, initialValues, toFields, create, update, onCreated, getListHref, conflictMessages } = options;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const [saveError, setSaveError] = useState<ApiError>();
   const baseline = JSON.stringify(initialValues);
-  const defaultValues = { ...initialValues, baseline };
-  const draft = useDraftForm<Values>(`admin.${kind}.${recordId ?? 'new'}`, defaultValues);
+  const draft = useDraftForm<Values>(`admin.${kind}.${recordId ?? 'new'}`, { ...initialValues, baseline });
+  const { form } = draft;
 
-  function getChanges(): Partial<Fields> {
-    const values = draft.form.getValues();
-    return pickChanges(toFields(JSON.parse(values.baseline)), toFields(values));
-  }
-
-  const hasChanges = (): boolean => Object.keys(getChanges()).length > 0;
-
-  // The form opens on the cached record, and follows the fetched one until the user edits it.
-  const followRecord = useEffectEvent((currentBaseline: string) => {
-    const isOutdated = draft.form.getValues().baseline !== currentBaseline;
-    if (isOutdated && !hasChanges()) draft.form.reset(defaultValues);
+  // The form opens on a draft or a cached record. Each field that the user has not edited follows the fetched record.
+  const rebaseValues = useEffectEvent((currentBaseline: string) => {
+    const values = form.getValues();
+    if (values.baseline === currentBaseline) return;
+    form.reset({ ...initialValues, ...pickChanges(JSON.parse(values.baseline), values), baseline: currentBaseline });
+    draft.saveDraft();
   });
-  useEffect(() => followRecord(baseline), [baseline]);
+  useEffect(() => rebaseValues(baseline), [baseline]);
 
-  function closeForm(): void {
-    showToast({ message: t('admin.saved') });
-    navigateBack();
+  function showRefusal(error: ApiError): void {
+    if (!navigation.isFocused()) return showErrorToast(error);
+    if (!setFieldErrors(form, error, t)) return setSaveError(error);
+    for (const { field, code } of error.errors ?? []) {
+      const message = code === 'ALREADY_EXISTS' && conflictMessages?.[field];
+      if (message) form.setError(field as Path<Values>, { message });
+    }
   }
 
-  async function sendWrite<Result>(write: Write<Result>, onSaved: (record: Result) => void): Promise<void> {
+  async function sendWrite<Result>(
+    write: Write<Result>,
+    onSaved?: (record: Result, isFormOpen: boolean) => void,
+  ): Promise<void> {
+    const listHref = getListHref?.(form.getValues());
+    setSaveError(undefined);
     const { data, error } = await dispatch(write);
-    setSaveError(error && !setFieldErrors(draft.form, error, t) ? error : undefined);
-    if (error) return;
+    if (error) return showRefusal(error);
     draft.resetDraft();
-    onSaved(data);
+    if (onSaved) return onSaved(data, navigation.isFocused());
+    showToast({ message: t('admin.saved') });
+    if (!navigation.isFocused()) return;
+    if (listHref) router.dismissTo(listHref);
+    else navigateBack();
   }
 
   async function saveRecord(extraChanges?: object): Promise<void> {
+    const fields = toFields(form.getValues());
+    const changes = pickChanges(toFields(initialValues), fields);
     if (!recordId && create) {
-      await sendWrite(
-        create({ ...toFields(draft.form.getValues()), clientId: draft.clientId }),
-        onCreated ?? closeForm,
-      );
-    } else if (recordId && update && hasChanges()) {
-      await sendWrite(update(recordId, { ...getChanges(), ...extraChanges }), closeForm);
+      await sendWrite(create({ ...fields, clientId: draft.clientId }), onCreated);
+    } else if (recordId && update && Object.keys(changes).length > 0) {
+      await sendWrite(update(recordId, { ...changes, ...extraChanges }));
     } else {
       // An empty update would only add an empty event to the audit log.
+      draft.resetDraft();
       navigateBack();
     }
   }

@@ -21,7 +21,7 @@ function HubSections({ counts }: Pick<AdminOverview, 'counts'>): ReactNode {
   const describeKind = (kind: RecordKind): Destination => ({
     ...RECORD_KINDS[kind],
     title: t(`admin.${kind}.title`),
-    subtitle: counts[kind] > 0 ? t(`admin.${kind}.summary`, { total: counts[kind] }) : t('admin.emptyTitle'),
+    subtitle: counts[kind] > 0 ? t(`admin.${kind}.summary`, { total: counts[kind] }) : t('admin.noneYet'),
     href: RECORD_KINDS[kind].path,
   });
   const sections: [string, Destination[]][] = [
@@ -33,7 +33,7 @@ function HubSections({ counts }: Pick<AdminOverview, 'counts'>): ReactNode {
         {
           icon: FileUploadLine,
           tone: 'secondary',
-          title: t('admin.importTitle'),
+          title: t('imports.title'),
           subtitle: t('admin.importHint'),
           href: '/admin/imports',
         },

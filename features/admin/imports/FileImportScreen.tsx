@@ -17,18 +17,22 @@ import { ImportSummary } from './ImportSummary';
 import { RowErrorList } from './RowErrorList';
 import { countChanges, useFileImport, type FileImport } from './useFileImport';
 
-/** The same file would be refused again. */
-function isFileRefused(error: ApiError | undefined): boolean {
-  const canRecordsChange = error?.rowErrors?.some(({ cause }) => ['NOT_FOUND', 'INACTIVE', 'REFUSED'].includes(cause));
-  return (error?.status === 413 || error?.status === 422) && !canRecordsChange;
+/** The picked file is a copy, so checking it again helps only after a change to the records, never to the file. */
+function dependsOnRecords({ rowErrors = [] }: ApiError): boolean {
+  return rowErrors.some(({ cause }) => ['NOT_FOUND', 'INACTIVE', 'REFUSED'].includes(cause));
 }
 
 function PrimaryAction({ state, chooseFile, checkFile, saveFile }: FileImport): ReactNode {
   const { t } = useTranslation();
   if (!state) return <Button label={t('imports.chooseFile')} icon={Upload2Line} onPress={chooseFile} />;
   const { status, result, error } = state;
-  if (isFileRefused(error)) {
-    return <Button label={t('imports.chooseCorrectedFile')} icon={Upload2Line} onPress={chooseFile} />;
+  if (error?.status === 413 || error?.status === 422) {
+    return (
+      <>
+        {dependsOnRecords(error) && <Button variant="outline" label={t('imports.checkAgain')} onPress={checkFile} />}
+        <Button label={t('imports.chooseCorrectedFile')} icon={Upload2Line} onPress={chooseFile} />
+      </>
+    );
   }
   if (!result) {
     const isChecking = status === 'checking';

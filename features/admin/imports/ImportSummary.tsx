@@ -60,10 +60,10 @@ export function ImportSummary({ kind, result, isSaved }: ImportSummaryProps): Re
       {isSaved && kind === 'users' && result.createdCount > 0 && (
         <Banner icon={Key2Line} message={t('imports.passwordsHint')}>
           <Button
-            label={t('imports.openOffices')}
+            label={t('admin.offices.issuePasswords')}
             variant="outline"
             isCompact
-            onPress={() => router.push('/admin/offices')}
+            onPress={() => router.push('/admin/users?status=noPassword')}
           />
         </Banner>
       )}

@@ -38,6 +38,17 @@ it('translates the rule that refused a row', async () => {
   expect(screen.getByText('This is the only active administrator. Add another one first.')).toBeOnTheScreen();
 });
 
+it('offers to choose a corrected file when a row names an unknown record', async () => {
+  const { server, device } = await openOfficeImport();
+  const rowErrors = [{ row: 2, column: 'Office', cause: 'NOT_FOUND' }];
+  server.respond(ROUTE, createProblem(422, 'IMPORT_INVALID', { rowErrors, parameters: { errorCount: 1 } }));
+  await pressButton('Choose file');
+
+  await pressButton('Choose the corrected file');
+
+  expect(device.pickDocument).toHaveBeenCalledTimes(2);
+});
+
 it('refuses a file over the size limit without uploading it', async () => {
   const { server, device } = await openOfficeImport();
   device.pickDocument.mockResolvedValue({ name: 'large.csv', byteCount: 21_000_000, uploadPart: 'content' });
@@ -55,7 +66,7 @@ it('keeps the chosen file while offline', async () => {
   expect(screen.getByText('Connection required')).toBeOnTheScreen();
 
   act(() => device.network.setOnline(true));
-  await pressButton('Check again');
+  await pressButton('Check this file again');
 
   expect(screen.getByText('Ready to import')).toBeOnTheScreen();
 });

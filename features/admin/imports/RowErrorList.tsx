@@ -7,6 +7,7 @@ import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { translateError } from '@/i18n/errorMessages';
 import type { ProblemCode, RowError } from '@/services/api/generated';
+import { joinDetails } from '@/utils/text';
 
 function translateCause(t: TFunction, { cause, limit, otherRow, problemCode }: RowError): string {
   if (problemCode) return translateError(t, { code: problemCode as ProblemCode });
@@ -25,9 +26,7 @@ export function RowErrorList({ rowErrors, errorCount }: { rowErrors: RowError[];
       <Card>
         {rowErrors.map((rowError, index) => (
           <RowFrame key={index}>
-            <Text variant="titleSmall">
-              {[t('imports.row', { row: rowError.row }), rowError.column].filter(Boolean).join(' · ')}
-            </Text>
+            <Text variant="titleSmall">{joinDetails(t('imports.row', { row: rowError.row }), rowError.column)}</Text>
             {rowError.value ? (
               <Text color="danger" weight="medium" selectable>
                 {rowError.value}

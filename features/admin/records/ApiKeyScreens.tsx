@@ -1,13 +1,16 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
 import { Banner } from '@/components/feedback/Banner';
 import { showToast } from '@/components/feedback/toast';
+import { Button } from '@/components/forms/Button';
 import { navigateBack } from '@/components/layout/Header';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { api, type CreatedApiKey } from '@/services/api/generated';
 import { startMutation } from '@/store/requests';
 import { NameField } from '../fields/textFields';
+import { NoRecordsState } from '../frames/NoRecordsState';
 import { RecordFormScreen } from '../frames/RecordFormScreen';
 import { RecordListScreen } from '../frames/RecordListScreen';
 import { SecretScreen } from '../frames/SecretScreen';
@@ -15,12 +18,23 @@ import { useRecordForm } from '../frames/useRecordForm';
 import { ApiKeyRow } from './ApiKeyRow';
 
 export function ApiKeyListScreen(): ReactNode {
+  const { t } = useTranslation();
   const query = usePagedQuery(api.endpoints.listApiKeys, {});
-  // The key stops a recycled row from showing the previous row's confirmation.
   return (
     <RecordListScreen
       kind="apiKeys"
       query={query}
+      emptyState={
+        <NoRecordsState kind="apiKeys">
+          <Button
+            variant="outline"
+            isCompact
+            label={t('admin.apiKeys.importInstead')}
+            onPress={() => router.push('/admin/imports?kind=passes')}
+          />
+        </NoRecordsState>
+      }
+      // `key` stops a recycled row from showing the previous row's confirmation.
       renderItem={(apiKey) => <ApiKeyRow key={apiKey.id} apiKey={apiKey} />}
     />
   );
@@ -30,10 +44,10 @@ export function ApiKeyFormScreen(): ReactNode {
   const { t } = useTranslation();
   const [createdKey, setCreatedKey] = useState<CreatedApiKey>();
 
-  function showCreatedKey(apiKey: CreatedApiKey): void {
-    if (apiKey.key) return setCreatedKey(apiKey);
+  function showCreatedKey(apiKey: CreatedApiKey, isFormOpen: boolean): void {
+    if (apiKey.key && isFormOpen) return setCreatedKey(apiKey);
     showToast({ tone: 'warning', icon: ErrorWarningLine, message: t('admin.apiKeys.keyLost'), durationMs: 8000 });
-    navigateBack();
+    if (isFormOpen) navigateBack();
   }
 
   const recordForm = useRecordForm({

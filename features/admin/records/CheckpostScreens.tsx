@@ -6,8 +6,9 @@ import { api, type Checkpost } from '@/services/api/generated';
 import { startMutation } from '@/store/requests';
 import { OfficeField, toOfficeValues } from '../fields/OfficeField';
 import { PositionFields, toPosition, toPositionValues } from '../fields/PositionFields';
-import { NameField } from '../fields/textFields';
+import { getNextFieldProps, NameField } from '../fields/textFields';
 import { ActivationRow } from '../frames/ActivationRow';
+import { NoRecordsState } from '../frames/NoRecordsState';
 import { RecordFormScreen } from '../frames/RecordFormScreen';
 import { RecordListScreen } from '../frames/RecordListScreen';
 import { RecordLoader } from '../frames/RecordLoader';
@@ -22,6 +23,7 @@ export function CheckpostListScreen(): ReactNode {
       kind="checkposts"
       query={usePagedQuery(api.endpoints.listCheckposts, { search })}
       searchField={searchField}
+      emptyState={<NoRecordsState kind="checkposts" />}
       renderItem={(checkpost) => (
         <RecordRow kind="checkposts" record={checkpost} title={checkpost.name} subtitle={checkpost.officeName} />
       )}
@@ -44,10 +46,16 @@ function CheckpostForm({ record }: { record?: Checkpost }): ReactNode {
     create: (body) => startMutation(api.endpoints.createCheckpost, { body }),
     update: (id, body) => startMutation(api.endpoints.updateCheckpost, { id, body }),
   });
-  const { control } = recordForm.form;
+  const { form } = recordForm;
+  const { control } = form;
   return (
     <RecordFormScreen recordForm={recordForm}>
-      <NameField control={control} name="name" label={t('admin.fields.name')} />
+      <NameField
+        control={control}
+        name="name"
+        label={t('admin.fields.name')}
+        {...getNextFieldProps(form, 'district')}
+      />
       <NameField control={control} name="district" label={t('admin.fields.district')} />
       <OfficeField control={control} />
       <PositionFields control={control} />

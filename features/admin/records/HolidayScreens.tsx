@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/feedback/Banner';
 import { DateField } from '@/components/forms/DateField';
@@ -12,6 +13,7 @@ import { OfficeField, toOfficeValues } from '../fields/OfficeField';
 import { NameField } from '../fields/textFields';
 import { YearStepper } from '../fields/YearStepper';
 import { ActivationRow } from '../frames/ActivationRow';
+import { NoRecordsState } from '../frames/NoRecordsState';
 import { RecordFormScreen } from '../frames/RecordFormScreen';
 import { RecordListScreen } from '../frames/RecordListScreen';
 import { RecordLoader } from '../frames/RecordLoader';
@@ -21,13 +23,14 @@ import { useRecordForm } from '../frames/useRecordForm';
 export function HolidayListScreen(): ReactNode {
   const { t } = useTranslation();
   const { getToday, formatPattern, formatWeekdayDate } = useDateFormatter();
-  const [year, setYear] = useState(() => Number(getToday().slice(0, 4)));
+  const year = Number(useLocalSearchParams<{ year?: string }>().year ?? getToday().slice(0, 4));
   const query = useCachedQuery(api.endpoints.listAllHolidays, { year });
   return (
     <RecordListScreen
       kind="holidays"
       query={{ ...query, data: query.data?.items }}
-      header={<YearStepper year={year} onChange={setYear} />}
+      header={<YearStepper year={year} onChange={(newYear) => router.setParams({ year: `${newYear}` })} />}
+      emptyState={<NoRecordsState kind="holidays" />}
       getSectionTitle={({ date }) => formatPattern(date, 'MMMM')}
       renderItem={(holiday) => (
         <RecordRow
@@ -50,6 +53,7 @@ function HolidayForm({ record }: { record?: Holiday }): ReactNode {
     toFields: ({ name, date, officeId }) => ({ name, date, officeId: officeId || null }),
     create: (body) => startMutation(api.endpoints.createHoliday, { body }),
     update: (id, body) => startMutation(api.endpoints.updateHoliday, { id, body }),
+    getListHref: ({ date }) => `/admin/holidays?year=${date.slice(0, 4)}`,
   });
   const { control } = recordForm.form;
   return (

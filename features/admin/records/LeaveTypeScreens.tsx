@@ -6,8 +6,9 @@ import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { api, type LeaveType } from '@/services/api/generated';
 import { startMutation } from '@/store/requests';
 import { joinDetails } from '@/utils/text';
-import { DayCountField, NameField, parseNumber } from '../fields/textFields';
+import { DayCountField, getNextFieldProps, NameField, parseNumber } from '../fields/textFields';
 import { ActivationRow } from '../frames/ActivationRow';
+import { NoRecordsState } from '../frames/NoRecordsState';
 import { RecordFormScreen } from '../frames/RecordFormScreen';
 import { RecordListScreen } from '../frames/RecordListScreen';
 import { RecordLoader } from '../frames/RecordLoader';
@@ -21,6 +22,7 @@ export function LeaveTypeListScreen(): ReactNode {
     <RecordListScreen
       kind="leaveTypes"
       query={{ ...query, data: query.data?.items }}
+      emptyState={<NoRecordsState kind="leaveTypes" />}
       renderItem={(leaveType) => (
         <RecordRow
           kind="leaveTypes"
@@ -50,10 +52,16 @@ function LeaveTypeForm({ record }: { record?: LeaveType }): ReactNode {
     create: (body) => startMutation(api.endpoints.createLeaveType, { body }),
     update: (id, body) => startMutation(api.endpoints.updateLeaveType, { id, body }),
   });
-  const { control } = recordForm.form;
+  const { form } = recordForm;
+  const { control } = form;
   return (
     <RecordFormScreen recordForm={recordForm}>
-      <NameField control={control} name="name" label={t('admin.fields.name')} />
+      <NameField
+        control={control}
+        name="name"
+        label={t('admin.fields.name')}
+        {...getNextFieldProps(form, 'annualQuota')}
+      />
       <DayCountField
         control={control}
         name="annualQuota"

@@ -6,7 +6,7 @@ import { api, type Office } from '@/services/api/generated';
 import { startMutation } from '@/store/requests';
 import { joinDetails } from '@/utils/text';
 import { PositionFields, toPosition, toPositionValues } from '../fields/PositionFields';
-import { NameField, PhoneField } from '../fields/textFields';
+import { getNextFieldProps, NameField, PhoneField } from '../fields/textFields';
 import { ActivationRow } from '../frames/ActivationRow';
 import { RecordFormScreen } from '../frames/RecordFormScreen';
 import { RecordListScreen } from '../frames/RecordListScreen';
@@ -55,11 +55,22 @@ function OfficeForm({ record }: { record?: Office }): ReactNode {
     create: (body) => startMutation(api.endpoints.createOffice, { body }),
     update: (id, body) => startMutation(api.endpoints.updateOffice, { id, body }),
   });
-  const { control } = recordForm.form;
+  const { form } = recordForm;
+  const { control } = form;
   return (
     <RecordFormScreen recordForm={recordForm}>
-      <NameField control={control} name="name" label={t('admin.fields.name')} />
-      <NameField control={control} name="district" label={t('admin.fields.district')} />
+      <NameField
+        control={control}
+        name="name"
+        label={t('admin.fields.name')}
+        {...getNextFieldProps(form, 'district')}
+      />
+      <NameField
+        control={control}
+        name="district"
+        label={t('admin.fields.district')}
+        {...getNextFieldProps(form, 'phone')}
+      />
       <PhoneField control={control} name="phone" hint={t('admin.offices.phoneHint')} />
       <PositionFields control={control} />
       {record && (

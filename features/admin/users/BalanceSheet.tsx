@@ -6,7 +6,7 @@ import { useRecordAction } from '@/hooks/useRecordAction';
 import { api, type LeaveBalance } from '@/services/api/generated';
 import type { RequestResult } from '@/store/requests';
 import { joinDetails } from '@/utils/text';
-import { DayCountField, parseNumber } from '../fields/textFields';
+import { DayCountField, parseOptionalNumber } from '../fields/textFields';
 
 export function BalanceSheet({ balance, onClose }: { balance: LeaveBalance; onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -16,15 +16,16 @@ export function BalanceSheet({ balance, onClose }: { balance: LeaveBalance; onCl
     mode: 'onTouched',
     defaultValues: {
       quota: balance.hasIndividualQuota ? `${balance.quota}` : '',
-      openingUsedDays: `${balance.openingUsedDays}`,
+      openingUsedDays: `${balance.openingUsedDays || ''}`,
     },
   });
 
   async function saveBalance(): Promise<RequestResult<LeaveBalance> | false> {
     if (!(await trigger())) return false;
     const values = getValues();
-    const quota = values.quota.trim() ? parseNumber(values.quota) : null;
-    const body = { userId, leaveTypeId, year, quota, openingUsedDays: parseNumber(values.openingUsedDays) };
+    const quota = parseOptionalNumber(values.quota);
+    const openingUsedDays = parseOptionalNumber(values.openingUsedDays) ?? 0;
+    const body = { userId, leaveTypeId, year, quota, openingUsedDays };
     return sendAction(api.endpoints.setLeaveBalance, { body });
   }
 
@@ -48,6 +49,8 @@ export function BalanceSheet({ balance, onClose }: { balance: LeaveBalance; onCl
         name="openingUsedDays"
         label={t('admin.fields.openingUsedDays')}
         hint={t('admin.balances.openingHint')}
+        placeholder="0"
+        isOptional
       />
     </ConfirmSheet>
   );

@@ -1,12 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconBadge } from '@/components/display/IconBadge';
 import { ListRow } from '@/components/display/ListRow';
 import { OfflineBanner } from '@/components/feedback/Banner';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { LastUpdated } from '@/components/feedback/LastUpdated';
 import { QueryView } from '@/components/feedback/QueryView';
+import { Button } from '@/components/forms/Button';
 import { Card } from '@/components/layout/Card';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
@@ -15,6 +15,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { api, type LeaveBalance } from '@/services/api/generated';
 import { joinDetails } from '@/utils/text';
 import { YearStepper } from '../fields/YearStepper';
+import { NoRecordsState } from '../frames/NoRecordsState';
 import { RECORD_KINDS } from '../recordKinds';
 import { BalanceSheet } from './BalanceSheet';
 
@@ -52,12 +53,14 @@ export function LeaveBalancesScreen(): ReactNode {
             items.length > 0 ? (
               <Card>{items.map(renderBalance)}</Card>
             ) : (
-              <EmptyState
-                icon={icon}
-                tone={tone}
-                title={t('admin.emptyTitle')}
-                message={t('admin.leaveTypes.purpose')}
-              />
+              <NoRecordsState kind="leaveTypes">
+                <Button
+                  variant="outline"
+                  isCompact
+                  label={t('admin.leaveTypes.add')}
+                  onPress={() => router.push('/admin/leave-types/new')}
+                />
+              </NoRecordsState>
             )
           }
         </QueryView>

@@ -7,7 +7,7 @@ import { TextField } from '@/components/forms/TextField';
 import { LookupField } from '../fields/LookupField';
 import { CHECKPOST_LOOKUP, OFFICIAL_LOOKUP, VEHICLE_LOOKUP } from '../fields/lookups';
 import { OfficeField } from '../fields/OfficeField';
-import { NameField, PhoneField } from '../fields/textFields';
+import { getNextFieldProps, NameField, PhoneField } from '../fields/textFields';
 import { RolesField } from './RolesField';
 import type { UserValues } from './userValues';
 
@@ -16,8 +16,9 @@ interface UserFieldsProps {
   userId: string | undefined;
 }
 
-export function UserFields({ form: { control, setFocus }, userId }: UserFieldsProps): ReactNode {
+export function UserFields({ form, userId }: UserFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { control } = form;
   const roles = useWatch({ control, name: 'roles' });
   return (
     <>
@@ -25,9 +26,7 @@ export function UserFields({ form: { control, setFocus }, userId }: UserFieldsPr
         control={control}
         name="fullName"
         label={t('admin.fields.fullName')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('employeeCode')}
+        {...getNextFieldProps(form, 'employeeCode')}
       />
       <TextField
         control={control}
@@ -37,9 +36,7 @@ export function UserFields({ form: { control, setFocus }, userId }: UserFieldsPr
         limit={CODE_LENGTH}
         autoCapitalize="characters"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('phone')}
+        {...getNextFieldProps(form, 'phone')}
       />
       <PhoneField control={control} name="phone" />
       <OfficeField control={control} />

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getHandoverNeed } from '@domain/handover';
@@ -16,23 +16,25 @@ import { toUserFields, toUserValues, type UserValues } from './userValues';
 
 function UserForm({ record: user }: { record?: User }): ReactNode {
   const { t } = useTranslation();
+  const { officeId = '', officeName = '' } = useLocalSearchParams<{ officeId?: string; officeName?: string }>();
   const [createdUser, setCreatedUser] = useState<CreatedUser>();
   const [handoverNeed, setHandoverNeed] = useState<ReturnType<typeof getHandoverNeed>>('none');
 
-  function showCreatedUser(newUser: CreatedUser): void {
-    if (newUser.temporaryPassword) return setCreatedUser(newUser);
+  function showCreatedUser(newUser: CreatedUser, isFormOpen: boolean): void {
+    if (newUser.temporaryPassword && isFormOpen) return setCreatedUser(newUser);
     showToast({ message: t('admin.users.savedWithoutPassword'), durationMs: 8000 });
-    router.replace(`/admin/users/${newUser.id}`);
+    if (isFormOpen) router.replace(`/admin/users/${newUser.id}`);
   }
 
   const recordForm = useRecordForm({
     kind: 'users',
     recordId: user?.id,
-    initialValues: toUserValues(user),
+    initialValues: user ? toUserValues(user) : { ...toUserValues(undefined), officeId, officeName },
     toFields: toUserFields,
     create: (body) => startMutation(api.endpoints.createUser, { body }),
     update: (id, body) => startMutation(api.endpoints.updateUser, { id, body }),
     onCreated: showCreatedUser,
+    conflictMessages: { vehicleId: t('admin.users.vehicleTaken') },
   });
 
   async function submitUser(values: UserValues): Promise<void> {

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import CheckboxCircleLine from 'react-native-remix-icon/src/icons/CheckboxCircleLine';
 import { Avatar } from '@/components/display/Avatar';
-import { Banner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { FilterChips } from '@/components/forms/FilterChips';
 import { FilterMenu } from '@/components/forms/FilterMenu';
-import { Card } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { api, type ListUsersApiArg, type Role } from '@/services/api/generated';
@@ -15,7 +15,7 @@ import { OFFICE_LOOKUP, type LookupOption } from '../fields/lookups';
 import { RecordListScreen } from '../frames/RecordListScreen';
 import { RecordRow } from '../frames/RecordRow';
 import { useListSearch } from '../frames/useListSearch';
-import { IssuePasswordsRow } from '../records/IssuePasswordsRow';
+import { MissingPartNotice } from './MissingPartNotice';
 import { ROLES } from './roles';
 
 const FILTER_BY_STATUS = {
@@ -37,8 +37,10 @@ export function UserListScreen(): ReactNode {
   const [status, setStatus] = useState(parameters.status ?? 'all');
   const [role, setRole] = useState<Role | 'all'>(parameters.role ?? 'all');
   const [office, setOffice] = useState<LookupOption>();
+  const statusFilter: ListUsersApiArg = FILTER_BY_STATUS[status];
+  const missingPart = statusFilter.missing;
   const users = usePagedQuery(api.endpoints.listUsers, {
-    ...FILTER_BY_STATUS[status],
+    ...statusFilter,
     search,
     role: role === 'all' ? undefined : role,
     officeId: office?.id,
@@ -70,14 +72,9 @@ export function UserListScreen(): ReactNode {
           onChange={setStatus}
         />
       </Row>
-      {status === 'noPassword' &&
-        (office ? (
-          <Card>
-            <IssuePasswordsRow office={office} />
-          </Card>
-        ) : (
-          <Banner message={t('admin.users.noPasswordHint')} />
-        ))}
+      {missingPart && (
+        <MissingPartNotice missingPart={missingPart} office={office} hasUsers={Boolean(users.data?.length)} />
+      )}
     </>
   );
   return (
@@ -86,12 +83,23 @@ export function UserListScreen(): ReactNode {
       query={users}
       searchField={{ ...searchField, label: t('common.searchPeople') }}
       header={filters}
-      isFiltered
+      emptyState={
+        missingPart && (
+          <EmptyState
+            icon={CheckboxCircleLine}
+            tone="success"
+            title={t('admin.users.missing.doneTitle')}
+            message={t(`admin.users.missing.${missingPart}.done`)}
+          />
+        )
+      }
+      newRecordParameters={office && { officeId: office.id, officeName: office.name }}
       renderItem={(user) => (
         <RecordRow
           kind="users"
           record={user}
           title={user.fullName}
+          href={missingPart === 'approver' ? `/admin/users/${user.id}/edit` : undefined}
           // The last role is the most specific one.
           subtitle={`${joinDetails(user.employeeCode, t(`roles.${user.roles.at(-1) ?? 'employee'}`))}\n${user.officeName}`}
           leading={<Avatar name={user.fullName} tone={user.active ? 'primary' : 'neutral'} />}
