@@ -83,13 +83,16 @@ test('edit forms', async ({ openApp }) => {
   await clickButton(page, /^MP /);
   await captureVariants(page, 'admin-vehicles-edit');
   await page.goto('/admin/api-keys/new');
-  await fillField(page, 'Name', 'State eTP portal');
+  await fillField(page, 'Name', 'District eTP portal');
   await saveForm(page);
   await captureVariants(page, 'admin-api-key');
   await clickButton(page, 'Done');
   await page.goto('/admin/api-keys');
   await clickButton(page, 'Revoke');
   await captureVariants(page, 'admin-api-key-revoke');
+  await clickSheetButton(page, 'Revoke key');
+  await expect(findText(page, 'Revoked')).toBeVisible();
+  await captureVariants(page, 'admin-api-keys-revoked');
 });
 
 test('imported users without a password', async ({ openApp }) => {

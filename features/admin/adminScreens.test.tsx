@@ -85,6 +85,18 @@ it('repeats the clientId after a lost response', async () => {
   expect(secondRequest?.body).toEqual(firstRequest?.body);
 });
 
+it('uses a new clientId after the server reports an earlier version', async () => {
+  const server = await openOfficeForm('new');
+  server.respond('POST /admin/offices', createProblem(409, 'CLIENT_ID_CONFLICT'));
+
+  await saveForm({ Name: 'Satna office', District: 'Satna' });
+  await saveForm();
+
+  const [firstRequest, secondRequest] = server.listRequests('POST /admin/offices');
+  expect(secondRequest?.body.name).toBe('Satna office');
+  expect(secondRequest?.body.clientId).not.toBe(firstRequest?.body.clientId);
+});
+
 it('shows a refusal at its field', async () => {
   const server = await openOfficeForm('new');
   const errors = [{ field: 'name', code: 'ALREADY_EXISTS' }];

@@ -23,6 +23,7 @@ export const admin = {
   previousYear: 'Previous year',
   nextYear: 'Next year',
   lookup: {
+    empty: 'There is none to choose yet. Add one under {{listTitle}}; this form keeps what you entered.',
     partial: 'Only the first ones are listed. Search to find any other.',
   },
   sections: {
@@ -226,6 +227,7 @@ export const admin = {
     add: 'Add holiday',
     edit: 'Edit holiday',
     deactivation: 'New leave requests count it as a working day. Existing requests keep their days.',
+    duplicate: 'This holiday is already listed on that date',
     recountHint: 'Pending and approved leave that covers this date is counted again, and those staff are told.',
   },
   checklists: {

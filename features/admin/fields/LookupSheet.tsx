@@ -54,6 +54,7 @@ export function LookupSheet(props: LookupSheetProps): ReactNode {
       search={searchField.value}
       onSearchChange={searchField.onChange}
       query={{ ...query, data: items && { items } }}
+      emptyMessage={t('admin.lookup.empty', { listTitle: t(`admin.${lookup.kind}.title`) })}
       renderItem={renderOption}
       footer={clearLabel && selectedId ? <Button variant="outline" label={clearLabel} onPress={selectOption} /> : null}
       onClose={onClose}

@@ -6,15 +6,17 @@ import type { Appearance } from '@/components/display/StatusChip';
 interface ActionRowProps extends Appearance {
   title: string;
   subtitle?: string;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
   /** Returns the sheet that confirms the action. */
   renderSheet(closeSheet: () => void): ReactNode;
 }
 
-export function ActionRow({ icon, tone, renderSheet, ...texts }: ActionRowProps): ReactNode {
+export function ActionRow({ icon, tone, renderSheet, ...rowProps }: ActionRowProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <ListRow {...texts} leading={<IconBadge icon={icon} tone={tone} />} onPress={() => setIsSheetOpen(true)} />
+      <ListRow {...rowProps} leading={<IconBadge icon={icon} tone={tone} />} onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && renderSheet(() => setIsSheetOpen(false))}
     </>
   );

@@ -73,6 +73,8 @@ export function useRecordForm<Values extends FieldValues, Fields extends object,
 
   function showRefusal(error: ApiError): void {
     if (!navigation.isFocused()) return showErrorToast(error);
+    // The clientId belongs to an earlier version that the server saved, so it would be refused on every attempt.
+    if (error.code === 'CLIENT_ID_CONFLICT') draft.renewClientId();
     if (!setFieldErrors(form, error, t)) return setSaveError(error);
     for (const { field, code } of error.errors ?? []) {
       const message = code === 'ALREADY_EXISTS' && conflictMessages?.[field];

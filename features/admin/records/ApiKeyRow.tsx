@@ -1,12 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconBadge } from '@/components/display/IconBadge';
 import { ListRow } from '@/components/display/ListRow';
+import { Text } from '@/components/display/Text';
 import { ConfirmSheet } from '@/components/feedback/ConfirmSheet';
-import { TextButton } from '@/components/forms/TextButton';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useRecordAction } from '@/hooks/useRecordAction';
 import { api, type ApiKey } from '@/services/api/generated';
+import { ActionRow } from '../frames/ActionRow';
 import { InactiveChip } from '../frames/RecordRow';
 import { RECORD_KINDS } from '../recordKinds';
 
@@ -14,35 +15,40 @@ export function ApiKeyRow({ apiKey: { id, name, keyPrefix, lastUsedAt, active } 
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter();
   const { sendAction } = useRecordAction();
-  const [isConfirming, setIsConfirming] = useState(false);
   const { icon, tone } = RECORD_KINDS.apiKeys;
   const usage = lastUsedAt
     ? t('admin.apiKeys.lastUsed', { time: formatDateTime(lastUsedAt) })
     : t('admin.apiKeys.neverUsed');
-  return (
-    <>
+  const texts = { title: name, subtitle: `${keyPrefix}…\n${usage}` };
+  if (!active) {
+    return (
       <ListRow
-        title={name}
-        subtitle={`${keyPrefix}…\n${usage}`}
-        leading={<IconBadge icon={icon} tone={active ? tone : 'neutral'} />}
-        trailing={
-          active ? (
-            <TextButton color="danger" label={t('admin.apiKeys.revoke')} onPress={() => setIsConfirming(true)} />
-          ) : (
-            <InactiveChip label={t('admin.apiKeys.revoked')} />
-          )
-        }
+        {...texts}
+        leading={<IconBadge icon={icon} tone="neutral" />}
+        trailing={<InactiveChip label={t('admin.apiKeys.revoked')} />}
       />
-      {isConfirming && (
+    );
+  }
+  return (
+    <ActionRow
+      {...texts}
+      icon={icon}
+      tone={tone}
+      trailing={
+        <Text variant="label" color="danger">
+          {t('admin.apiKeys.revoke')}
+        </Text>
+      }
+      renderSheet={(onClose) => (
         <ConfirmSheet
           title={t('admin.apiKeys.revokeTitle', { name })}
           message={t('admin.apiKeys.revokeMessage')}
           confirmLabel={t('admin.apiKeys.revokeConfirm')}
           tone="danger"
           onConfirm={() => sendAction(api.endpoints.updateApiKey, { id, body: { active: false } })}
-          onClose={() => setIsConfirming(false)}
+          onClose={onClose}
         />
       )}
-    </>
+    />
   );
 }

@@ -53,6 +53,7 @@ function HolidayForm({ record }: { record?: Holiday }): ReactNode {
     toFields: ({ name, date, officeId }) => ({ name, date, officeId: officeId || null }),
     create: (body) => startMutation(api.endpoints.createHoliday, { body }),
     update: (id, body) => startMutation(api.endpoints.updateHoliday, { id, body }),
+    conflictMessages: { name: t('admin.holidays.duplicate') },
     getListHref: ({ date }) => `/admin/holidays?year=${date.slice(0, 4)}`,
   });
   const { control } = recordForm.form;
