@@ -36,7 +36,7 @@ export const states = {
   offlineTitle: 'आप ऑफ़लाइन हैं',
   offlineMessage: 'इस फ़ोन में सहेजी गई जानकारी दिख रही है।',
   notCachedTitle: 'कनेक्शन नहीं है',
-  notCachedMessage: 'यह अभी आपके फ़ोन में सहेजा नहीं है। सिग्नल आने पर लोड हो जाएगा।',
+  notCachedMessage: 'यह अभी आपके फ़ोन में सहेजा हुआ नहीं है। सिग्नल आने पर लोड हो जाएगा।',
   errorTitle: 'यह लोड नहीं हो सका',
   noAccessMessage: 'काम के लिए ज़रूरत हो तो अपने प्रशासक से कहें।',
   notFoundTitle: 'पेज नहीं मिला',
@@ -67,7 +67,7 @@ export const roles = {
 };
 
 export const drafts = {
-  restored: 'आपका ड्राफ़्ट वापस आ गया है',
+  restored: 'आपका पिछला ड्राफ़्ट खुला है',
   discard: 'नए सिरे से भरें',
   discardTitle: 'यह ड्राफ़्ट मिटाएँ?',
   discardMessage: 'इस फ़ॉर्म में भरी गई जानकारी मिट जाएगी।',

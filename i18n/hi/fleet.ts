@@ -25,7 +25,7 @@ export const fleet = {
     Reported: 'दर्ज',
     Acknowledged: 'देखी गई',
     Dispatched: 'मदद रवाना',
-    Resolved: 'समाधान',
+    Resolved: 'हल हुई',
     Closed: 'बंद',
   },
   issues: {
@@ -65,7 +65,7 @@ export const fleet = {
     ready: 'वाहन चलने के लिए तैयार है',
     reportHint: 'कार्यालय से मदद बुलाएँ',
     viewReport: 'खुली रिपोर्ट देखें',
-    noVehicleTitle: 'कोई वाहन नहीं मिला है',
+    noVehicleTitle: 'आपके नाम कोई वाहन नहीं',
     noVehicleMessage: 'अपना वाहन जुड़वाने के लिए प्रशासक से कहें। अभी मदद चाहिए तो कार्यालय को कॉल करें।',
   },
   report: {
@@ -119,7 +119,7 @@ export const fleet = {
     withdraw: 'रिपोर्ट वापस लें',
   },
   helper: {
-    onTheWay: 'मदद रास्ते में है',
+    onTheWay: 'मदद आ रही है',
     role: 'सहायक',
     sheetMessage: 'चालक को यह तुरंत दिखेगा।',
     name: 'सहायक का नाम',
@@ -132,7 +132,7 @@ export const fleet = {
   resolve: {
     title: 'वाहन अब किस हाल में है?',
     Available: 'चालक इसे तुरंत फिर से चला सकते हैं।',
-    UnderRepair: 'जब तक अधिकारी वाहन बोर्ड से इसे उपलब्ध न करें, यह उपयोग से बाहर रहेगा।',
+    UnderRepair: 'जब तक अधिकारी वाहन बोर्ड से इसे उपलब्ध न करें, इसे चलाया नहीं जा सकेगा।',
   },
   withdraw: {
     title: 'यह रिपोर्ट वापस लें?',
@@ -150,7 +150,7 @@ export const fleet = {
     filters: {
       all: 'सभी',
       Open: 'खुली',
-      Resolved: 'समाधान हुआ',
+      Resolved: 'हल हुई',
       Closed: 'बंद',
     },
     emptyTitle: 'यहाँ कोई रिपोर्ट नहीं',
@@ -173,7 +173,7 @@ export const fleet = {
   notifications: {
     breakdownReported: '{{actorName}} ने खराबी की सूचना दी',
     breakdownAcknowledged: 'आपकी रिपोर्ट देख ली गई है',
-    breakdownDispatched: 'मदद रास्ते में है',
+    breakdownDispatched: 'मदद आ रही है',
     breakdownHelperChanged: 'सहायक या पहुँचने का समय बदला',
     breakdownResolved: 'खराबी का समाधान हुआ',
     breakdownClosed: 'खराबी की रिपोर्ट बंद हुई',

@@ -17,7 +17,7 @@ export const inspections = {
   status: 'स्थिति',
   statuses: { Scheduled: 'निर्धारित', Overdue: 'विलंबित', Completed: 'पूर्ण', Cancelled: 'रद्द' },
   emptyTitles: {
-    Scheduled: 'कोई निरीक्षण तय नहीं है',
+    Scheduled: 'कोई निरीक्षण निर्धारित नहीं है',
     Overdue: 'कोई निरीक्षण विलंबित नहीं है',
     Completed: 'कोई पूर्ण निरीक्षण नहीं',
     Cancelled: 'कोई रद्द निरीक्षण नहीं',

@@ -9,11 +9,11 @@ export const leave = {
   halfDayCount: 'आधा दिन',
 
   available: 'उपलब्ध दिन',
-  year: 'वर्ष',
+  year: 'साल',
   ofQuota: '/ {{quota}}',
-  usedCount: '{{days}} लिए',
+  usedCount: '{{days}} ली गई',
   pendingCount: '{{days}} लंबित',
-  noneUsed: 'कोई नहीं लिया',
+  noneUsed: 'अभी नहीं ली',
   noTypesTitle: 'छुट्टी की व्यवस्था तैयार नहीं है',
   noTypesMessage: 'छुट्टी के प्रकार अभी नहीं जोड़े गए हैं। प्रशासक से जोड़ने को कहें।',
   myRequests: 'मेरे आवेदन',
@@ -43,7 +43,7 @@ export const leave = {
   holidayNote: '{{date}} को {{name}} का अवकाश है, यह दिन नहीं गिना गया।',
   sundayNote_one: 'रविवार नहीं गिना गया।',
   sundayNote_other: '{{count}} रविवार नहीं गिने गए।',
-  pendingNote: '{{year}} की बची छुट्टी में से {{days}} दिन आपके लंबित आवेदनों में लगे हैं।',
+  pendingNote: 'इसके अलावा {{year}} की {{days}} दिन की छुट्टी आपके लंबित आवेदनों के लिए रुकी है।',
   countUnavailable: 'इन तारीखों की अवकाश सूची अभी इस फ़ोन में नहीं है। दिन आवेदन भेजने पर गिने जाएँगे।',
   counted: 'गिने गए दिन',
   balanceAfterApproval: 'मंज़ूरी के बाद बाकी',
@@ -55,7 +55,7 @@ export const leave = {
 
   approver: 'मंज़ूरी अधिकारी',
   countedIn: '{{year}} में गिने गए',
-  history: 'अब तक',
+  history: 'अब तक की कार्रवाई',
   events: {
     applied: 'आवेदन किया: {{days}}',
     approved: '{{name}} ने मंज़ूर किया',
@@ -94,7 +94,7 @@ export const approvals = {
   attention_other: 'छुट्टी के {{count}} आवेदनों पर फ़ैसला बाकी',
   earliestStart: 'सबसे पहली छुट्टी {{date}} से',
   pendingCount: '{{pendingCount}} लंबित',
-  pendingFromStaff: 'आपके स्टाफ़ से {{pendingCount}} लंबित',
+  pendingFromStaff: 'आपके स्टाफ़ के लंबित आवेदन: {{pendingCount}}',
   offlineMessage: 'आप आवेदन पढ़ सकते हैं, पर फ़ैसले के लिए कनेक्शन ज़रूरी है।',
   pending: {
     label: 'फ़ैसला बाकी',
