@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getTextStyle } from '@/theme/typography';
 import { Column, Row } from '../layout/Stack';
 import { Icon, type IconComponent } from './Icon';
@@ -12,7 +12,7 @@ export function IconText({
   variant = 'bodySmall',
   ...props
 }: TextProps & { icon: IconComponent }): ReactNode {
-  const fontScale = Math.min(PixelRatio.getFontScale(), props.maxFontSizeMultiplier ?? Infinity);
+  const fontScale = Math.min(useWindowDimensions().fontScale, props.maxFontSizeMultiplier ?? Infinity);
   const { lineHeight } = getTextStyle(variant);
   return (
     <Row gap="xs" align="flex-start" style={styles.row}>

@@ -37,6 +37,7 @@ export const commentKind: OutboxKind<CommentValues, GrievanceEvent> = {
       body: { text, clientId: id, capturedAt: createdAt },
     }),
   describe: ({ text }, { t }) => ({ title: t('grievances.comment'), summary: text }),
-  getEditPath: ({ grievanceId }) => `/grievances/${grievanceId}`,
+  // A closed grievance has no composer.
+  getEditPath: ({ grievanceId }, error) => (error?.code === 'INVALID_STATE' ? undefined : `/grievances/${grievanceId}`),
   getParentId: ({ grievanceId }) => grievanceId,
 };

@@ -57,7 +57,7 @@ function ItemActions({ item, kind }: Omit<OutboxCardProps, 'photoCount'>): React
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const isRefused = item.status === 'refused';
-  const editPath = isRefused ? kind.getEditPath?.(item.payload) : undefined;
+  const editPath = isRefused ? kind.getEditPath?.(item.payload, item.lastError) : undefined;
   if (!isRefused && kind.isProtected) return null;
   return (
     <>

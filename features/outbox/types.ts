@@ -48,8 +48,11 @@ export interface OutboxKind<Payload = unknown, Result = unknown> extends Appeara
   describe(payload: Payload, context: { t: TFunction; dates: DateFormatter }): { title: string; summary: string };
   /** Returns a toast for the delivered record. */
   describeResult?(result: Result, t: TFunction): { message: string; href?: Href } & Partial<Appearance>;
-  /** Returns the form that edits a refused item. It receives the item's id as the `edit` parameter. */
-  getEditPath?(payload: Payload): string;
+  /**
+   * Returns the form that edits a refused item, or undefined if no edit can cure `error`. The form receives the item's
+   * id as the `edit` parameter.
+   */
+  getEditPath?(payload: Payload, error: ApiError | undefined): string | undefined;
   /** Names the edit button after what the refusal asks for. */
   getEditLabel?(error: ApiError, t: TFunction): string;
   /** Returns the id of the record that the item refers to, which may itself be queued. */

@@ -1,9 +1,11 @@
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import { Avatar } from '@/components/display/Avatar';
 import { IconBadge } from '@/components/display/IconBadge';
 import { Timeline, type TimelineEntry } from '@/components/display/Timeline';
+import { ScrollToViewContext } from '@/components/layout/ScrollToViewContext';
 import { Section } from '@/components/layout/Section';
 import { useProfile } from '@/features/auth/useProfile';
 import { isActionRequired } from '@/features/outbox/outboxSlice';
@@ -40,6 +42,18 @@ interface GrievanceTimelineProps {
   fetchedAt?: number;
 }
 
+/** Returns a ref for the view to scroll to when `count` rises. */
+function useScrollOnIncrease(count: number): Ref<View> {
+  const view = useRef<View>(null);
+  const previousCount = useRef(count);
+  const scrollToView = use(ScrollToViewContext);
+  useEffect(() => {
+    if (view.current && count > previousCount.current) scrollToView?.(view.current);
+    previousCount.current = count;
+  }, [count, scrollToView]);
+  return view;
+}
+
 export function GrievanceTimeline({ grievanceId, events, fetchedAt }: GrievanceTimelineProps): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
@@ -47,6 +61,8 @@ export function GrievanceTimeline({ grievanceId, events, fetchedAt }: GrievanceT
   const queuedComments = useQueuedItems(commentKind, { data: events, fetchedAt }).filter(
     ({ payload }) => payload.grievanceId === grievanceId,
   );
+  // The composer is in the footer, and the comment that leaves it may land below the visible area.
+  const section = useScrollOnIncrease(queuedComments.length);
   const blockedComment = queuedComments.find(isActionRequired);
 
   const entries: TimelineEntry[] = [
@@ -67,7 +83,7 @@ export function GrievanceTimeline({ grievanceId, events, fetchedAt }: GrievanceT
   ];
   if (entries.length === 0) return null;
   return (
-    <Section title={t('grievances.timeline')} accessory={t('common.newestFirst')}>
+    <Section ref={section} title={t('grievances.timeline')} accessory={t('common.newestFirst')}>
       {blockedComment && <SyncBanner item={blockedComment} />}
       <Timeline entries={entries} />
     </Section>

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { ScrollView, View } from 'react-native';
 import { createProblem } from '@/testing/fakeServer';
 import { advanceScreenTime, prepareApp } from '@/testing/renderApp';
 
@@ -41,10 +42,10 @@ async function pressButton(name: string | RegExp) {
   await advanceScreenTime();
 }
 
-async function sendRefusedComment(server) {
+async function sendRefusedComment(server, problem = createProblem(403, 'FORBIDDEN')) {
   server.respond('POST /grievances/g1/comments', async () => {
     await new Promise((resolve) => setTimeout(resolve, 100));
-    return createProblem(403, 'FORBIDDEN');
+    return problem;
   });
   await typeComment('Refused comment');
   await pressButton('Send');
@@ -56,6 +57,27 @@ it('shows why a comment was refused', async () => {
   await sendRefusedComment(server);
 
   expect(screen.getByText('You do not have access')).toBeOnTheScreen();
+});
+
+it('offers no edit for a comment on a grievance that was closed meanwhile', async () => {
+  const { server } = await openGrievance();
+  await sendRefusedComment(server, createProblem(409, 'INVALID_STATE'));
+
+  await pressButton('See unsent items');
+
+  expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
+it('scrolls to a comment that was just sent', async () => {
+  const { server } = await openGrievance();
+  server.respond('POST /grievances/g1/comments', () => new Promise(() => undefined));
+  jest.mocked(View.prototype.measureLayout).mockImplementationOnce((_ancestor, onSuccess) => onSuccess(0, 500));
+  await typeComment('Any news?');
+
+  await pressButton('Send');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 484 });
 });
 
 it('sends one assignment for two taps on a slow connection', async () => {

@@ -2,9 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/display/Text';
-import { Banner, OfflineBanner } from '@/components/feedback/Banner';
-import { LastUpdated } from '@/components/feedback/LastUpdated';
-import { QueryView } from '@/components/feedback/QueryView';
+import { Banner } from '@/components/feedback/Banner';
+import { RecordView } from '@/components/feedback/RecordView';
 import { Card, CardSection } from '@/components/layout/Card';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
@@ -93,17 +92,15 @@ export function GrievanceDetailScreen(): ReactNode {
         {queuedItem ? (
           <QueuedGrievance item={queuedItem} />
         ) : (
-          <QueryView query={query}>
+          <RecordView query={query}>
             {(record) => (
               <>
-                <OfflineBanner />
-                <LastUpdated query={query} isStaleOnly />
                 <ReopenNotice grievance={record} />
                 <GrievanceCard grievance={record} />
                 <GrievanceTimeline grievanceId={id} events={record.events} fetchedAt={query.fetchedAt} />
               </>
             )}
-          </QueryView>
+          </RecordView>
         )}
       </ScrollBody>
     </Screen>
