@@ -15,6 +15,17 @@ function getPartialDatabasePath({ databasePath }: DataPaths): string {
   return `${databasePath}.partial`;
 }
 
+/** Returns the ids of the photos in the copy. */
+function copyDatabase(databasePath: string, copyPath: string): string[] {
+  try {
+    writeSnapshot(databasePath, copyPath);
+    assertIntegrity(copyPath);
+    return listPhotoIds(copyPath);
+  } catch (cause) {
+    throw new Error(`Cannot copy ${databasePath} as a Kshetra database: ${(cause as Error).message}`, { cause });
+  }
+}
+
 /** Photo files never change and are written before their rows commit, so the snapshot's photos already exist. */
 function copyData(source: DataPaths, target: DataPaths): CopyResult {
   const partialPath = getPartialDatabasePath(target);
@@ -22,11 +33,10 @@ function copyData(source: DataPaths, target: DataPaths): CopyResult {
   // VACUUM INTO accepts an empty file. This also discards the remains of an interrupted attempt.
   writeFileSync(partialPath, '', { mode: 0o600 });
   rmSync(`${partialPath}-journal`, { force: true });
-  writeSnapshot(source.databasePath, partialPath);
-  assertIntegrity(partialPath);
+  const photoIds = copyDatabase(source.databasePath, partialPath);
 
   const result: CopyResult = { photoCount: 0, missingPhotoIds: [] };
-  for (const photoId of listPhotoIds(partialPath)) {
+  for (const photoId of photoIds) {
     const sourcePath = getPhotoPath(source.photoDirectory, photoId);
     if (existsSync(sourcePath)) {
       writeFileSync(getPhotoPath(target.photoDirectory, photoId), readFileSync(sourcePath), {
