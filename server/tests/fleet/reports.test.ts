@@ -80,13 +80,20 @@ describe('reporting a breakdown', () => {
     expect((await driver.reportBreakdown({ odometer: 100 })).odometer).toBe(100);
   });
 
-  it('keeps the capture time of a queued report, and a newer position', async () => {
+  it('keeps the capture time of a queued report', async () => {
     const { driver } = await startFleetOffice();
-    await driver.post(`/vehicles/${driver.vehicleId}/position`, { lat: 23.5, lng: 80 }).expect(200);
 
     const report = await driver.reportBreakdown({ capturedAt: '2027-01-10T01:00:00.000Z' });
 
     expect(report.createdAt).toBe('2027-01-10T01:00:00.000Z');
+  });
+
+  it('keeps a position that is newer than a queued report', async () => {
+    const { driver } = await startFleetOffice();
+    await driver.post(`/vehicles/${driver.vehicleId}/position`, { lat: 23.5, lng: 80 }).expect(200);
+
+    await driver.reportBreakdown({ capturedAt: '2027-01-10T01:00:00.000Z' });
+
     expect((await driver.getVehicle()).lastLat).toBe(23.5);
   });
 

@@ -57,12 +57,19 @@ describe('status and position', () => {
     await otherOfficial.post(`${route}/release`).expect(403);
   });
 
-  it('lets an official release a vehicle once, and notifies its driver', async () => {
-    const { route, driver, official } = await startRepair();
+  it('lets an official release a vehicle once', async () => {
+    const { route, official } = await startRepair();
 
     expect((await official.post(`${route}/release`).expect(200)).body.status).toBe('Available');
 
     await official.post(`${route}/release`).expect(409);
+  });
+
+  it('notifies the driver of a release', async () => {
+    const { route, driver, official } = await startRepair();
+
+    await official.post(`${route}/release`).expect(200);
+
     expect((await listNotificationTypes(driver))[0]).toBe('vehicleReleased');
   });
 });
@@ -133,12 +140,19 @@ describe('administration', () => {
     await official.patch(`/admin/vehicles/${driver.vehicleId}`, { type: 'Van' }).expect(403);
   });
 
-  it("derives driverId from the user's vehicleId, and leaves out the position", async () => {
+  it("derives driverId from the user's vehicleId", async () => {
     const { driver, admin } = await startFleetOffice();
 
     const { body } = await admin.get(`/admin/vehicles/${driver.vehicleId}`).expect(200);
 
     expect(body.driverId).toBe(driver.id);
+  });
+
+  it('leaves out the position', async () => {
+    const { driver, admin } = await startFleetOffice();
+
+    const { body } = await admin.get(`/admin/vehicles/${driver.vehicleId}`).expect(200);
+
     expect(body).not.toHaveProperty('lastLat');
   });
 
