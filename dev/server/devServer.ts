@@ -2,8 +2,6 @@ import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { loadConfig } from '../../server/src/config.ts';
-import { createHttpApp } from '../../server/src/http/app.ts';
-import { routes } from '../../server/src/routes.ts';
 import { startServer, type RunningServer } from '../../server/src/server.ts';
 import { openServices } from '../../server/src/services.ts';
 import { withCors } from './cors.ts';
@@ -29,7 +27,7 @@ export async function startDevServer({ host, port, dataDirectory }: DevServerOpt
   const isFirstRun = !existsSync(config.databasePath);
   const services = openServices({ config });
   if (isFirstRun) await seedDemoData(services);
-  const server = await startServer(services, withCors(withFaults(createHttpApp(services, routes))));
+  const server = await startServer(services, (listener) => withCors(withFaults(listener)));
 
   return {
     port: server.port,

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { Services } from './context.ts';
 import { SECOND_MS } from './domain/time.ts';
 import { createHttpApp } from './http/app.ts';
+import { createMessageClasses } from './http/message-classes.ts';
 import { startJobs } from './jobs/scheduler.ts';
 import { attachLiveEndpoint } from './live/endpoint.ts';
 import { removeStagedFiles } from './modules/photos/storage.ts';
@@ -23,10 +24,14 @@ export interface RunningServer {
 
 export async function startServer(
   services: Services,
-  listener: RequestListener = createHttpApp(services, routes),
+  wrapListener = (listener: RequestListener): RequestListener => listener,
 ): Promise<RunningServer> {
   await removeStagedFiles(services.config.photoDirectory);
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+  const app = createHttpApp(services, routes);
+  const httpServer = createServer(
+    { ...createMessageClasses(app), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    wrapListener(app),
+  );
   httpServer.listen(services.config.port, services.config.host);
   await once(httpServer, 'listening');
   const closeLiveEndpoint = attachLiveEndpoint(httpServer, services);
