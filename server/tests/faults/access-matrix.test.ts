@@ -15,7 +15,7 @@ function getHandshakeStatus({ server, callers }: World, callerName: string): Pro
 async function getStatus(world: World, { example, operationId }, callerName: string): Promise<number> {
   if (operationId === 'openLiveSocket') return getHandshakeStatus(world, callerName);
   const response = await callExample(world, example, callerName);
-  world.restoreDatabase();
+  await world.restoreDatabase();
   expect.soft(findContractViolation(operationId, response), `${example} as ${callerName}`).toBeUndefined();
   return response.status;
 }

@@ -47,7 +47,7 @@ describe(`responses are below 500 and match openapi.json (FUZZ_SEED=${SEED})`, {
       const parameters = { seed: SEED * ROWS.length + index, numRuns, unbiased: true };
       for (const randomRequest of fc.sample(createRandomRequest(world, row), parameters)) {
         statuses.push(await checkRequest(world, randomRequest));
-        world.restoreDatabase();
+        await world.restoreDatabase();
       }
     }
     // A generator whose requests all fail validation would exercise no handler.
@@ -65,7 +65,7 @@ describe(`responses are below 500 and match openapi.json (FUZZ_SEED=${SEED})`, {
 
     for (const requests of fc.sample(sequence, { seed: SEED, numRuns: Math.ceil(RUN_COUNT / 10), unbiased: true })) {
       for (const request of [...requests, ...reads]) await checkRequest(world, request);
-      world.restoreDatabase();
+      await world.restoreDatabase();
     }
   });
 
@@ -77,7 +77,7 @@ describe(`responses are below 500 and match openapi.json (FUZZ_SEED=${SEED})`, {
       const validRequest = buildValidRequest(world, isSlow(row) ? { ...row, example: row.operationId } : row);
       for (const applyFault of Object.values(getEncodingFaults(row.operationId))) {
         await checkRequest(world, { ...validRequest, request: applyFault(validRequest.request) });
-        world.restoreDatabase();
+        await world.restoreDatabase();
       }
     }
   });

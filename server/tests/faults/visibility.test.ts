@@ -112,7 +112,7 @@ it('sends socket events and notifications only to the callers in scope', async (
   for (const [example, callerName, ...expectedNames] of CHANGES) {
     await callExample(world, example, callerName);
     const eventsByUser = await readForCallers((name) => sockets[name].readEvents(), userNames);
-    world.restoreDatabase();
+    await world.restoreDatabase();
 
     const updatedNames = joinMatchingNames(eventsByUser, (events) => !events.every(isNotification));
     const notifiedNames = joinMatchingNames(eventsByUser, (events) => events.some(isNotification));

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
-import { Database } from '../../../src/database/database.ts';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { expect, onTestFinished } from 'vitest';
+import { writeSnapshot } from '../../../src/backup/snapshot.ts';
 import { updatePassword } from '../../../src/modules/auth/account-queries.ts';
 import { hashPassword } from '../../../src/modules/auth/passwords.ts';
 import { issueTokens } from '../../../src/modules/auth/session-service.ts';
@@ -33,12 +35,18 @@ async function addUsers(server: TestServer, ids: Record<string, string>, callers
 }
 
 /** Returns a function that undoes every database change made after this call. */
-function createRestorePoint({ services }: TestServer) {
-  const snapshot = services.database.connection.serialize();
-  return () => {
-    if (services.database.getRow('SELECT total_changes() AS changeCount').changeCount === 0) return;
-    services.database.close();
-    services.database = new Database(snapshot);
+function createRestorePoint({ services: { database, config } }: TestServer) {
+  const snapshotPath = path.join(config.dataDirectory, 'snapshot.db');
+  const countChanges = () => database.getRow('SELECT total_changes() AS changeCount').changeCount;
+  writeSnapshot(config.databasePath, snapshotPath);
+  const snapshot = new Sqlite(snapshotPath, { readonly: true });
+  onTestFinished(() => void snapshot.close());
+  let restoredChangeCount = countChanges();
+  return async () => {
+    if (countChanges() === restoredChangeCount) return;
+    // SQLite's backup API writes into the live file, so the server and its report process keep their connections.
+    await snapshot.backup(config.databasePath);
+    restoredChangeCount = countChanges();
   };
 }
 
