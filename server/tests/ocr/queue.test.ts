@@ -7,6 +7,7 @@ const IMAGE = { pixels: new Uint8Array(1), width: 1, height: 1 };
 function createQueue(...durationsMs: number[]) {
   const worker = {
     readImage: vi.fn(() => new Promise<string[]>((resolve) => setTimeout(resolve, durationsMs.shift() ?? 0, ['text']))),
+    hasExited: vi.fn(() => false),
     terminate: vi.fn(),
   };
   const startWorker = vi.fn(() => worker);
@@ -46,6 +47,16 @@ it('replaces a worker that fails', async () => {
   worker.readImage.mockRejectedValueOnce(new Error('Out of memory'));
 
   expect(await readImages(2, 10)).toEqual(['OCR_FAILED', 'text']);
+  expect(startWorker).toHaveBeenCalledTimes(2);
+});
+
+it('replaces a worker that exited while idle before it reads', async () => {
+  const { readImages, worker, startWorker } = createQueue();
+  await readImages(1, 10);
+  worker.hasExited.mockReturnValueOnce(true);
+
+  await readImages(1, 10);
+
   expect(startWorker).toHaveBeenCalledTimes(2);
 });
 

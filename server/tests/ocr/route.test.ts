@@ -39,7 +39,11 @@ it.each([
 
 it('reports a failed worker as OCR_FAILED', async () => {
   const { operator } = await startCheckpost({
-    startWorker: () => ({ readImage: () => Promise.reject(new Error('Out of memory')), terminate() {} }),
+    startWorker: () => ({
+      readImage: () => Promise.reject(new Error('Out of memory')),
+      hasExited: () => false,
+      terminate() {},
+    }),
   });
 
   expect((await postPhoto(operator)).body).toMatchObject({ status: 503, code: 'OCR_FAILED' });

@@ -6,6 +6,7 @@ import type { GrayscaleImage } from './grayscale-image.ts';
 export interface OcrWorker {
   /** Returns one text for each attempt at reading `image`. The first covers the whole image. One call at a time. */
   readImage(image: GrayscaleImage): Promise<string[]>;
+  hasExited(): boolean;
   /** Stops the worker at once, even during `readImage`. */
   terminate(): void;
 }
@@ -33,6 +34,7 @@ export const tesseractEngine: OcrEngine = {
         const [readings] = await once(child, 'message', { signal: controller.signal });
         return readings as string[];
       },
+      hasExited: () => controller.signal.aborted,
       terminate: () => void child.kill('SIGKILL'),
     };
   },

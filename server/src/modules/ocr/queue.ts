@@ -48,7 +48,8 @@ export class OcrQueue {
       timer = setTimeout(reject, READ_TIMEOUT_MS, new Error(`Timeout after ${READ_TIMEOUT_MS} ms.`));
     });
     try {
-      this.worker ??= this.engine.startWorker();
+      // The operating system may end an idle worker to free its memory.
+      if (!this.worker || this.worker.hasExited()) this.worker = this.engine.startWorker();
       return await Promise.race([this.worker.readImage(image), timeout]);
     } catch (error) {
       // Tesseract cannot cancel a job, so the next image gets a new worker.
