@@ -13,7 +13,7 @@ export function IconText({
   ...props
 }: TextProps & { icon: IconComponent }): ReactNode {
   const fontScale = Math.min(useWindowDimensions().fontScale, props.maxFontSizeMultiplier ?? Infinity);
-  const { lineHeight } = getTextStyle(variant);
+  const { lineHeight } = getTextStyle(variant, String(props.children));
   return (
     <Row gap="xs" align="flex-start" style={styles.row}>
       <Column justify="center" style={{ height: lineHeight * fontScale }}>

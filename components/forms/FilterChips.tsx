@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { borderWidth, controlHeight, layout, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 import { formatCount } from '@/utils/text';
@@ -26,27 +26,29 @@ export function FilterChips<Value extends string>({
 }: FilterChipsProps<Value>): ReactNode {
   const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
+  const group = useRef<View>(null);
+  const selectedChip = useRef<View>(null);
   const windowWidth = useWindowDimensions().width;
 
-  // A link can open the screen with a choice that lies beyond the right edge.
-  function revealChip({
-    nativeEvent: {
-      layout: { x, width },
-    },
-  }: LayoutChangeEvent): void {
-    const overflowWidth = x + width + layout.screenPadding - windowWidth;
-    if (overflowWidth > 0) scrollView.current?.scrollTo({ x: overflowWidth, animated: false });
+  // A link can open the screen with a choice beyond the right edge, and counts that load later move it further.
+  function revealSelectedChip(): void {
+    if (!group.current) return;
+    selectedChip.current?.measureLayout(group.current, (x, _y, width) => {
+      const overflowWidth = x + width + layout.screenPadding - windowWidth;
+      if (overflowWidth > 0) scrollView.current?.scrollTo({ x: overflowWidth, animated: false });
+    });
   }
 
   return (
     <ScrollView
       ref={scrollView}
       horizontal
+      onContentSizeChange={revealSelectedChip}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <View role="radiogroup" aria-label={label} style={styles.group}>
+      <View ref={group} role="radiogroup" aria-label={label} style={styles.group}>
         {options.map((option) => {
           const isSelected = option.value === value;
           const color = isSelected ? 'onPrimary' : 'textSecondary';
@@ -56,10 +58,12 @@ export function FilterChips<Value extends string>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              onLayout={(event) => isSelected && revealChip(event)}
               style={styles.target}
             >
-              <View style={[styles.chip, isSelected && styles.selectedChip]}>
+              <View
+                ref={isSelected ? selectedChip : undefined}
+                style={[styles.chip, isSelected && styles.selectedChip]}
+              >
                 {option.icon && <Icon icon={option.icon} size="inline" color={color} isInline />}
                 <Text weight={isSelected ? 'semibold' : 'medium'} color={color}>
                   {option.label}

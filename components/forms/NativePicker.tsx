@@ -38,7 +38,7 @@ export function NativePicker<Value extends string>({
 
   if (Platform.OS !== 'ios') {
     return (
-      <View>
+      <View style={styles.control}>
         <View aria-hidden>{children}</View>
         <Picker
           accessibilityLabel={label}
@@ -61,6 +61,7 @@ export function NativePicker<Value extends string>({
         aria-label={label}
         aria-valuetext={options.find((option) => option.value === value)?.label}
         onPress={() => setIsWheelOpen(true)}
+        style={styles.control}
       >
         {children}
       </Touchable>
@@ -84,6 +85,7 @@ export function NativePicker<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  control: { maxWidth: '100%' },
   overlay: {
     position: 'absolute',
     top: 0,
