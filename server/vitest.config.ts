@@ -1,4 +1,7 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
+
+const BUILD_DIRECTORY = fileURLToPath(new URL('dist', import.meta.url));
 
 export default defineConfig(({ mode }) => ({
   test: {
@@ -7,7 +10,8 @@ export default defineConfig(({ mode }) => ({
     hookTimeout: 60_000,
     isolate: false,
     maxWorkers: '100%',
-    // The import parser is a child process, which inherits these arguments and runs TypeScript source.
-    execArgv: ['--import', 'tsx'],
+    // Tests run the compiled build. They start over a hundred child processes, which load src/ in twice the time.
+    globalSetup: 'tests/support/build-server.ts',
+    alias: [{ find: /^(?:\.\.\/)+src\/(.+)\.ts$/, replacement: `${BUILD_DIRECTORY}/$1.js` }],
   },
 }));
