@@ -11,7 +11,7 @@ export const TEST_CONFIG = {
 };
 
 // Long enough for every throttled write to reach the fake disk.
-const PERSISTENCE_DELAY_MS = 3000;
+export const PERSISTENCE_DELAY_MS = 3000;
 
 export function advanceTime(durationMs = 0) {
   return jest.advanceTimersByTimeAsync(durationMs);

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { startRuntime } from '@/bootstrap/runtime';
 import { createFakeDevice } from '../fakeDevice';
-import { TEST_CONFIG } from '../testRuntime';
+import { PERSISTENCE_DELAY_MS, TEST_CONFIG } from '../testRuntime';
 
 const PHOTO_CONTENT = readFileSync('dev/server/demo/photos/quarry.png', 'base64');
 
@@ -54,6 +55,11 @@ export function createSimulatedPhone(
           createProcessDevice(processCount),
         ).catch(() => undefined);
       }
+    },
+    /** Waits for redux-persist's throttle timer, which is a real timer here and would outlive the test. */
+    async stop() {
+      phone.runtime?.stop();
+      await sleep(PERSISTENCE_DELAY_MS);
     },
   };
   return phone;

@@ -56,7 +56,7 @@ it(
     const network = createFaultyNetwork(server.url, isChosen);
     axios.defaults.adapter = network.adapter;
     const phone = createSimulatedPhone(network, isChosen);
-    addCleanup(() => phone.runtime.stop());
+    addCleanup(phone.stop);
 
     const dispatch = (action) => phone.runtime.store.dispatch(action);
     const getState = () => phone.runtime.store.getState();
