@@ -39,7 +39,7 @@ export function openServices({
     passwordThrottle: createPasswordThrottle(),
     live: new LiveHub(),
     ocrQueue: new OcrQueue(ocrEngine),
-    reports: new ReportProcess(config.databasePath),
+    reports: new ReportProcess(),
   };
 }
 

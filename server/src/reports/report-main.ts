@@ -1,4 +1,4 @@
-// The entry point of the report process. Its argument is the database's path.
+// The entry point of the report process.
 import type { ReadContext } from '../context.ts';
 import { Database } from '../database/database.ts';
 import { computeReport, type ReportInput, type ReportName } from './reports.ts';
@@ -11,10 +11,11 @@ export interface ReportRequest {
 
 export type ReportReply = { result: unknown } | { error: Error };
 
-const database = new Database(String(process.argv[2]), { readonly: true });
+let database: Database | undefined;
 
 function createReply({ context, name, input }: ReportRequest): ReportReply {
   try {
+    database ??= new Database(context.config.databasePath, { readonly: true });
     return { result: computeReport({ ...context, database }, name, input) };
   } catch (cause) {
     // The errors of better-sqlite3 are not native, so the channel would drop their message.

@@ -12,8 +12,8 @@ interface Child {
   terminate(): Promise<unknown>;
 }
 
-function startChild(databasePath: string, onEnd: () => void): Child {
-  const child = fork(MAIN_URL, [databasePath], { serialization: 'advanced' });
+function startChild(onEnd: () => void): Child {
+  const child = fork(MAIN_URL, { serialization: 'advanced' });
   // The process replies in the order of the requests.
   const replyCallbacks: ((reply: ReportReply) => void)[] = [];
   child.on('message', (reply: ReportReply) => replyCallbacks.shift()?.(reply));
@@ -43,11 +43,9 @@ function startChild(databasePath: string, onEnd: () => void): Child {
 export class ReportProcess {
   private child: Child | undefined;
 
-  constructor(private readonly databasePath: string) {}
-
   /** Starts the process unless it is running. */
   start(): Child {
-    return (this.child ??= startChild(this.databasePath, () => (this.child = undefined)));
+    return (this.child ??= startChild(() => (this.child = undefined)));
   }
 
   async run<Name extends ReportName>(
