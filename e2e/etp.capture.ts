@@ -1,4 +1,67 @@
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
+import { enterTruck, findVerdict, scanCode } from './support/etp';
+import { clickButton, expect, fillField, findText, test } from './support/fixtures';
+import { captureVariants } from './support/inspectScreen';
 
 defineStateCaptures('statewideOfficial', ['/verifications', '/verifications/review', '/verifications/:id']);
-defineLongContentCaptures('statewideOfficial', ['/verifications']);
+defineLongContentCaptures('statewideOfficial', [
+  '/verifications',
+  ['/verifications/:id', '/verifications?reviewStatus=Closed'],
+]);
+
+test('the verify form before a verdict', async ({ openApp }) => {
+  const page = await openApp('operator');
+  await clickButton(page, /Verify eTP/);
+  await captureVariants(page, 'etp-blank');
+  await fillField(page, 'Quantity seen', '0');
+  await clickButton(page, 'Record check');
+  await captureVariants(page, 'etp-invalid');
+  await fillField(page, 'Quantity seen', '');
+  await scanCode(page, 'ETP-2027-018201|MP51HA2204|18');
+  await captureVariants(page, 'etp-scanner-candidates');
+  await clickButton(page, 'ETP-2027-018201');
+  await expect(findText(page, 'River sand')).toBeVisible();
+  await captureVariants(page, 'etp-incomplete');
+});
+
+test('the verify form with an overloaded truck that was flagged earlier', async ({ openApp }) => {
+  const page = await openApp('operator');
+  await clickButton(page, /Verify eTP/);
+  await enterTruck(page, 'ETP-2027-018201', 'MP 21 HA 8458');
+  await fillField(page, 'Quantity seen', '31.25');
+  await expect(findVerdict(page, 'Flagged')).toBeVisible();
+  await fillField(page, 'Remark', 'The driver has no other papers.');
+  await captureVariants(page, 'etp-flagged-end');
+});
+
+test('the history with another period and with no match', async ({ openApp }) => {
+  const page = await openApp('operator');
+  await clickButton(page, /Verification history/);
+  await page.getByLabel('Search pass or vehicle number').fill('017400');
+  await expect(findText(page, 'Search all dates')).toBeVisible();
+  await captureVariants(page, 'etp-history-no-match');
+  await clickButton(page, 'Search all dates');
+  await expect(findText(page, 'ETP-2027-017400')).toBeVisible();
+  await captureVariants(page, 'etp-history-all-dates');
+});
+
+test('closing a review', async ({ openApp }) => {
+  const page = await openApp('official');
+  await clickButton(page, /eTP review/);
+  await clickButton(page, 'ETP-2027-081406');
+  await clickButton(page, 'Close review');
+  await clickButton(page, 'Save and close');
+  await captureVariants(page, 'etp-review-note');
+  await fillField(page, 'Closing note', 'Two digits were swapped. The pass itself is in order.');
+  await clickButton(page, 'Save and close');
+  await expect(findText(page, 'Review closed')).toBeVisible();
+  await captureVariants(page, 'etp-detail-reviewed');
+});
+
+test('the lists of an office with no checkpost', async ({ openApp }) => {
+  const page = await openApp('otherOfficial');
+  await clickButton(page, /eTP review/);
+  await captureVariants(page, 'etp-review-empty');
+  await clickButton(page, 'All verifications');
+  await captureVariants(page, 'etp-history-empty');
+});

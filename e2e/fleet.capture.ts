@@ -1,4 +1,109 @@
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
+import type { DevServer } from './support/devServer';
+import { addPhoto, clickButton, expect, fillField, findText, test } from './support/fixtures';
+import { fillReportForm, GPS_OPTIONS, postReport, reportBreakdown } from './support/fleet';
+import { captureVariants } from './support/inspectScreen';
 
 defineStateCaptures('statewideOfficial', ['/fleet', '/breakdowns', '/breakdowns/:id']);
-defineLongContentCaptures('statewideOfficial', ['/fleet', '/breakdowns']);
+defineStateCaptures('driver', ['/vehicle']);
+defineLongContentCaptures('statewideOfficial', ['/fleet', '/breakdowns', ['/breakdowns/:id', '/breakdowns']]);
+
+async function updateDriver(server: DevServer, changes: object) {
+  const { id } = (await (await server.signIn('driver'))('GET', '/me')).body;
+  const { status } = await (await server.signIn('admin'))('PATCH', `/admin/users/${id}`, changes);
+  expect(status).toBe(200);
+}
+
+test('My vehicle of a driver with more roles', async ({ openApp, server }) => {
+  await updateDriver(server, { roles: ['employee', 'driver'] });
+  const page = await openApp('driver', { permissions: [] });
+  await captureVariants(page, 'vehicle-tile');
+  await clickButton(page, /^My vehicle/);
+  await page.getByRole('radio', { name: 'On duty' }).click();
+  await expect(findText(page, 'not allowed to use your location')).toBeVisible();
+  await captureVariants(page, 'vehicle-location-denied');
+  await page.context().setOffline(true);
+  await captureVariants(page, 'vehicle-offline');
+});
+
+test('a driver with no vehicle', async ({ openApp, server }) => {
+  await updateDriver(server, { vehicleId: null });
+  const page = await openApp('driver');
+  await expect(findText(page, 'No vehicle assigned')).toBeVisible();
+  await captureVariants(page, 'driver-home-no-vehicle');
+  await page.goto('/fleet');
+  await captureVariants(page, 'fleet-no-access');
+});
+
+test('the breakdown form, from its errors to its end', async ({ openApp }) => {
+  const page = await openApp('driver', GPS_OPTIONS);
+  await clickButton(page, /^Report breakdown/);
+  await clickButton(page, 'Send report');
+  await captureVariants(page, 'breakdown-new-invalid');
+  await fillReportForm(page);
+  await page.getByRole('combobox', { name: 'What is wrong?' }).selectOption('accident');
+  await page.context().setOffline(true);
+  await findText(page, 'You are offline').scrollIntoViewIfNeeded();
+  await captureVariants(page, 'breakdown-new-accident-offline');
+  await addPhoto(page);
+  await captureVariants(page, 'breakdown-new-end');
+});
+
+test('an unsent report that the server refuses', async ({ openApp, server }) => {
+  const page = await openApp('driver', GPS_OPTIONS);
+  await expect(findText(page, 'No open report')).toBeVisible();
+  await page.context().setOffline(true);
+  await reportBreakdown(page);
+  await expect(findText(page, 'Nobody has been told yet')).toBeVisible();
+  await clickButton(page, 'Back');
+  await captureVariants(page, 'driver-home-unsent');
+  await postReport(server);
+  await page.context().setOffline(false);
+  await expect(findText(page, 'Add to the open report')).toBeVisible();
+  await captureVariants(page, 'driver-home-refused');
+});
+
+test("a report on the driver's phone, from dispatch to repair", async ({ openApp, server }) => {
+  const { id } = await postReport(server);
+  const sendRequest = await server.signIn('official');
+  const page = await openApp('driver');
+  await clickButton(page, 'View the open report');
+  await clickButton(page, 'Withdraw report');
+  await captureVariants(page, 'breakdown-withdraw');
+  await clickButton(page, 'Go back');
+  const helper = { helperName: 'Manoj Kushwaha', helperPhone: '00000 40112', etaNote: 'In 40 minutes, from Sihora' };
+  await sendRequest('POST', `/breakdowns/${id}/dispatch`, helper);
+  await expect(findText(page, helper.helperName)).toBeVisible();
+  await captureVariants(page, 'breakdown-dispatched-driver');
+  await sendRequest('POST', `/breakdowns/${id}/resolve`, { vehicleStatus: 'UnderRepair' });
+  await expect(findText(page, helper.etaNote)).toBeHidden();
+  await captureVariants(page, 'breakdown-resolved-driver');
+  await clickButton(page, 'Back');
+  await expect(findText(page, 'Under repair')).toBeVisible();
+  await captureVariants(page, 'driver-home-under-repair');
+});
+
+test('the fleet of an official, below the fold and offline', async ({ openApp }) => {
+  const page = await openApp('official');
+  await clickButton(page, /Fleet/);
+  await clickButton(page, /^MP 20 CA 7315/);
+  await fillField(page, 'Message the driver', 'Stay with the vehicle until Manoj has checked the hose.');
+  await page.context().setOffline(true);
+  await clickButton(page, /^Send$/);
+  await captureVariants(page, 'breakdown-messages');
+  await clickButton(page, 'Back');
+  await captureVariants(page, 'fleet-offline');
+});
+
+test('the fleet of a state, and of an office with no vehicle', async ({ openApp }) => {
+  const statewidePage = await openApp('statewideOfficial');
+  await clickButton(statewidePage, /Fleet/);
+  await expect(findText(statewidePage, 'MP 20 CA 7315')).toBeVisible();
+  await captureVariants(statewidePage, 'fleet-statewide');
+  const page = await openApp('admin');
+  await clickButton(page, /Fleet/);
+  await expect(findText(page, 'No vehicles yet')).toBeVisible();
+  await captureVariants(page, 'fleet-empty');
+  await clickButton(page, 'Breakdown reports');
+  await captureVariants(page, 'breakdowns-empty');
+});

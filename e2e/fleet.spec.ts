@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import type { DevServer } from './support/devServer';
 import { addPhoto, clickButton, expect, fillField, findText, test } from './support/fixtures';
-import { fillReportForm, GPS_OPTIONS, reportBreakdown } from './support/fleet';
+import { fillReportForm, GPS_OPTIONS, postReport, reportBreakdown } from './support/fleet';
 
 function findVehicleRow(page: Page, regNo = 'MP 20 HB 4821') {
   return page.getByRole('button', { name: new RegExp(`^${regNo}`) });
@@ -11,14 +9,6 @@ function findVehicleRow(page: Page, regNo = 'MP 20 HB 4821') {
 async function openFleetBoard(page: Page) {
   await clickButton(page, /Fleet/);
   await expect(findText(page, 'Live', { exact: true })).toBeVisible();
-}
-
-async function postReport(server: DevServer) {
-  const sendRequest = await server.signIn('driver');
-  const { vehicleId } = (await sendRequest('GET', '/me')).body;
-  const report = { issueType: 'engine', description: 'No power', odometer: 62400, locationText: 'Panagar' };
-  const { body } = await sendRequest('POST', '/breakdowns', { ...report, vehicleId, clientId: randomUUID() });
-  return { id: body.id, sendRequest };
 }
 
 test('acceptance 6: a report shows as Broken down on the fleet board, and a second one is blocked', async ({

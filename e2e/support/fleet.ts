@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import type { DevServer } from './devServer';
 import { clickButton, fillField } from './fixtures';
 
 export const GPS_OPTIONS = {
@@ -16,4 +18,12 @@ export async function reportBreakdown(page: Page, description?: string) {
   await clickButton(page, /^Report breakdown/);
   await fillReportForm(page, description);
   await clickButton(page, 'Send report');
+}
+
+export async function postReport(server: DevServer) {
+  const sendRequest = await server.signIn('driver');
+  const { vehicleId } = (await sendRequest('GET', '/me')).body;
+  const report = { issueType: 'engine', description: 'No power', odometer: 62400, locationText: 'Panagar' };
+  const { body } = await sendRequest('POST', '/breakdowns', { ...report, vehicleId, clientId: randomUUID() });
+  return { id: body.id, sendRequest };
 }
