@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking } from 'react-native';
+import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
 import Focus3Line from 'react-native-remix-icon/src/icons/Focus3Line';
 import MapPin2Line from 'react-native-remix-icon/src/icons/MapPin2Line';
 import { IconBadge } from '@/components/display/IconBadge';
@@ -11,6 +11,7 @@ import { IconButton } from '@/components/forms/IconButton';
 import { TextButton } from '@/components/forms/TextButton';
 import { Card } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
+import { spacing } from '@/theme/dimensions';
 import { useTheme } from '@/theme/ThemeContext';
 import { formatCoordinates } from './links';
 import type { LocationRequest } from './useLocationFix';
@@ -28,7 +29,7 @@ export function LocationStatus({ request: { status, fix, requestFix } }: { reque
   if (status !== 'found' && status !== 'locating') {
     return (
       <Banner tone="warning" icon={MapPin2Line} message={t(`location.failures.${status}`)}>
-        <Row justify="flex-end" gap="none" isWrapping>
+        <Row justify="flex-end" gap="none" isWrapping style={styles.actions}>
           {status === 'denied' && (
             <TextButton label={t('common.openSettings')} onPress={() => Linking.openSettings()} />
           )}
@@ -61,3 +62,6 @@ export function LocationStatus({ request: { status, fix, requestFix } }: { reque
     </Card>
   );
 }
+
+// The buttons' touch targets already supply the padding.
+const styles = StyleSheet.create({ actions: { margin: -spacing.sm } });

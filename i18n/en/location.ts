@@ -4,14 +4,14 @@ export const location = {
   locating: 'Finding your location',
   locatingHint: 'This takes up to 15 seconds',
   found: 'GPS location',
-  accuracy: 'GPS location, within {{metres}} m',
+  accuracy: 'Accurate to {{metres}}\u00A0m',
   failures: {
     denied: 'Kshetra is not allowed to use your location.',
     servicesOff: 'Location is switched off on this phone.',
     noFix: 'Your location could not be found. GPS works best under open sky.',
   },
   north: 'N',
-  kilometres: '{{distance}} km',
+  kilometres: '{{distance}}\u00A0km',
   openInMaps: 'Open in maps',
   noApp: 'This phone has no app that can open this.',
 };

@@ -2,30 +2,24 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, G, Line } from 'react-native-svg';
 import type { MapProps } from '@/services/device/types';
+import type { Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeContext';
-import { layOutLabels, type Box } from './labelLayout';
+import { layOutLabels, listLandmarkBoxes, listMarkerBoxes, type LabelBox } from './labelLayout';
 import { listReservedBoxes, PlotBackdrop } from './PlotBackdrop';
 import { estimateLandmarkSize, estimateMarkerSize, LandmarkLabel, MarkerLabel } from './PlotLabels';
-import { createProjection, type Point, type Size } from './projection';
+import { createProjection, listFramedPositions, type Point, type Size } from './projection';
 
 // More labels would hide each other's positions. Later markers are dots.
 const MAX_MARKER_LABEL_COUNT = 10;
-const MAX_MARKER_OFFSET = 126;
-const MAX_LANDMARK_OFFSET = 42;
 
 /** Marks the true position, and joins it to a label that had to move. */
-function Anchor({ point, box, color }: { point: Point; box: Box | undefined; color: string }): ReactNode {
+function MarkerDot({ point, box, tone }: { point: Point; box: LabelBox | undefined; tone: Tone }): ReactNode {
+  const color = useTheme().colors[tone];
   return (
     <G>
+      {tone === 'danger' && <Circle cx={point.x} cy={point.y} r={28} fill={color} opacity={0.16} />}
       {box && (
-        <Line
-          x1={point.x}
-          y1={point.y}
-          x2={box.x + box.height / 2}
-          y2={box.y + box.height / 2}
-          stroke={color}
-          strokeWidth={1.5}
-        />
+        <Line x1={point.x} y1={point.y} x2={box.iconCentre.x} y2={box.iconCentre.y} stroke={color} strokeWidth={1.5} />
       )}
       <Circle cx={point.x} cy={point.y} r={4} fill={color} />
     </G>
@@ -33,56 +27,48 @@ function Anchor({ point, box, color }: { point: Point; box: Box | undefined; col
 }
 
 function PlotContent({ markers, landmarks, size }: MapProps & { size: Size }): ReactNode {
-  const { colors } = useTheme();
-  const { toPoint, scaleBar } = createProjection([...markers, ...landmarks], size);
-  const labelledMarkers = markers.slice(0, MAX_MARKER_LABEL_COUNT);
+  const { toPoint, scaleBar } = createProjection(listFramedPositions(markers, landmarks), size);
+  const markerLabels = markers.map((marker, index) => ({
+    marker,
+    candidates: index < MAX_MARKER_LABEL_COUNT ? listMarkerBoxes(toPoint(marker), estimateMarkerSize(marker)) : [],
+  }));
+  const landmarkLabels = landmarks.map((landmark) => ({
+    landmark,
+    candidates: listLandmarkBoxes(toPoint(landmark), estimateLandmarkSize(landmark)),
+  }));
+  const originLabel = landmarkLabels.find(({ landmark }) => landmark.isOrigin);
   const boxes = layOutLabels(
     [
-      ...labelledMarkers.map((marker) => ({
-        ...estimateMarkerSize(marker),
-        anchor: toPoint(marker),
-        maxOffset: MAX_MARKER_OFFSET,
-      })),
-      ...landmarks.map((landmark) => ({
-        ...estimateLandmarkSize(landmark),
-        anchor: toPoint(landmark),
-        maxOffset: landmark.isOrigin ? MAX_MARKER_OFFSET : MAX_LANDMARK_OFFSET,
-      })),
+      ...(originLabel ? [originLabel] : []),
+      ...markerLabels,
+      ...landmarkLabels.filter((label) => label !== originLabel),
     ],
-    size,
-    listReservedBoxes(size, scaleBar),
+    {
+      area: size,
+      reservedBoxes: listReservedBoxes(size, scaleBar),
+      visiblePoints: markers.slice(0, MAX_MARKER_LABEL_COUNT).map(toPoint),
+    },
   );
-  const markerBoxes = boxes.slice(0, labelledMarkers.length);
-  const landmarkBoxes = boxes.slice(labelledMarkers.length);
-  const origin = landmarks.find((landmark) => landmark.isOrigin);
 
   return (
     <>
-      <PlotBackdrop size={size} scaleBar={scaleBar} origin={origin && toPoint(origin)}>
-        {landmarks.map((landmark, index) => {
-          const box = landmarkBoxes[index];
-          return box && <Anchor key={landmark.id} point={toPoint(landmark)} box={box} color={colors.inputBorder} />;
-        })}
-        {markers.map((marker, index) => {
-          const point = toPoint(marker);
-          return (
-            <G key={marker.id}>
-              {marker.tone === 'danger' && (
-                <Circle cx={point.x} cy={point.y} r={28} fill={colors.danger} opacity={0.16} />
-              )}
-              <Anchor point={point} box={markerBoxes[index]} color={colors[marker.tone]} />
-            </G>
-          );
-        })}
+      <PlotBackdrop size={size} scaleBar={scaleBar} origin={originLabel && toPoint(originLabel.landmark)}>
+        {markerLabels.map((label) => (
+          <MarkerDot
+            key={label.marker.id}
+            point={toPoint(label.marker)}
+            box={boxes.get(label)}
+            tone={label.marker.tone}
+          />
+        ))}
       </PlotBackdrop>
-      {landmarks.map((landmark, index) => {
-        const box = landmarkBoxes[index];
-        return box && <LandmarkLabel key={landmark.id} landmark={landmark} box={box} />;
-      })}
-      {labelledMarkers.map((marker, index) => {
-        const box = markerBoxes[index];
-        return box && <MarkerLabel key={marker.id} marker={marker} box={box} />;
-      })}
+      {[...boxes].map(([label, box]) =>
+        'marker' in label ? (
+          <MarkerLabel key={label.marker.id} marker={label.marker} box={box} />
+        ) : (
+          <LandmarkLabel key={label.landmark.id} landmark={label.landmark} box={box} />
+        ),
+      )}
     </>
   );
 }

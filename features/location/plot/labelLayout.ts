@@ -2,16 +2,49 @@ import type { Point, Size } from './projection';
 
 export type Box = Point & Size;
 
-/** A label starts with a square icon, whose centre belongs on `anchor`. */
-export interface LabelRequest extends Size {
-  anchor: Point;
-  /** How far the label may move from its anchor before it is left out. */
-  maxOffset: number;
+/** Where a label may go. It consists of a square icon and a text, in the order of `direction`. */
+export interface LabelBox extends Box {
+  direction: 'row' | 'row-reverse' | 'column' | 'column-reverse';
+  iconCentre: Point;
 }
 
 const GAP = 3;
-const OFFSET_STEP = 14;
-const DIRECTION_COUNT = 12;
+const MARKER_OFFSETS = [30, 44, 58, 72, 86, 100, 114, 128];
+const ANGLE_COUNT = 12;
+/** A position this close to the centre of an icon counts as marked by it. */
+const ICON_TOLERANCE = 12;
+
+function listRowBoxes(iconCentre: Point, { width, height }: Size): LabelBox[] {
+  const row = { y: iconCentre.y - height / 2, width, height, iconCentre };
+  return [
+    { ...row, x: iconCentre.x - height / 2, direction: 'row' },
+    { ...row, x: iconCentre.x + height / 2 - width, direction: 'row-reverse' },
+  ];
+}
+
+/** Lists the boxes on `anchor` and then around it, nearest first. */
+export function listMarkerBoxes(anchor: Point, size: Size): LabelBox[] {
+  const displacedBoxes = MARKER_OFFSETS.flatMap((offset) =>
+    Array.from({ length: ANGLE_COUNT }, (_, index) => {
+      const angle = (2 * Math.PI * index) / ANGLE_COUNT;
+      const iconCentre = { x: anchor.x + offset * Math.cos(angle), y: anchor.y + offset * Math.sin(angle) };
+      return listRowBoxes(iconCentre, size);
+    }).flat(),
+  );
+  return [...listRowBoxes(anchor, size), ...displacedBoxes];
+}
+
+/** Lists the boxes with the icon on `anchor` and the name on each side, then with no name. `size` is that of a row. */
+export function listLandmarkBoxes(anchor: Point, size: Size): LabelBox[] {
+  const width = size.width - size.height;
+  const column = { x: anchor.x - width / 2, width, height: 2 * size.height, iconCentre: anchor };
+  return [
+    ...listRowBoxes(anchor, size),
+    { ...column, y: anchor.y - 0.5 * size.height, direction: 'column' },
+    { ...column, y: anchor.y - 1.5 * size.height, direction: 'column-reverse' },
+    ...listRowBoxes(anchor, { width: size.height, height: size.height }),
+  ];
+}
 
 function isOverlapping(left: Box, right: Box): boolean {
   return (
@@ -22,31 +55,37 @@ function isOverlapping(left: Box, right: Box): boolean {
   );
 }
 
-function findFreeBox(request: LabelRequest, area: Size, occupiedBoxes: Box[]): Box | undefined {
-  const { anchor, width, height, maxOffset } = request;
-  for (let offset = 0; offset <= maxOffset; offset += OFFSET_STEP) {
-    for (let index = 0; index < (offset === 0 ? 1 : DIRECTION_COUNT); index += 1) {
-      const angle = (2 * Math.PI * index) / DIRECTION_COUNT;
-      const x = anchor.x - height / 2 + offset * Math.cos(angle);
-      const y = anchor.y - height / 2 + offset * Math.sin(angle);
-      const box = {
-        x: Math.max(GAP, Math.min(x, area.width - width - GAP)),
-        y: Math.max(GAP, Math.min(y, area.height - height - GAP)),
-        width,
-        height,
-      };
-      if (!occupiedBoxes.some((occupiedBox) => isOverlapping(box, occupiedBox))) return box;
-    }
-  }
-  return undefined;
+function isInside({ x, y, width, height }: Box, area: Size): boolean {
+  return x >= 0 && y >= 0 && x + width <= area.width && y + height <= area.height;
 }
 
-/** Gives each label, in order, the nearest box inside `area` that overlaps nothing, or undefined if there is none. */
-export function layOutLabels(requests: LabelRequest[], area: Size, reservedBoxes: Box[] = []): (Box | undefined)[] {
-  const occupiedBoxes = [...reservedBoxes];
-  return requests.map((request) => {
-    const box = findFreeBox(request, area, occupiedBoxes);
-    if (box) occupiedBoxes.push(box);
-    return box;
-  });
+function isHiding(box: LabelBox, point: Point): boolean {
+  const isUnderIcon = Math.hypot(point.x - box.iconCentre.x, point.y - box.iconCentre.y) <= ICON_TOLERANCE;
+  return !isUnderIcon && isOverlapping(box, { ...point, width: 0, height: 0 });
+}
+
+interface LayoutConstraints {
+  area: Size;
+  reservedBoxes: Box[];
+  /** Positions that no label may hide. */
+  visiblePoints: Point[];
+}
+
+/** Gives each label, in order, the first of its candidate boxes that is free. A label with none is left out. */
+export function layOutLabels<Label extends { candidates: LabelBox[] }>(
+  labels: Label[],
+  { area, reservedBoxes, visiblePoints }: LayoutConstraints,
+): Map<Label, LabelBox> {
+  const boxes = new Map<Label, LabelBox>();
+  for (const label of labels) {
+    const occupiedBoxes = [...reservedBoxes, ...boxes.values()];
+    const freeBox = label.candidates.find(
+      (box) =>
+        isInside(box, area) &&
+        !occupiedBoxes.some((occupiedBox) => isOverlapping(box, occupiedBox)) &&
+        !visiblePoints.some((point) => isHiding(box, point)),
+    );
+    if (freeBox) boxes.set(label, freeBox);
+  }
+  return boxes;
 }

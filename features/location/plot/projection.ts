@@ -1,4 +1,4 @@
-import { findBounds, measureOffsetKm, type Coordinates } from '@domain/geography';
+import { findBounds, measureDistanceKm, measureOffsetKm, type Coordinates } from '@domain/geography';
 
 export interface Point {
   x: number;
@@ -24,6 +24,22 @@ const MAX_SCALE_BAR_LENGTH = 90;
 function roundDown(limit: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(limit));
   return ([5, 2].find((factor) => factor * magnitude <= limit) ?? 1) * magnitude;
+}
+
+function findNearest(position: Coordinates, landmarks: Coordinates[]): Coordinates {
+  return landmarks.reduce((nearest, landmark) =>
+    measureDistanceKm(position, landmark) < measureDistanceKm(position, nearest) ? landmark : nearest,
+  );
+}
+
+/** Returns what the plot must include. A distant landmark would squeeze all markers into one corner. */
+export function listFramedPositions(
+  markers: Coordinates[],
+  landmarks: (Coordinates & { isOrigin?: boolean })[],
+): Coordinates[] {
+  if (landmarks.length === 0) return markers;
+  const origins = landmarks.filter(({ isOrigin }) => isOrigin);
+  return [...markers, ...origins, ...markers.map((marker) => findNearest(marker, landmarks))];
 }
 
 /** Fits `positions` into `size`, with north up and one scale on both axes. */
