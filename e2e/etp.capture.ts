@@ -13,7 +13,9 @@ test('the verify form before a verdict', async ({ openApp }) => {
   const page = await openApp('operator');
   await clickButton(page, /Verify eTP/);
   await captureVariants(page, 'etp-blank');
+  await fillField(page, 'Pass number', 'ETP-2027-018452');
   await fillField(page, 'Quantity seen', '0');
+  await expect(findText(page, 'Dolomite')).toBeVisible();
   await clickButton(page, 'Record check');
   await captureVariants(page, 'etp-invalid');
   await fillField(page, 'Quantity seen', '');

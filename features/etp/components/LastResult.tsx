@@ -10,13 +10,9 @@ import type { Verification } from '@/services/api/generated';
 import { useAppSelector } from '@/store/hooks';
 import { VERDICT_APPEARANCES } from '../appearances';
 import { summarizeReasons } from '../checks';
-import { describeTruck, type VerificationValues } from '../outboxKinds';
+import { describeTruck } from '../outboxKinds';
 import { useVerdictFeedback } from '../useVerdictFeedback';
-
-export interface RecordedCheck {
-  id: string;
-  values: VerificationValues;
-}
+import type { RecordedCheck } from '../useVerifyForm';
 
 /** The truck that was just recorded: "Pending check" until the server's final verdict arrives. */
 export function LastResult({ id, values }: RecordedCheck): ReactNode {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import ArrowRightLine from 'react-native-remix-icon/src/icons/ArrowRightLine';
 import { IconText } from '@/components/display/IconText';
 import { StatusChip } from '@/components/display/StatusChip';
@@ -14,7 +15,7 @@ import { formatQuantity } from '../quantity';
 
 function PassFact({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Column gap="xxs">
+    <Column gap="xxs" style={styles.fact}>
       <Text variant="caption" color="textTertiary">
         {label}
       </Text>
@@ -32,8 +33,8 @@ export function PassCard({ pass, at }: { pass: TransitPass; at: string }): React
     <Card>
       <CardSection>
         <Column gap="xxs">
-          <Row align="flex-start">
-            <Text variant="titleMedium" isFlexible>
+          <Row gap="xs" justify="space-between" isWrapping>
+            <Text variant="titleMedium">
               {joinDetails(pass.mineral, t('etp.quantityTonnes', { quantity: formatQuantity(pass.quantityTonnes) }))}
             </Text>
             <StatusChip label={t(`etp.passStatuses.${status}`)} {...PASS_APPEARANCES[status]} />
@@ -47,12 +48,17 @@ export function PassCard({ pass, at }: { pass: TransitPass; at: string }): React
         </Column>
       </CardSection>
       <CardSection>
-        <Row justify="space-between" align="flex-start" isWrapping>
+        <Row align="flex-start" isWrapping>
           <PassFact label={t('etp.vehicleOnPass')} value={pass.vehicleRegNo} />
-          <PassFact label={t('etp.issued')} value={formatDateTime(pass.issuedAt)} />
-          <PassFact label={t('etp.validUntil')} value={formatDateTime(pass.validUntil)} />
+          {/* The two times move to the next line together. */}
+          <Row align="flex-start" isWrapping style={styles.fact}>
+            <PassFact label={t('etp.issued')} value={formatDateTime(pass.issuedAt)} />
+            <PassFact label={t('etp.validUntil')} value={formatDateTime(pass.validUntil)} />
+          </Row>
         </Row>
       </CardSection>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ fact: { flexGrow: 1, flexShrink: 1 } });

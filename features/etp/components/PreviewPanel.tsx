@@ -14,7 +14,7 @@ import type { PreviewState } from '../useVerdictPreview';
 import { VerdictFrame } from './VerdictFrame';
 import { VerdictPanel } from './VerdictPanel';
 
-function NotFoundPanel({ passesLastReceivedAt }: { passesLastReceivedAt: string | undefined }): ReactNode {
+export function NotFoundPanel({ passesLastReceivedAt }: { passesLastReceivedAt: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter();
   return (
@@ -31,8 +31,8 @@ function NotFoundPanel({ passesLastReceivedAt }: { passesLastReceivedAt: string 
   );
 }
 
-/** Shows the verdict that recording would give, or why there is none yet. */
-export function PreviewPanel({ status, preview, passesLastReceivedAt }: PreviewState): ReactNode {
+/** Shows the verdict that recording would give on a known pass, or why there is none yet. */
+export function PreviewPanel({ status, preview }: PreviewState): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter();
   useVerdictFeedback(preview);
@@ -46,13 +46,11 @@ export function PreviewPanel({ status, preview, passesLastReceivedAt }: PreviewS
           message={joinDetails(preview.recentFlag.checkpostName, formatDateTime(preview.recentFlag.at))}
         />
       )}
-      {status === 'blank' && <Banner message={t('etp.blankHint')} />}
       {status === 'incomplete' && <Banner message={t('etp.incompleteHint')} />}
       {status === 'loading' && <Banner tone="neutral" icon={Loader4Line} message={t('etp.loadingHint')} />}
       {status === 'unavailable' && (
         <Banner tone="warning" icon={TimeLine} title={t('etp.verdicts.Pending')} message={t('etp.unavailableHint')} />
       )}
-      {status === 'notFound' && <NotFoundPanel passesLastReceivedAt={passesLastReceivedAt} />}
       {status === 'ready' && preview && <VerdictPanel assessment={preview} isPreview />}
     </>
   );

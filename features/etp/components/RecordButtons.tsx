@@ -17,6 +17,12 @@ function getAction({ status, preview }: PreviewState): keyof typeof VERDICT_APPE
   return preview?.verdict ?? 'Unknown';
 }
 
+/** A check that has failed already needs no flag from the operator. */
+export function canFlag(previewState: PreviewState): boolean {
+  const action = getAction(previewState);
+  return action !== 'Flagged' && action !== 'NotFound';
+}
+
 /** Recording never waits for a verdict, and a failed check offers no way to mark it verified. */
 export function RecordButtons({ previewState, isBusy, onRecord, onFlag }: RecordButtonsProps): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +30,7 @@ export function RecordButtons({ previewState, isBusy, onRecord, onFlag }: Record
   const { icon } = action === 'Unknown' ? MODULE_APPEARANCE : VERDICT_APPEARANCES[action];
   return (
     <ButtonRow>
-      {action !== 'Flagged' && action !== 'NotFound' && (
+      {canFlag(previewState) && (
         <Button variant="outline" {...VERDICT_APPEARANCES.Flagged} label={t('etp.flag')} onPress={onFlag} />
       )}
       <Button

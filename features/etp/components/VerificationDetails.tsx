@@ -53,7 +53,7 @@ function ObservationSection({ observation }: { observation: Observation }): Reac
 function ReviewBanner({ verification }: { verification: Verification }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter();
-  const { reviewStatus, reviewReasons, reviewedAt, reviewedByName, reviewNote } = verification;
+  const { verdict, reviewStatus, reviewReasons, reviewedAt, reviewedByName, reviewNote } = verification;
   if (reviewStatus === null) return null;
   const reasons = joinDetails(...reviewReasons.map((reason) => t(`etp.review.reasons.${reason}`)));
   if (!reviewedAt)
@@ -62,7 +62,7 @@ function ReviewBanner({ verification }: { verification: Verification }): ReactNo
     <Banner
       icon={CheckboxCircleLine}
       title={t('etp.review.closed')}
-      message={joinDetails(reviewedByName, formatDateTime(reviewedAt), reasons)}
+      message={joinDetails(reviewedByName, formatDateTime(reviewedAt), verdict === 'Verified' && reasons)}
     >
       <Text selectable>{reviewNote}</Text>
     </Banner>
@@ -96,7 +96,7 @@ export function PendingCheckDetails({ item }: { item: DisplayedItem<Verification
   };
   return (
     <>
-      <VerdictFrame verdict="Pending" summary={t('etp.pendingHint')} />
+      <VerdictFrame verdict="Pending" summary={t('etp.detail.noVerdict')} />
       <SyncBanner item={item} />
       <ObservationSection observation={observation} />
     </>

@@ -9,6 +9,7 @@ import { Row } from '@/components/layout/Stack';
 import { isActionRequired } from '@/features/outbox/outboxSlice';
 import type { DisplayedItem } from '@/features/outbox/types';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Verification } from '@/services/api/generated';
 import type { ColorName } from '@/theme/colors';
 import { joinDetails } from '@/utils/text';
@@ -22,26 +23,26 @@ interface RowContentProps {
   registration: string;
   verdict: DisplayedVerdict;
   details: string;
-  at: string;
+  time: string;
   note: string;
   noteColor: ColorName;
 }
 
-function RowContent({ id, registration, verdict, details, at, note, noteColor }: RowContentProps): ReactNode {
+function RowContent({ id, registration, verdict, details, time, note, noteColor }: RowContentProps): ReactNode {
   const { t } = useTranslation();
-  const { countDaysSince, formatTime, formatDateTime } = useDateFormatter();
+  const isLargeText = useIsLargeText();
   return (
     <RowFrame isPending={verdict === 'Pending'} onPress={() => router.push(`/verifications/${id}`)}>
       <Row justify="space-between" isWrapping>
         <Text variant="titleSmall">{registration}</Text>
         <StatusChip label={t(`etp.verdicts.${verdict}`)} {...VERDICT_APPEARANCES[verdict]} />
       </Row>
-      <Row align="flex-start">
-        <Text variant="bodySmall" color="textTertiary" isFlexible>
+      <Row align="flex-start" justify="space-between" isWrapping={isLargeText}>
+        <Text variant="bodySmall" color="textTertiary" isFlexible={!isLargeText}>
           {details}
         </Text>
         <Text variant="bodySmall" color="textTertiary">
-          {countDaysSince(at) === 0 ? formatTime(at) : formatDateTime(at)}
+          {time}
         </Text>
       </Row>
       {note ? (
@@ -59,6 +60,7 @@ interface VerificationRowProps {
   isOfficialView: boolean;
 }
 
+/** Shows the time only, so its list must name the day. */
 export const VerificationRow = memo(function VerificationRow({ verification, isOfficialView }: VerificationRowProps) {
   const { t } = useTranslation();
   const dates = useDateFormatter();
@@ -74,7 +76,7 @@ export const VerificationRow = memo(function VerificationRow({ verification, isO
       registration={verification.seenVehicleRegNo}
       verdict={verdict}
       details={joinDetails(passNo, isOfficialView ? checkpostName : load)}
-      at={at}
+      time={dates.formatTime(at)}
       note={note}
       noteColor={needsExplanation ? 'warning' : 'danger'}
     />
@@ -83,13 +85,14 @@ export const VerificationRow = memo(function VerificationRow({ verification, isO
 
 export function PendingCheckRow({ item }: { item: DisplayedItem<VerificationValues> }): ReactNode {
   const { t } = useTranslation();
+  const { formatTimeOrDate } = useDateFormatter();
   return (
     <RowContent
       id={item.id}
       registration={normalizeCode(item.payload.seenVehicleRegNo)}
       verdict="Pending"
       details={normalizeCode(item.payload.passNo)}
-      at={item.createdAt}
+      time={formatTimeOrDate(item.createdAt)}
       note={t(isActionRequired(item) ? `outbox.status.${item.status}` : 'etp.pendingHint')}
       noteColor={item.status === 'refused' ? 'danger' : 'warning'}
     />

@@ -25,6 +25,7 @@ import { HISTORY_APPEARANCE, MODULE_APPEARANCE, type DisplayedVerdict } from '..
 import { PeriodMenu, type Period } from '../components/PeriodMenu';
 import { VerdictTotals } from '../components/VerdictTotals';
 import { PendingCheckRow, VerificationRow } from '../components/VerificationRow';
+import { useDayTitle } from '../useDayTitle';
 import { useVerificationHistory, type HistoryFilter } from '../useVerificationHistory';
 
 const RECORDED_VERDICTS: DisplayedVerdict[] = ['Verified', 'Flagged', 'NotFound'];
@@ -64,7 +65,9 @@ export function HistoryScreen(): ReactNode {
     verdict,
     search,
   });
+  const getDayTitle = useDayTitle();
   const isOfficialView = view === 'scope';
+  const isSingleDay = period.from !== undefined && period.from === period.to;
 
   function selectDay(date: string): void {
     setIsPickerOpen(false);
@@ -120,6 +123,7 @@ export function HistoryScreen(): ReactNode {
       <PagedList
         query={verifications}
         header={listHeader}
+        getSectionTitle={isSingleDay ? undefined : getDayTitle}
         queuedItems={pendingItems}
         renderQueuedItem={(item) => <PendingCheckRow item={item} />}
         renderItem={(verification) => <VerificationRow verification={verification} isOfficialView={isOfficialView} />}

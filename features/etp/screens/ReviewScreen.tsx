@@ -16,12 +16,14 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { api, type ReviewStatus } from '@/services/api/generated';
 import { HISTORY_APPEARANCE, VERDICT_APPEARANCES } from '../appearances';
 import { VerificationRow } from '../components/VerificationRow';
+import { useDayTitle } from '../useDayTitle';
 
 const REVIEW_STATUSES: ReviewStatus[] = ['Open', 'Closed'];
 
 export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
   const scopeName = useScopeName();
+  const getDayTitle = useDayTitle();
   const [reviewStatus, setReviewStatus] = useState<ReviewStatus>('Open');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
@@ -58,6 +60,7 @@ export function ReviewScreen(): ReactNode {
             <LastUpdated query={entries} />
           </>
         }
+        getSectionTitle={getDayTitle}
         renderItem={(verification) => <VerificationRow verification={verification} isOfficialView />}
         emptyState={
           search ? (

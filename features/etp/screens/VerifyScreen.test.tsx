@@ -112,6 +112,71 @@ it('needs a remark to flag a clean truck', async () => {
   ]);
 });
 
+it('clears the error of the remark once it is typed', async () => {
+  await openWithTruck(await prepareOperator());
+  await pressButton('Flag');
+
+  await enterText('Remark', 'Wrong mineral');
+
+  expect(screen.queryByText('Say why you are flagging this truck')).toBeNull();
+});
+
+it('records a truck once after a double tap', async () => {
+  const app = await prepareOperator();
+  await openWithTruck(app);
+  const button = screen.getByRole('button', { name: 'Mark verified' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceScreenTime();
+
+  expect(app.server.listRequests('POST /verifications')).toHaveLength(1);
+});
+
+it('offers to scan the next pass once a truck is recorded', async () => {
+  await openWithTruck(await prepareOperator());
+  await pressButton('Mark verified');
+
+  await pressButton('Scan next pass');
+
+  expect(screen.getByText('Point the camera at the QR code or barcode.')).toBeOnTheScreen();
+});
+
+describe('a pending check that comes back flagged', () => {
+  const ALERT = 'Pending check of AB12CD9999: Flagged';
+
+  async function saveOfflineCheck() {
+    const app = await prepareOperator();
+    app.server.respond('POST /verifications', ({ body }) => ({
+      body: { ...VERIFIED, id: body.clientId, seenVehicleRegNo: 'AB12CD9999', verdict: 'Flagged' },
+    }));
+    await openWithTruck(app, 'AB12CD9999');
+    act(() => app.device.network.setOnline(false));
+    await pressButton('Save check');
+    return app;
+  }
+
+  it('alerts the operator, who has moved on to the next truck', async () => {
+    const app = await saveOfflineCheck();
+    await enterText('Pass number', 'ETP-2');
+
+    act(() => app.device.network.setOnline(true));
+    await advanceScreenTime();
+
+    expect(screen.getByText(ALERT)).toBeOnTheScreen();
+  });
+
+  it('raises no alert while the screen shows its result', async () => {
+    const app = await saveOfflineCheck();
+
+    act(() => app.device.network.setOnline(true));
+    await advanceScreenTime();
+
+    expect(screen.getByText('Recorded as Flagged')).toBeOnTheScreen();
+    expect(screen.queryByText(ALERT)).toBeNull();
+  });
+});
+
 it("stamps an offline check with the server's time on a phone that is 2 hours fast", async () => {
   const app = await prepareOperator();
   app.server.setClockOffset(-2 * 60 * 60 * 1000);

@@ -1,61 +1,55 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { PENDING_CHECK_DELAY_MS } from '@domain/etp';
+import { Keyboard, View, type ScrollView } from 'react-native';
 import { NOTE_LENGTH } from '@domain/limits';
-import { countCharacters } from '@domain/text';
-import { ErrorBanner, OfflineBanner } from '@/components/feedback/Banner';
+import { Banner, ErrorBanner, OfflineBanner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
 import { TextField } from '@/components/forms/TextField';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
 import { useProfile } from '@/features/auth/useProfile';
 import { DraftNotice } from '@/features/drafts/DraftNotice';
-import { useQueuedForm } from '@/features/outbox/useQueuedForm';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { HISTORY_APPEARANCE, MODULE_APPEARANCE } from '../appearances';
-import { LastResult, type RecordedCheck } from '../components/LastResult';
+import { LastResult } from '../components/LastResult';
 import { ObservationFields } from '../components/ObservationFields';
 import { PassCard } from '../components/PassCard';
 import { PassNumberBar } from '../components/PassNumberBar';
 import { PassScanner } from '../components/PassScanner';
-import { PreviewPanel } from '../components/PreviewPanel';
-import { RecordButtons } from '../components/RecordButtons';
-import { verificationKind, type VerificationValues } from '../outboxKinds';
-import { useVerdictPreview } from '../useVerdictPreview';
-
-const DEFAULT_VALUES: VerificationValues = {
-  passNo: '',
-  seenVehicleRegNo: '',
-  observedQuantityTonnes: '',
-  remark: '',
-  isFlaggedByOperator: false,
-  isPendingCheck: false,
-};
+import { NotFoundPanel, PreviewPanel } from '../components/PreviewPanel';
+import { canFlag, RecordButtons } from '../components/RecordButtons';
+import { useVerifyForm } from '../useVerifyForm';
 
 function VerifyForm({ checkpostName }: { checkpostName: string }): ReactNode {
   const { t } = useTranslation();
   const { getNow } = useDateFormatter();
   const [isScanning, setIsScanning] = useState(false);
-  const [lastCheck, setLastCheck] = useState<RecordedCheck>();
-  const queuedForm = useQueuedForm({
-    kind: verificationKind,
-    defaultValues: DEFAULT_VALUES,
-    outcomeTimeoutMs: PENDING_CHECK_DELAY_MS,
-    onAccepted({ id }, values) {
-      Keyboard.dismiss();
-      setLastCheck({ id, values });
-    },
-  });
-  const { form } = queuedForm;
-  const previewState = useVerdictPreview(form.control);
+  const verifyForm = useVerifyForm();
+  const { form, previewState, lastCheck, recordCheck } = verifyForm;
   const { status, pass, preview } = previewState;
+  const hasPassNumber = useWatch({ control: form.control, name: 'passNo' }) !== '';
+  const scrollRef = useRef<ScrollView>(null);
+  const passCardBottom = useRef(0);
+
+  // On a small phone, or with the keyboard open, the verdict is visible only once the pass card is scrolled away.
+  useEffect(() => {
+    if (status === 'ready') scrollRef.current?.scrollTo({ y: passCardBottom.current });
+  }, [status]);
 
   function toggleScanner(): void {
     Keyboard.dismiss();
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
     setIsScanning(!isScanning);
+  }
+
+  async function flagTruck(): Promise<void> {
+    await recordCheck({ isFlaggedByOperator: true });
+    // The error is under the last field, and has no size until the next frame.
+    if (form.getFieldState('remark').invalid) requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
   }
 
   function focusRegistration(): void {
@@ -66,15 +60,6 @@ function VerifyForm({ checkpostName }: { checkpostName: string }): ReactNode {
   function acceptPassNumber(passNo: string): void {
     form.setValue('passNo', passNo, { shouldValidate: true });
     focusRegistration();
-  }
-
-  function recordCheck(isFlaggedByOperator: boolean): void {
-    if (isFlaggedByOperator && countCharacters(form.getValues('remark')) === 0) {
-      return form.setError('remark', { message: t('etp.remarkRequired') }, { shouldFocus: true });
-    }
-    form.setValue('isFlaggedByOperator', isFlaggedByOperator);
-    form.setValue('isPendingCheck', preview === undefined);
-    void queuedForm.submitForm();
   }
 
   const historyButton = (
@@ -95,33 +80,51 @@ function VerifyForm({ checkpostName }: { checkpostName: string }): ReactNode {
       />
     </Header>
   );
-  const footer = (
+  const footer = hasPassNumber ? (
     <>
-      <ErrorBanner error={queuedForm.submitError} />
+      <ErrorBanner error={verifyForm.submitError} />
       <RecordButtons
         previewState={previewState}
-        isBusy={queuedForm.isSubmitting}
-        onRecord={() => recordCheck(false)}
-        onFlag={() => recordCheck(true)}
+        isBusy={verifyForm.isSubmitting}
+        onRecord={() => recordCheck({ isFlaggedByOperator: false })}
+        onFlag={flagTruck}
       />
     </>
+  ) : (
+    !isScanning && (
+      <Button
+        icon={MODULE_APPEARANCE.icon}
+        label={t(lastCheck ? 'etp.scanNextPass' : 'etp.scanPass')}
+        onPress={toggleScanner}
+      />
+    )
   );
   return (
     <Screen header={header} footer={footer}>
       {/* The key scrolls back to the top for the next truck. */}
-      <ScrollBody key={queuedForm.clientId}>
+      <ScrollBody key={verifyForm.clientId} ref={scrollRef}>
         {isScanning && <PassScanner onPassNumber={acceptPassNumber} onClose={() => setIsScanning(false)} />}
-        <DraftNotice draft={queuedForm} />
-        {status === 'blank' && lastCheck && <LastResult {...lastCheck} />}
-        {status === 'blank' && !lastCheck && <OfflineBanner message={t('etp.offlineMessage')} />}
-        {pass && <PassCard pass={pass} at={preview?.at ?? getNow()} />}
+        <DraftNotice draft={verifyForm} />
+        {lastCheck && <LastResult {...lastCheck} />}
+        {status === 'blank' && !lastCheck && !isScanning && (
+          <>
+            <OfflineBanner message={t('etp.offlineMessage')} />
+            <Banner message={t('etp.blankHint')} />
+          </>
+        )}
+        {status === 'notFound' && <NotFoundPanel passesLastReceivedAt={previewState.passesLastReceivedAt} />}
+        {pass && (
+          <View onLayout={({ nativeEvent: { layout } }) => (passCardBottom.current = layout.y + layout.height)}>
+            <PassCard pass={pass} at={preview?.at ?? getNow()} />
+          </View>
+        )}
         <ObservationFields form={form} preview={preview} />
         <PreviewPanel {...previewState} />
         <TextField
           control={form.control}
           name="remark"
           label={t('etp.remark')}
-          note={preview && preview.verdict !== 'Verified' ? undefined : t('etp.remarkNote')}
+          note={canFlag(previewState) ? t('etp.remarkNote') : undefined}
           placeholder={t('etp.remarkPlaceholder')}
           limit={NOTE_LENGTH}
           isOptional
