@@ -32,6 +32,7 @@ test('a driver with no vehicle', async ({ openApp, server }) => {
   await expect(findText(page, 'No vehicle assigned')).toBeVisible();
   await captureVariants(page, 'driver-home-no-vehicle');
   await page.goto('/fleet');
+  await expect(findText(page, 'You do not have access')).toBeVisible();
   await captureVariants(page, 'fleet-no-access');
 });
 

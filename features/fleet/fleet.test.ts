@@ -3,6 +3,7 @@ import { i18n } from '@/i18n';
 import { createProblem } from '@/testing/fakeServer';
 import { advanceTime, startTestRuntime } from '@/testing/testRuntime';
 import { enqueueItem } from '../outbox/outboxThunks';
+import { shortenRegistration } from './board/shortenRegistration';
 import { composeSms } from './contactLinks';
 import { convertReportToMessage } from './duplicateReports';
 import { parseOdometer } from './odometer';
@@ -31,6 +32,14 @@ it.each([
   ['', undefined],
 ])('reads the odometer text "%s" as %s', (text, expected) => {
   expect(parseOdometer(text)).toBe(expected);
+});
+
+it.each([
+  ['MP 20 HB 4821', '4821'],
+  ['22 BH 6517 AA', '6517'],
+  ['MP 02 AV 77', '77'],
+])('labels the marker of %s as %s', (regNo, expected) => {
+  expect(shortenRegistration(regNo)).toBe(expected);
 });
 
 it("keeps the user's text inside the body of the SMS", () => {

@@ -5,9 +5,9 @@ import { joinDetails } from '@/utils/text';
 import type { AppModule, AttentionItem, Destination, HomeContext, HomeTile, TextContext } from '../modules/types';
 import { BREAKDOWN_APPEARANCES, MODULE_APPEARANCE, VEHICLE_APPEARANCES } from './appearances';
 import { FleetBackground } from './background/FleetBackground';
-import { describeProgress } from './components/StatusChips';
 import { UnsentReportActions } from './components/UnsentReport';
 import { breakdownKind, messageKind } from './outboxKinds';
+import { describeProgress } from './progress';
 import { getOwnVehicleId } from './useOwnVehicle';
 
 type BreakdownNotificationType = Extract<NotificationType, `breakdown${string}`>;
@@ -86,6 +86,18 @@ function getAttentionItems({ t, summary }: HomeContext): AttentionItem[] {
   return items;
 }
 
+function getShortcuts({ t, profile }: HomeContext): Destination[] {
+  if (!getOwnVehicleId(profile)) return [];
+  return [
+    {
+      ...VEHICLE_APPEARANCES.BrokenDown,
+      title: t('fleet.report.title'),
+      subtitle: t('fleet.driver.reportHint'),
+      href: '/breakdowns/new',
+    },
+  ];
+}
+
 export const fleetModule: AppModule = {
   routePermissions: {
     fleet: ['fleet.manage'],
@@ -95,6 +107,7 @@ export const fleetModule: AppModule = {
   },
   getHomeTiles,
   getAttentionItems,
+  getShortcuts,
   notifications: {
     ...Object.fromEntries(Object.keys(NOTIFICATION_APPEARANCES).map((type) => [type, describeNotification])),
     vehicleReleased: ({ parameters }, { t }) => ({

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import { MAX_ODOMETER_KM } from '@domain/fleet';
 import { normalizeCode } from '@domain/text';
-import { formatCount } from '@/utils/text';
 
 /** Returns whole kilometres, or undefined for invalid text. Grouping commas and the tenths digit are accepted. */
 export function parseOdometer(text: string): number | undefined {
@@ -11,5 +10,5 @@ export function parseOdometer(text: string): number | undefined {
 }
 
 export function formatOdometer(t: TFunction, distanceKm: number): string {
-  return t('location.kilometres', { distance: formatCount(distanceKm) });
+  return t('location.kilometres', { distance: distanceKm });
 }

@@ -68,7 +68,8 @@ export function seedFleet({ actAs, officeIds, userIds }: Directorate): void {
     odometer: 61_240,
     locationText: 'सिहोरा रोड',
   });
-  recordPosition(actAs('driver', toDays(6)), availableVehicleId, { lat: 23.21, lng: 80.0 });
+  changeDutyStatus(actAs('driver', toDays(150)), availableVehicleId, { status: 'OnDuty' });
+  changeDutyStatus(actAs('driver', toDays(6)), availableVehicleId, { status: 'Available', lat: 23.27, lng: 80.05 });
 
   const recentVehicleId = addDemoVehicle('MP 20 CC 0937', 'Mahindra Scorpio', 'jabalpur', 'arif');
   changeDutyStatus(actAs('arif', toDays(95)), recentVehicleId, { status: 'OnDuty' });

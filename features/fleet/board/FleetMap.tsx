@@ -8,10 +8,9 @@ import type { MapLandmark, MapMarker } from '@/services/device/types';
 import { joinDetails } from '@/utils/text';
 import { LANDMARK_ICONS, VEHICLE_APPEARANCES } from '../appearances';
 import { usePositionAge } from '../positionAge';
+import { shortenRegistration } from './shortenRegistration';
 
 const MAP_HEIGHT = 290;
-// Staff know a vehicle by the last four digits of its registration.
-const SHORT_REG_NO_LENGTH = 4;
 
 interface FleetMapProps {
   vehicles: Vehicle[];
@@ -34,7 +33,7 @@ export function FleetMap({ vehicles, landmarks, onSelect }: FleetMapProps): Reac
         ...position,
         ...VEHICLE_APPEARANCES[vehicle.status],
         id: vehicle.id,
-        title: vehicle.regNo.slice(-SHORT_REG_NO_LENGTH),
+        title: shortenRegistration(vehicle.regNo),
         caption: status,
         description: joinDetails(vehicle.regNo, status, age.text),
         isStale: age.isStale,

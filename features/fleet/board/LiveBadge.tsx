@@ -5,7 +5,7 @@ import BroadcastLine from 'react-native-remix-icon/src/icons/BroadcastLine';
 import { IconText } from '@/components/display/IconText';
 import { selectIsLive } from '@/store/connectionSlice';
 import { useAppSelector } from '@/store/hooks';
-import { radius, spacing } from '@/theme/dimensions';
+import { MAX_HEADER_FONT_SCALE, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 
 /** Shown in the header while the socket is open. */
@@ -15,7 +15,7 @@ export function LiveBadge(): ReactNode {
   if (!useAppSelector(selectIsLive)) return null;
   return (
     <View style={styles.badge}>
-      <IconText icon={BroadcastLine} color="onHeader" weight="semibold">
+      <IconText icon={BroadcastLine} color="onHeader" weight="semibold" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {t('fleet.board.live')}
       </IconText>
     </View>

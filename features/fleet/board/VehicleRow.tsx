@@ -7,12 +7,14 @@ import { RowFrame } from '@/components/display/ListRow';
 import { Text } from '@/components/display/Text';
 import { Row } from '@/components/layout/Stack';
 import { useProfile } from '@/features/auth/useProfile';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Vehicle } from '@/services/api/generated';
 import { joinDetails } from '@/utils/text';
-import { describeProgress, VehicleStatusChip } from '../components/StatusChips';
+import { VehicleStatusChip } from '../components/StatusChips';
 import { usePositionAge } from '../positionAge';
+import { describeProgress } from '../progress';
 
-export function PositionAgeLabel({ positionAt }: { positionAt: string | null }): ReactNode {
+function PositionAgeLabel({ positionAt }: { positionAt: string | null }): ReactNode {
   const { t } = useTranslation();
   const getAge = usePositionAge();
   if (!positionAt) return <IconText icon={MapPin2Line}>{t('fleet.noPosition')}</IconText>;
@@ -34,6 +36,7 @@ interface VehicleRowProps {
 export const VehicleRow = memo(function VehicleRow({ vehicle, onPress }: VehicleRowProps): ReactNode {
   const { t } = useTranslation();
   const { hasStatewideScope } = useProfile();
+  const isLargeText = useIsLargeText();
   const { regNo, status, type, officeName, driverName, openBreakdown, positionAt } = vehicle;
   return (
     <RowFrame onPress={() => onPress(vehicle)}>
@@ -41,12 +44,17 @@ export const VehicleRow = memo(function VehicleRow({ vehicle, onPress }: Vehicle
         <Text variant="titleSmall">{regNo}</Text>
         <VehicleStatusChip status={status} />
       </Row>
-      <Row>
-        <Text variant="bodySmall" color="textTertiary" numberOfLines={1} isFlexible>
-          {joinDetails(driverName ?? t('fleet.noDriver'), hasStatewideScope ? officeName : type)}
+      <Row justify="space-between" isWrapping={isLargeText}>
+        <Text variant="bodySmall" color="textTertiary" numberOfLines={1} isFlexible={!isLargeText}>
+          {joinDetails(driverName ?? t('fleet.noDriver'), type)}
         </Text>
         <PositionAgeLabel positionAt={positionAt} />
       </Row>
+      {hasStatewideScope && (
+        <Text variant="bodySmall" color="textTertiary">
+          {officeName}
+        </Text>
+      )}
       {openBreakdown && (
         <Text variant="bodySmall" weight="medium" color="danger" numberOfLines={2}>
           {joinDetails(t(`fleet.issues.${openBreakdown.issueType}`), describeProgress(t, openBreakdown))}

@@ -21,11 +21,12 @@ import { VEHICLE_APPEARANCES } from '../appearances';
 import { VehicleStatusChip } from '../components/StatusChips';
 import { callPhone } from '../contactLinks';
 import { formatOdometer } from '../odometer';
-import { PositionAgeLabel } from './VehicleRow';
+import { usePositionAge } from '../positionAge';
 
 export function VehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { id, regNo, driverName, driverPhone, lastOdometer } = vehicle;
+  const { id, regNo, driverName, driverPhone, lastOdometer, positionAt } = vehicle;
+  const getAge = usePositionAge();
   const { sendAction, isSending } = useRecordAction();
   const [error, setError] = useState<ApiError>();
   const position = toCoordinates({ lat: vehicle.lastLat, lng: vehicle.lastLng });
@@ -62,11 +63,14 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose()
       onClose={onClose}
     >
       <Column gap="sm">
-        <Row justify="space-between" isWrapping>
+        <Row>
           <VehicleStatusChip status={vehicle.status} />
-          <PositionAgeLabel positionAt={vehicle.positionAt} />
         </Row>
         <DetailRow label={t('roles.driver')} value={driverName ?? t('fleet.noDriver')} />
+        <DetailRow
+          label={t('fleet.board.lastPosition')}
+          value={positionAt ? getAge(positionAt).text : t('fleet.noPosition')}
+        />
         {lastOdometer !== null && (
           <DetailRow label={t('fleet.board.lastOdometer')} value={formatOdometer(t, lastOdometer)} />
         )}

@@ -14,7 +14,8 @@ import type { Tone } from '@/theme/colors';
 import { joinDetails } from '@/utils/text';
 import { BREAKDOWN_APPEARANCES, ISSUE_ICONS } from '../appearances';
 import type { BreakdownValues } from '../outboxKinds';
-import { BreakdownStatusChip, describeProgress } from './StatusChips';
+import { describeProgress } from '../progress';
+import { BreakdownStatusChip } from './StatusChips';
 
 interface ReportRowProps {
   id: string;

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Chat3Line from 'react-native-remix-icon/src/icons/Chat3Line';
@@ -8,6 +8,7 @@ import WifiOffLine from 'react-native-remix-icon/src/icons/WifiOffLine';
 import { Banner } from '@/components/feedback/Banner';
 import { showErrorToast } from '@/components/feedback/toast';
 import { Button, ButtonRow } from '@/components/forms/Button';
+import { TextButton } from '@/components/forms/TextButton';
 import { useProfile } from '@/features/auth/useProfile';
 import { isActionRequired } from '@/features/outbox/outboxSlice';
 import { SyncBanner } from '@/features/outbox/SyncBanner';
@@ -27,13 +28,16 @@ interface AddAsMessageButtonProps {
 export function AddAsMessageButton({ reportId, openReportId, getValues }: AddAsMessageButtonProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  // The form and the screen of the refused report have nothing left to show. Any other screen stays in the stack.
+  const isReportScreen = usePathname().startsWith('/breakdowns/');
 
   async function addMessage(): Promise<void> {
     const values = getValues();
     const message = { breakdownId: openReportId, text: describeReport(t, values), photoIds: [...values.photoIds] };
     const error = await dispatch(convertReportToMessage(reportId, message));
     if (error) showErrorToast(error);
-    else router.replace(`/breakdowns/${openReportId}`);
+    else if (isReportScreen) router.replace(`/breakdowns/${openReportId}`);
+    else router.push(`/breakdowns/${openReportId}`);
   }
 
   return <Button isCompact icon={Chat3Line} label={t('fleet.report.addAsMessage')} onPress={addMessage} />;
@@ -81,6 +85,15 @@ export function UnsentReportActions({ item }: { item: DisplayedItem }): ReactNod
 
 /** `UnsentReportActions` outside the outbox screen, with the reason for a failure. */
 export function UnsentReportNotice({ item }: { item: DisplayedItem }): ReactNode {
+  const { t } = useTranslation();
+  if (findOpenReportId(item.lastError)) {
+    return (
+      <Banner tone="warning" title={t('fleet.unsent.duplicateTitle')} message={t('fleet.unsent.duplicateMessage')}>
+        <UnsentReportActions item={item} />
+        <TextButton label={t('outbox.open')} onPress={() => router.navigate('/outbox')} />
+      </Banner>
+    );
+  }
   return (
     <>
       {isActionRequired(item) && <SyncBanner item={item} />}

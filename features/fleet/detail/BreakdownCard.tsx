@@ -20,10 +20,11 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { Breakdown, BreakdownStatus, IssueType } from '@/services/api/generated';
 import { getFirstName, joinDetails } from '@/utils/text';
 import { BREAKDOWN_APPEARANCES, BREAKDOWN_STATUSES } from '../appearances';
-import { BreakdownStatusChip, isWithdrawn } from '../components/StatusChips';
+import { BreakdownStatusChip } from '../components/StatusChips';
 import { callPhone } from '../contactLinks';
 import { formatOdometer, parseOdometer } from '../odometer';
 import type { BreakdownValues } from '../outboxKinds';
+import { describeStatus } from '../progress';
 
 interface ReportSummaryProps {
   id: string;
@@ -81,7 +82,7 @@ function BreakdownSteps({ breakdown }: { breakdown: Breakdown }): ReactNode {
   );
   const steps = statuses.map((status) => ({
     ...BREAKDOWN_APPEARANCES[status],
-    label: status === 'Closed' && isWithdrawn(breakdown) ? t('fleet.withdrawn') : t(`fleet.breakdownStatus.${status}`),
+    label: status === breakdown.status ? describeStatus(t, breakdown) : t(`fleet.breakdownStatus.${status}`),
     caption: instants[status] ? formatTimeOrDate(instants[status]) : undefined,
   }));
   return <StepTracker steps={steps} currentIndex={statuses.indexOf(breakdown.status)} />;

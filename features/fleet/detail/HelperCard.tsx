@@ -8,6 +8,7 @@ import { Text } from '@/components/display/Text';
 import { Button } from '@/components/forms/Button';
 import { Card, CardSection } from '@/components/layout/Card';
 import { Column, Row } from '@/components/layout/Stack';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Breakdown } from '@/services/api/generated';
 import { useTheme } from '@/theme/ThemeContext';
 import { BREAKDOWN_APPEARANCES } from '../appearances';
@@ -20,10 +21,21 @@ export function HelperCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   if (!helperName) return null;
+  const isOnTheWay = status === 'Dispatched';
+  const callButton = helperPhone && (
+    <Button
+      variant="outline"
+      isCompact
+      icon={PhoneLine}
+      label={t('fleet.call')}
+      onPress={() => callPhone(helperPhone)}
+    />
+  );
   return (
     <Card>
-      {status === 'Dispatched' && (
+      {isOnTheWay && (
         <CardSection style={{ backgroundColor: colors.accentContainer }}>
           <Row gap="md">
             <IconBadge {...BREAKDOWN_APPEARANCES.Dispatched} isSolid />
@@ -39,19 +51,10 @@ export function HelperCard({
       <ListRow
         leading={<Avatar name={helperName} tone="neutral" />}
         title={helperName}
-        subtitle={helperPhone ?? t('fleet.helper.role')}
-        trailing={
-          helperPhone && (
-            <Button
-              variant="outline"
-              isCompact
-              icon={PhoneLine}
-              label={t('fleet.call')}
-              onPress={() => callPhone(helperPhone)}
-            />
-          )
-        }
+        subtitle={isOnTheWay && helperPhone ? helperPhone : t('fleet.helper.role')}
+        trailing={!isLargeText && callButton}
       />
+      {isLargeText && callButton ? <CardSection>{callButton}</CardSection> : null}
     </Card>
   );
 }

@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import PhoneLine from 'react-native-remix-icon/src/icons/PhoneLine';
 import { IconBadge } from '@/components/display/IconBadge';
 import { ListRow } from '@/components/display/ListRow';
 import { OfflineBanner } from '@/components/feedback/Banner';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { LastUpdated } from '@/components/feedback/LastUpdated';
 import { QueryView } from '@/components/feedback/QueryView';
 import { Button } from '@/components/forms/Button';
@@ -20,38 +18,17 @@ import { useQueuedItems } from '@/features/outbox/useQueuedItems';
 import { useSyncSummary } from '@/features/outbox/useSyncSummary';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { api } from '@/services/api/generated';
-import { MODULE_APPEARANCE, VEHICLE_APPEARANCES } from '../appearances';
+import { VEHICLE_APPEARANCES } from '../appearances';
 import { BreakdownRow, QueuedBreakdownRow } from '../components/BreakdownRow';
 import { UnsentReportNotice } from '../components/UnsentReport';
-import { callPhone } from '../contactLinks';
 import { breakdownKind } from '../outboxKinds';
 import { useOwnVehicle } from '../useOwnVehicle';
+import { useUnsentReports } from '../useUnsentReports';
 import { EmergencyButton } from './EmergencyButton';
+import { NoVehicleState } from './NoVehicleState';
 import { VehicleCard } from './VehicleCard';
 
 const RECENT_REPORT_COUNT = 3;
-
-export function NoVehicleState(): ReactNode {
-  const { t } = useTranslation();
-  const { officePhone } = useProfile();
-  return (
-    <EmptyState
-      {...MODULE_APPEARANCE}
-      title={t('fleet.driver.noVehicleTitle')}
-      message={t('fleet.driver.noVehicleMessage')}
-    >
-      {officePhone && (
-        <Button
-          variant="outline"
-          isCompact
-          icon={PhoneLine}
-          label={t('fleet.callOffice')}
-          onPress={() => callPhone(officePhone)}
-        />
-      )}
-    </EmptyState>
-  );
-}
 
 function ReportButton({ activeReportId }: { activeReportId: string | undefined }): ReactNode {
   const { t } = useTranslation();
@@ -66,33 +43,40 @@ function ReportButton({ activeReportId }: { activeReportId: string | undefined }
   );
 }
 
+interface DriverHomeProps {
+  header: ReactNode;
+  /** False where `header` already says "My vehicle". */
+  hasVehicleHeading?: boolean;
+}
+
 /** Home itself for a driver-only account, and the My vehicle screen for a driver with more roles. */
-export function DriverHome({ header }: { header: ReactNode }): ReactNode {
+export function DriverHome({ header, hasVehicleHeading = true }: DriverHomeProps): ReactNode {
   const { t } = useTranslation();
   const { vehicleId } = useProfile();
   const profile = useCachedQuery(api.endpoints.getProfile, undefined);
   const vehicle = useOwnVehicle();
   const reports = useCachedQuery(api.endpoints.listBreakdowns, { view: 'mine', limit: RECENT_REPORT_COUNT });
   const queuedReports = useQueuedItems(breakdownKind, { data: reports.data?.items, fetchedAt: reports.fetchedAt });
+  const unsentReports = useUnsentReports();
   const syncSummary = useSyncSummary();
   useMarkRead(vehicle.data);
 
   const recentReports = reports.data?.items ?? [];
+  const latestUnsentReport = unsentReports.at(-1);
   const pendingReport = queuedReports.find(({ status }) => status !== 'refused');
   const activeReportId = pendingReport?.id ?? vehicle.data?.openBreakdown?.id;
   const isClear = vehicle.data !== undefined && !activeReportId && queuedReports.length === 0;
+  const vehicleCard = (
+    <QueryView query={vehicle}>{(data) => <VehicleCard vehicle={data} onChange={vehicle.setData} />}</QueryView>
+  );
   return (
     <Screen header={header} footer={vehicleId && <ReportButton activeReportId={activeReportId} />}>
       <ScrollBody gap="lg" onRefresh={() => Promise.all([profile.refetch(), vehicle.refetch(), reports.refetch()])}>
-        {queuedReports[0] ? <UnsentReportNotice item={queuedReports[0]} /> : <OfflineBanner />}
+        {latestUnsentReport ? <UnsentReportNotice item={latestUnsentReport} /> : <OfflineBanner />}
         <LastUpdated query={vehicle} isStaleOnly />
-        {vehicleId ? (
-          <Section title={t('fleet.driver.title')}>
-            <QueryView query={vehicle}>{(data) => <VehicleCard vehicle={data} onChange={vehicle.setData} />}</QueryView>
-          </Section>
-        ) : (
-          <NoVehicleState />
-        )}
+        {!vehicleId && <NoVehicleState />}
+        {vehicleId &&
+          (hasVehicleHeading ? <Section title={t('fleet.driver.title')}>{vehicleCard}</Section> : vehicleCard)}
         {(isClear || queuedReports.length + recentReports.length > 0) && (
           <Section title={t('fleet.driver.reports')}>
             <Card>
@@ -115,7 +99,7 @@ export function DriverHome({ header }: { header: ReactNode }): ReactNode {
             </Card>
           </Section>
         )}
-        {syncSummary.itemCount > queuedReports.length && (
+        {syncSummary.itemCount > unsentReports.length && (
           <Card>
             <DestinationRow destination={syncSummary} />
           </Card>

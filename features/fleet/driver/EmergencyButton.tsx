@@ -35,7 +35,7 @@ export function EmergencyButton({
           {subtitle}
         </Text>
       </Column>
-      <Icon icon={ArrowRightSLine} size="navigation" color="onSolid" />
+      <Icon icon={ArrowRightSLine} color="onSolid" />
     </Touchable>
   );
 }
@@ -46,8 +46,8 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: controlHeight.buttonEmergency,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
+    paddingLeft: spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.danger,
   },

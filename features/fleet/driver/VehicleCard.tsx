@@ -7,6 +7,7 @@ import { IconText } from '@/components/display/IconText';
 import { Text } from '@/components/display/Text';
 import { Banner } from '@/components/feedback/Banner';
 import { showErrorToast } from '@/components/feedback/toast';
+import { Button } from '@/components/forms/Button';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { Card, CardSection } from '@/components/layout/Card';
 import { Column, Row } from '@/components/layout/Stack';
@@ -19,23 +20,28 @@ import type { LocationFix } from '@/services/device/types';
 import { borderWidth, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
 import { MODULE_APPEARANCE, VEHICLE_APPEARANCES } from '../appearances';
-import { describeProgress } from '../components/StatusChips';
 import { usePositionAge } from '../positionAge';
+import { describeProgress } from '../progress';
 
 const DUTY_STATUSES = ['Available', 'OnDuty'] as const;
+// The plate is large already, and this keeps it on one line.
+const MAX_PLATE_FONT_SCALE = 1.2;
 
 interface VehicleCardProps {
   vehicle: Vehicle;
   onChange(vehicle: Vehicle): void;
 }
 
-function DutyControl({ vehicle: { id, status, statusChangedAt }, onChange }: VehicleCardProps): ReactNode {
+function DutyControl({ vehicle: { id, status, statusChangedAt, positionAt }, onChange }: VehicleCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatTimeOrDate } = useDateFormatter();
   const { sendAction, isSending } = useRecordAction(onChange);
   const positionAction = useRecordAction();
   const location = useLocationFix();
+  const getAge = usePositionAge();
   const hasLocationFailed = !['idle', 'locating', 'found'].includes(location.status);
+  // The periodic updates never prompt, so they stop silently without the permission or with location switched off.
+  const isPositionOverdue = status === 'OnDuty' && (!positionAt || getAge(positionAt).isStale);
 
   async function sendPosition(): Promise<LocationFix | undefined> {
     const fix = await location.requestFix();
@@ -77,6 +83,16 @@ function DutyControl({ vehicle: { id, status, statusChangedAt }, onChange }: Veh
         onChange={changeStatus}
       />
       {hasLocationFailed && <LocationStatus request={{ ...location, requestFix: sendPosition }} />}
+      {!hasLocationFailed && isPositionOverdue && (
+        <Button
+          variant="outline"
+          isCompact
+          icon={MapPinLine}
+          label={t('fleet.driver.sendPosition')}
+          isBusy={location.status === 'locating' || positionAction.isSending}
+          onPress={() => positionAction.checkConnection() && sendPosition()}
+        />
+      )}
     </Column>
   );
 }
@@ -93,7 +109,9 @@ export function VehicleCard({ vehicle, onChange }: VehicleCardProps): ReactNode 
           <IconBadge {...MODULE_APPEARANCE} isSolid />
           <Column gap="xxs" align="flex-start" isFlexible>
             <View style={styles.plate}>
-              <Text variant="headline">{regNo}</Text>
+              <Text variant="headline" maxFontSizeMultiplier={MAX_PLATE_FONT_SCALE}>
+                {regNo}
+              </Text>
             </View>
             <Text color="textTertiary">{type}</Text>
           </Column>

@@ -1,10 +1,16 @@
 import { Picker } from '@react-native-picker/picker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
-import { EMPTY_PAGE } from '@/testing/fakeServer';
+import { createProblem, EMPTY_PAGE } from '@/testing/fakeServer';
 import { advanceScreenTime, prepareApp } from '@/testing/renderApp';
 
 const DRIVER = { roles: ['driver'], permissions: ['vehicle.drive'], vehicleId: 'v1', vehicleRegNo: 'MP 20 HB 4821' };
+const EMPLOYEE_DRIVER = {
+  ...DRIVER,
+  roles: ['employee', 'driver'],
+  permissions: ['grievances.raise', 'vehicle.drive'],
+};
 const VEHICLE = {
   id: 'v1',
   regNo: 'MP 20 HB 4821',
@@ -13,15 +19,15 @@ const VEHICLE = {
   allowedActions: ['changeStatus', 'report'],
 };
 
-async function prepareDriver(status = 'Available') {
-  const app = await prepareApp(DRIVER);
+async function prepareDriver(status = 'Available', profile = DRIVER) {
+  const app = await prepareApp(profile);
   app.server.respond('GET /vehicles/v1', { body: { ...VEHICLE, status } });
   app.server.respond('GET /breakdowns', { body: EMPTY_PAGE });
   app.server.respond('POST /breakdowns', () => new Promise(() => undefined));
   return app;
 }
 
-async function pressButton(name: string) {
+async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
   await advanceScreenTime();
 }
@@ -33,6 +39,18 @@ async function openFilledForm(app) {
   if (Platform.OS === 'ios') await pressButton('Done');
   fireEvent.changeText(screen.getByLabelText('What happened?'), 'Burst tyre');
   fireEvent.changeText(screen.getByLabelText('Odometer (km)'), '6241');
+  await advanceScreenTime();
+}
+
+async function queueReport(app) {
+  await openFilledForm(app);
+  act(() => app.device.network.setOnline(false));
+  await pressButton('Send report');
+  await pressButton('Back');
+}
+
+async function reconnect(app) {
+  act(() => app.device.network.setOnline(true));
   await advanceScreenTime();
 }
 
@@ -108,4 +126,116 @@ it('requires location text after the timeout', async () => {
 
   expect(screen.getByText('Type where you are, so that help can find you')).toBeOnTheScreen();
   expect(app.server.listRequests('POST /breakdowns')).toEqual([]);
+});
+
+it('sends a location that is typed while the fix is awaited', async () => {
+  const app = await prepareDriver();
+  delayFix(app, { status: 'noFix' });
+  await openFilledForm(app);
+  await pressButton('Send report');
+
+  fireEvent.changeText(screen.getByLabelText('Road or landmark'), 'Patan bypass');
+  await advanceScreenTime(15_000);
+
+  expect(app.server.listRequests('POST /breakdowns')).toMatchObject([{ body: { locationText: 'Patan bypass' } }]);
+});
+
+it('stops saying that nobody has been told once the report is delivered, even if the list cannot be fetched', async () => {
+  const app = await prepareDriver();
+  await queueReport(app);
+  expect(screen.getByText('Nobody has been told yet')).toBeOnTheScreen();
+  app.server.respond('POST /breakdowns', { body: { id: 'report-1' } });
+  app.server.respond('GET /breakdowns', createProblem(500, 'INTERNAL_ERROR'));
+
+  await reconnect(app);
+
+  expect(screen.queryByText('Nobody has been told yet')).toBeNull();
+});
+
+it('keeps Home in the stack when a refused report is added to the open one', async () => {
+  const app = await prepareDriver();
+  await queueReport(app);
+  app.server.respond('POST /breakdowns', createProblem(409, 'BREAKDOWN_ALREADY_OPEN'));
+  await reconnect(app);
+
+  await pressButton('Add to the open report');
+
+  expect(router.canGoBack()).toBe(true);
+});
+
+it('asks for the permission when an on-duty driver sends an overdue position', async () => {
+  const app = await prepareDriver('OnDuty');
+  app.device.location.getFix.mockResolvedValue({ status: 'denied' });
+  await app.openScreen();
+
+  await pressButton('Send my location');
+
+  expect(app.device.location.getFix).toHaveBeenLastCalledWith({ canPrompt: true });
+});
+
+describe('the screen of a report', () => {
+  const REPORT = {
+    id: 'report-1',
+    vehicleId: 'v1',
+    driverName: 'Ramesh Yadav',
+    issueType: 'tyre',
+    odometer: 62410,
+    createdAt: '2027-01-10T04:00:00.000Z',
+    resolvedAt: null,
+    allowedActions: [],
+  };
+
+  async function openReport(fields, vehicleStatus = 'Available') {
+    const app = await prepareDriver(vehicleStatus);
+    app.server.respond('GET /breakdowns/report-1', { body: { ...REPORT, ...fields } });
+    await app.openScreen('/breakdowns/report-1');
+  }
+
+  it('shows Closed as the last step of an open report', async () => {
+    await openReport({ status: 'Reported' });
+
+    expect(screen.getByText('Closed')).toBeOnTheScreen();
+  });
+
+  it('calls a report that was closed without being resolved Withdrawn', async () => {
+    await openReport({ status: 'Closed' });
+
+    expect(screen.getAllByText('Withdrawn')).toHaveLength(2);
+  });
+
+  it('says that the vehicle stays under repair after the report is resolved', async () => {
+    await openReport({ status: 'Resolved', resolvedAt: '2027-01-10T04:20:00.000Z' }, 'UnderRepair');
+
+    expect(screen.getByText('Under repair')).toBeOnTheScreen();
+  });
+});
+
+describe('a driver with more roles', () => {
+  it('goes on duty from the My vehicle tile', async () => {
+    const app = await prepareDriver('Available', EMPLOYEE_DRIVER);
+    await app.openScreen();
+    await pressButton(/^My vehicle/);
+
+    fireEvent.press(screen.getByRole('radio', { name: 'On duty' }));
+    await advanceScreenTime();
+
+    expect(app.server.listRequests('POST /vehicles/v1/status')).toMatchObject([{ body: { status: 'OnDuty' } }]);
+  });
+
+  it('opens the report form straight from Home', async () => {
+    await (await prepareDriver('Available', EMPLOYEE_DRIVER)).openScreen();
+
+    await pressButton(/^Report breakdown/);
+
+    expect(screen.getByLabelText('What happened?')).toBeOnTheScreen();
+  });
+
+  it('is told in the form about a report that is still queued', async () => {
+    const app = await prepareDriver('Available', EMPLOYEE_DRIVER);
+    await queueReport(app);
+
+    await pressButton(/^Report breakdown/);
+
+    expect(screen.getByText(/A report is already open for this vehicle/)).toBeOnTheScreen();
+  });
 });

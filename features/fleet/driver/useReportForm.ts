@@ -31,11 +31,13 @@ export function useReportForm(vehicleId: string, vehicleRegNo: string): ReportFo
   });
   const { form } = queuedForm;
 
-  async function submitWithPosition({ locationText }: BreakdownValues): Promise<void> {
-    const hasText = countCharacters(locationText) > 0;
+  const hasLocationText = (): boolean => countCharacters(form.getValues('locationText')) > 0;
+
+  async function submitWithPosition(): Promise<void> {
     // A typed location is enough, so only a report without one waits for a pending fix.
-    const fix = location.status === 'locating' && !hasText ? await location.requestFix() : location.fix;
-    if (!fix && !hasText) {
+    const fix = location.status === 'locating' && !hasLocationText() ? await location.requestFix() : location.fix;
+    // The driver can type a location during the wait.
+    if (!fix && !hasLocationText()) {
       return form.setError('locationText', { message: t('fleet.report.locationRequired') }, { shouldFocus: true });
     }
     form.setValue('position', fix ? { lat: fix.lat, lng: fix.lng } : null);

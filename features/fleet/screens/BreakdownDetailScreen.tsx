@@ -3,7 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { toCoordinates } from '@domain/geography';
-import { Banner, OfflineBanner } from '@/components/feedback/Banner';
+import { OfflineBanner } from '@/components/feedback/Banner';
 import { LastUpdated } from '@/components/feedback/LastUpdated';
 import { QueryView } from '@/components/feedback/QueryView';
 import { Header } from '@/components/layout/Header';
@@ -13,37 +13,23 @@ import { useMarkRead } from '@/features/live-updates/useMarkRead';
 import { useQueuedRecord } from '@/features/outbox/useQueuedRecord';
 import { api, type Breakdown } from '@/services/api/generated';
 import { joinDetails } from '@/utils/text';
-import { BREAKDOWN_APPEARANCES } from '../appearances';
 import { BreakdownMap } from '../components/BreakdownMap';
 import { UnsentReportNotice } from '../components/UnsentReport';
 import { PrimaryActions, SecondaryActions } from '../detail/BreakdownActions';
 import { BreakdownCard, QueuedBreakdownCard } from '../detail/BreakdownCard';
+import { DriverNotice } from '../detail/DriverNotice';
 import { HelperCard } from '../detail/HelperCard';
 import { MessageComposer, MessageList } from '../detail/Messages';
 import { breakdownKind } from '../outboxKinds';
 import { usePositionAge } from '../positionAge';
 
-/** Until help is dispatched, the driver sees where the report stands and an official sees where to send it. */
-function WaitingNotice({ breakdown, isDriver }: { breakdown: Breakdown; isDriver: boolean }): ReactNode {
-  const { t } = useTranslation();
+/** Shows an official where to send help, until it is dispatched. */
+function DispatchMap({ breakdown }: { breakdown: Breakdown }): ReactNode {
   const getAge = usePositionAge();
-  const { status, vehicleRegNo, createdAt } = breakdown;
+  const { allowedActions, vehicleRegNo, createdAt } = breakdown;
   const position = toCoordinates(breakdown);
-  if (status !== 'Reported' && status !== 'Acknowledged') return null;
-  if (isDriver) {
-    return (
-      <Banner
-        icon={BREAKDOWN_APPEARANCES.Acknowledged.icon}
-        title={t(`fleet.waiting.${status}.title`)}
-        message={t(`fleet.waiting.${status}.message`)}
-      />
-    );
-  }
-  return (
-    position && (
-      <BreakdownMap position={position} regNo={vehicleRegNo} caption={getAge(createdAt).text} office={breakdown} />
-    )
-  );
+  if (!position || !allowedActions.includes('dispatch')) return null;
+  return <BreakdownMap position={position} regNo={vehicleRegNo} caption={getAge(createdAt).text} office={breakdown} />;
 }
 
 export function BreakdownDetailScreen(): ReactNode {
@@ -79,8 +65,9 @@ export function BreakdownDetailScreen(): ReactNode {
               <>
                 <OfflineBanner />
                 <LastUpdated query={query} isStaleOnly />
+                {isDriver && <DriverNotice breakdown={record} />}
                 <BreakdownCard breakdown={record} />
-                <WaitingNotice breakdown={record} isDriver={isDriver} />
+                {!isDriver && <DispatchMap breakdown={record} />}
                 <HelperCard breakdown={record} />
                 <SecondaryActions breakdown={record} onChange={query.setData} />
               </>

@@ -19,7 +19,6 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { api, type Vehicle, type VehicleStatus } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
-import { joinDetails } from '@/utils/text';
 import { MODULE_APPEARANCE, VEHICLE_STATUSES } from '../appearances';
 import { FleetMap } from '../board/FleetMap';
 import { LiveBadge } from '../board/LiveBadge';
@@ -48,7 +47,7 @@ export function FleetBoardScreen(): ReactNode {
   const [filter, setFilter] = useState<VehicleStatus | 'all'>('all');
   const [searchText, setSearchText] = useState('');
   const [selectedId, setSelectedId] = useState<string>();
-  const board = useCachedQuery(api.endpoints.getFleetBoard, undefined).data;
+  const { data: board, refetch: refetchBoard } = useCachedQuery(api.endpoints.getFleetBoard, undefined);
   const vehicles = usePagedQuery(api.endpoints.listVehicles, {
     limit: PAGE_SIZE,
     status: filter === 'all' ? undefined : filter,
@@ -71,7 +70,7 @@ export function FleetBoardScreen(): ReactNode {
   const header = (
     <Header
       title={t('fleet.board.title')}
-      subtitle={joinDetails(scopeName, board && t('fleet.vehicleCount', { count: vehicleCount }))}
+      subtitle={scopeName}
       action={
         <Row gap="none">
           <LiveBadge />
@@ -92,7 +91,7 @@ export function FleetBoardScreen(): ReactNode {
   return (
     <Screen header={header}>
       <PagedList
-        query={vehicles}
+        query={{ ...vehicles, refetch: () => Promise.all([vehicles.refetch(), refetchBoard()]) }}
         header={
           <Column gap="md">
             <OfflineBanner />
@@ -100,7 +99,7 @@ export function FleetBoardScreen(): ReactNode {
             {vehicleCount > 0 && (
               <FilterChips<typeof filter>
                 label={t('common.filter')}
-                options={[{ value: 'all', label: t('common.all') }, ...statusOptions]}
+                options={[{ value: 'all', label: t('common.all'), count: vehicleCount }, ...statusOptions]}
                 value={filter}
                 onChange={setFilter}
               />

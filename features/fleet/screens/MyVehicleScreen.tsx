@@ -6,5 +6,8 @@ import { DriverHome } from '../driver/DriverHome';
 
 export function MyVehicleScreen(): ReactNode {
   const { t } = useTranslation();
-  return <DriverHome header={<Header title={t('roles.driver')} subtitle={useProfile().officeName} />} />;
+  const { officeName } = useProfile();
+  return (
+    <DriverHome header={<Header title={t('fleet.driver.title')} subtitle={officeName} />} hasVehicleHeading={false} />
+  );
 }

@@ -18,12 +18,13 @@ import { PhotoField } from '@/features/photos/PhotoField';
 import { ISSUE_ICONS, ISSUE_TYPES, VEHICLE_APPEARANCES } from '../appearances';
 import { BreakdownMap } from '../components/BreakdownMap';
 import { AddAsMessageButton } from '../components/UnsentReport';
-import { NoVehicleState } from '../driver/DriverHome';
+import { NoVehicleState } from '../driver/NoVehicleState';
 import { AccidentNotice, OpenReportNotice } from '../driver/ReportNotices';
 import { useReportForm } from '../driver/useReportForm';
 import { findOpenReportId } from '../duplicateReports';
 import { formatOdometer, parseOdometer } from '../odometer';
 import { useOwnVehicle } from '../useOwnVehicle';
+import { useUnsentReports } from '../useUnsentReports';
 
 function ReportForm({ vehicleId, regNo }: { vehicleId: string; regNo: string }): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +37,8 @@ function ReportForm({ vehicleId, regNo }: { vehicleId: string; regNo: string }):
   const lastOdometer = vehicle?.lastOdometer ?? 0;
   const lastReading = formatOdometer(t, lastOdometer);
   const blockingReportId = findOpenReportId(submitError);
+  const pendingReport = useUnsentReports().find(({ id, status }) => id !== clientId && status !== 'refused');
+  const activeReport = pendingReport ?? vehicle?.openBreakdown;
 
   const footer = (
     <>
@@ -61,7 +64,7 @@ function ReportForm({ vehicleId, regNo }: { vehicleId: string; regNo: string }):
     >
       <ScrollBody gap="xl">
         <OfflineBanner message={t('fleet.report.offlineMessage')} />
-        {vehicle?.openBreakdown && !isSubmitting && <OpenReportNotice reportId={vehicle.openBreakdown.id} />}
+        {activeReport && !isSubmitting && <OpenReportNotice reportId={activeReport.id} />}
         <DraftNotice draft={reportForm} />
         <SelectField
           control={control}
@@ -76,6 +79,7 @@ function ReportForm({ vehicleId, regNo }: { vehicleId: string; regNo: string }):
           name="description"
           label={t('fleet.report.description')}
           placeholder={t('fleet.report.descriptionPlaceholder')}
+          requiredMessage={t('fleet.report.descriptionRequired')}
           limit={BREAKDOWN_DESCRIPTION_LENGTH}
           multiline
         />
@@ -85,6 +89,7 @@ function ReportForm({ vehicleId, regNo }: { vehicleId: string; regNo: string }):
             name="odometer"
             label={t('fleet.report.odometer')}
             note={lastOdometer > 0 ? t('fleet.report.lastOdometer', { reading: lastReading }) : undefined}
+            requiredMessage={t('fleet.report.odometerInvalid')}
             icon={Dashboard3Line}
             inputMode="numeric"
             returnKeyType="done"
