@@ -4,7 +4,7 @@ export const location = {
   locating: 'Finding your location',
   locatingHint: 'This takes up to 15 seconds',
   found: 'GPS location',
-  accuracy: 'Accurate to {{metres}}\u00A0m',
+  accuracy: 'GPS, within {{metres}}\u00A0m',
   failures: {
     denied: 'Kshetra is not allowed to use your location.',
     servicesOff: 'Location is switched off on this phone.',
