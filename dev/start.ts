@@ -19,5 +19,5 @@ concurrently(
       env: { KSHETRA_API_URL: apiUrl, EXPO_PUBLIC_FOLDER: 'dev/public', EXPO_NO_TELEMETRY: '1' },
     },
   ],
-  { raw: true, killOthersOn: ['success', 'failure'] },
+  { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'first' },
 ).result.catch(() => (process.exitCode = 1));
