@@ -156,9 +156,8 @@ export const admin = {
     transferTitle: 'Transfer {{name}}?',
     roleTitle: 'Remove the official role from {{name}}?',
     confirm: 'Save changes',
-    openWorkTitle: 'This official has open work',
-    openWorkMessage:
-      'Any open grievances, scheduled inspections and reporting staff go to the official whom you choose.',
+    openWork: 'This official has open work',
+    successorHint: 'Any open grievances, scheduled inspections and reporting staff go to the official whom you choose.',
     noOpenWork: 'They have no open work to hand over.',
     keepsWork: 'Nobody: they keep their work',
     successorRequired: 'Choose who takes over',
@@ -177,6 +176,7 @@ export const admin = {
     add: 'Add office',
     edit: 'Edit office',
     deactivation: 'Nobody new can be posted to it. Its present staff and records stay.',
+    required: 'Choose an office',
     phoneHint: 'Drivers call this number when they have no internet.',
     issuePasswords: 'Issue temporary passwords',
     issueHint: 'For staff who have never signed in',
@@ -222,7 +222,7 @@ export const admin = {
   holidays: {
     title: 'Holidays',
     summary: '{{total}} this year',
-    emptyTitle: 'No holidays in this year',
+    emptyTitle: 'No holidays for this year',
     purpose: 'Add or import them, so that they are not counted as leave.',
     add: 'Add holiday',
     edit: 'Edit holiday',

@@ -58,7 +58,7 @@ export const imports = {
   changeFile: 'Tap to choose another file',
   waitHint: 'A large file can take a minute.',
   checking: 'Checking the file',
-  checkAgain: 'Check this file again',
+  checkAgain: 'Check again',
   confirm_one: 'Import {{count}} row',
   confirm_other: 'Import {{count}} rows',
   offline: 'Importing needs a connection.',

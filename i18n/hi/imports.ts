@@ -56,7 +56,7 @@ export const imports = {
   changeFile: 'दूसरी फ़ाइल चुनने के लिए टैप करें',
   waitHint: 'बड़ी फ़ाइल में एक मिनट लग सकता है।',
   checking: 'फ़ाइल जाँची जा रही है',
-  checkAgain: 'यही फ़ाइल फिर जाँचें',
+  checkAgain: 'फिर जाँचें',
   confirm_one: '{{count}} पंक्ति इंपोर्ट करें',
   confirm_other: '{{count}} पंक्तियाँ इंपोर्ट करें',
   offline: 'इंपोर्ट के लिए कनेक्शन ज़रूरी है।',

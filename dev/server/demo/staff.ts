@@ -8,6 +8,8 @@ import { ensureOffice } from '../../../server/src/modules/offices/service.ts';
 import { addUser, getUser } from '../../../server/src/modules/users/service.ts';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins.ts';
 
+const STAFF_AGE_DAYS = 400;
+
 const OFFICES = {
   headquarters: { name: 'Directorate headquarters, Bhopal', district: 'Bhopal', lat: 23.25, lng: 77.4 },
   jabalpur: {
@@ -104,8 +106,10 @@ function mapValues<Key extends string, Value, Result>(
 
 export async function seedStaff(services: Services): Promise<Directorate> {
   const context = createOperationContext(services);
+  // The staff predate every other demo record, so the audit log opens on recent work.
+  const setupContext = { ...context, now: addDuration(context.now, -STAFF_AGE_DAYS * DAY_MS) };
   const passwordHash = await hashPassword(TEST_PASSWORD);
-  const officeIds = mapValues(OFFICES, (office) => ensureOffice(context, office));
+  const officeIds = mapValues(OFFICES, (office) => ensureOffice(setupContext, office));
   const userIds = mapValues(STAFF, (): string => randomUUID());
 
   for (const [
@@ -114,7 +118,7 @@ export async function seedStaff(services: Services): Promise<Directorate> {
   ] of Object.entries<StaffMember>(STAFF)) {
     const id = userIds[name as StaffName];
     const phone = `00000 ${code.slice(-5)}`;
-    addUser(context, id, {
+    addUser(setupContext, id, {
       employeeCode: code,
       fullName,
       phone,

@@ -32,6 +32,7 @@ export function OfficeField<Values extends OfficeValues>({ control, emptyLabel }
       lookup={OFFICE_LOOKUP}
       isOptional={emptyLabel !== undefined}
       emptyLabel={emptyLabel}
+      requiredMessage={t('admin.offices.required')}
     />
   );
 }

@@ -11,28 +11,18 @@ import { Button } from '@/components/forms/Button';
 import { Card } from '@/components/layout/Card';
 import { Header, navigateBack } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
-import type { ApiError } from '@/services/api/errors';
 import { ColumnGuide } from './ColumnGuide';
 import { ImportSummary } from './ImportSummary';
 import { RowErrorList } from './RowErrorList';
 import { countChanges, useFileImport, type FileImport } from './useFileImport';
 
-/** The picked file is a copy, so checking it again helps only after a change to the records, never to the file. */
-function dependsOnRecords({ rowErrors = [] }: ApiError): boolean {
-  return rowErrors.some(({ cause }) => ['NOT_FOUND', 'INACTIVE', 'REFUSED'].includes(cause));
-}
-
 function PrimaryAction({ state, chooseFile, checkFile, saveFile }: FileImport): ReactNode {
   const { t } = useTranslation();
   if (!state) return <Button label={t('imports.chooseFile')} icon={Upload2Line} onPress={chooseFile} />;
   const { status, result, error } = state;
+  // The picked file is a copy, so a correction arrives only when the file is chosen again.
   if (error?.status === 413 || error?.status === 422) {
-    return (
-      <>
-        {dependsOnRecords(error) && <Button variant="outline" label={t('imports.checkAgain')} onPress={checkFile} />}
-        <Button label={t('imports.chooseCorrectedFile')} icon={Upload2Line} onPress={chooseFile} />
-      </>
-    );
+    return <Button label={t('imports.chooseCorrectedFile')} icon={Upload2Line} onPress={chooseFile} />;
   }
   if (!result) {
     const isChecking = status === 'checking';

@@ -66,7 +66,7 @@ it('keeps the chosen file while offline', async () => {
   expect(screen.getByText('Connection required')).toBeOnTheScreen();
 
   act(() => device.network.setOnline(true));
-  await pressButton('Check this file again');
+  await pressButton('Check again');
 
   expect(screen.getByText('Ready to import')).toBeOnTheScreen();
 });

@@ -37,17 +37,13 @@ export function HandoverSheet({ official, isOptional, onConfirm, ...sheetProps }
         {({ hasOpenWork }) =>
           hasOpenWork ? (
             <>
-              <Banner
-                tone="warning"
-                icon={UserSharedLine}
-                title={t('admin.handover.openWorkTitle')}
-                message={t('admin.handover.openWorkMessage')}
-              />
+              <Banner tone="warning" icon={UserSharedLine} message={t('admin.handover.openWork')} />
               <LookupField
                 control={control}
                 name="successorId"
                 captionName="successorName"
                 label={t('admin.fields.successorId')}
+                hint={t('admin.handover.successorHint')}
                 lookup={OFFICIAL_LOOKUP}
                 excludedId={official.id}
                 isOptional={isOptional}
