@@ -36,7 +36,8 @@ export const errors = {
   IMPORT_UNREADABLE:
     'This workbook is damaged, has a password or is in another format. Save it as .xlsx with no password.',
   IMPORT_SEVERAL_SHEETS: 'More than one sheet has these columns: {{sheetNames}}. Put all rows on one sheet.',
-  IMPORT_FORMULA_ERROR: 'Cell {{cell}} shows a formula error, such as #N/A. Correct or clear it.',
+  IMPORT_FORMULA_ERROR:
+    'The formula in cell {{cell}} has an error, such as #N/A, or no result. Check it in Excel and save again.',
   IMPORT_TOO_MANY_ROWS: 'The file has more than 2,00,000 rows. Split it into smaller files.',
   IMPORT_TOO_COMPLEX: 'The file is too large to open. Remove other sheets or split it into smaller files.',
   IMPORT_INTERRUPTED: 'Only part of the file was saved. Import it again to save the rest; nothing will be doubled.',

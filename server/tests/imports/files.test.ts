@@ -91,6 +91,49 @@ describe('XLSX', () => {
     expect((await parseContent('holidays', content)).values).toEqual(HOLIDAYS);
   });
 
+  it('keeps the leading zeros that a number format shows', async () => {
+    const workbook = new ExcelJS.Workbook();
+    const sheet = workbook.addWorksheet('Staff');
+    sheet.addRows([
+      ['Employee code', 'Full name', 'Roles', 'Office'],
+      [427, 'Asha Verma', 'employee', 'Katni'],
+      [428, 'Imran Khan', 'employee', 'Katni'],
+    ]);
+    sheet.getCell('A2').numFmt = '00000';
+
+    const { values } = await parseContent('users', Buffer.from(await workbook.xlsx.writeBuffer()));
+
+    expect(values.map(({ employeeCode }) => employeeCode)).toEqual(['00427', '428']);
+  });
+
+  it('refuses a formula that was saved without its result', async () => {
+    const rows = [
+      ['Date', 'Name', 'Office'],
+      ['26/01/2027', 'Republic Day', { formula: 'Offices!A1' }],
+    ];
+
+    await expect(parseContent('holidays', await createWorkbook({ List: rows }))).rejects.toMatchObject({
+      code: 'IMPORT_FORMULA_ERROR',
+      extensions: { parameters: { cell: 'C2' } },
+    });
+  });
+
+  it('reads formulas by their saved results, empty text and zero included', async () => {
+    const rows = [
+      ['Date', 'Name', 'Office', 'Count'],
+      [
+        '26/01/2027',
+        { formula: 'Z1', result: 'Republic Day' },
+        { formula: 'Z2', result: '' },
+        { formula: 'Z3', result: 0 },
+      ],
+    ];
+
+    const { values } = await parseContent('holidays', await createWorkbook({ List: rows }));
+
+    expect(values).toEqual([{ date: '2027-01-26', name: 'Republic Day', office: null }]);
+  });
+
   it('applies a merged cell to each of its rows', async () => {
     const rows = [
       [],

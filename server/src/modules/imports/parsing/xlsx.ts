@@ -5,7 +5,8 @@ import { isBlank, type Cell } from './cells.ts';
 import { hasSwappedDates } from './dates.ts';
 import { chooseBestMatch, findHeader, MAX_HEADER_ROW, type Header } from './header.ts';
 import type { Table } from './table.ts';
-import { assertUnpackedSize, readSheetMarkup, type MergedRange } from './xlsx-archive.ts';
+import { assertUnpackedSize } from './xlsx-archive.ts';
+import { readSheetMarkup, type MergedRange, type PaddedCell } from './xlsx-markup.ts';
 
 interface Sheet {
   name: string;
@@ -16,6 +17,17 @@ interface Sheet {
 
 function toCell(value: Row[number] | undefined): Cell {
   return typeof value === 'number' || value instanceof Date ? value : String(value ?? '');
+}
+
+/** A longer number stays a number, so that `readCode` refuses it as rounded. */
+function addLeadingZeros(rows: Row[], paddedCells: PaddedCell[]): void {
+  for (const { columnIndex, rowIndex, digitCount } of paddedCells) {
+    const row = rows[rowIndex];
+    const value = row?.[columnIndex];
+    if (row && typeof value === 'number' && /^\d{1,15}$/.test(String(value))) {
+      row[columnIndex] = String(value).padStart(digitCount, '0');
+    }
+  }
 }
 
 /** A cell that is merged across rows applies to each of them. A row with no value of its own stays empty. */
@@ -34,6 +46,7 @@ async function readSheets(kind: ImportKind, content: Buffer): Promise<Sheet[]> {
     const markups = readSheetMarkup(content);
     // A tab that holds only a chart has no data.
     return (await readXlsxFile(content)).map(({ sheet: name, data: rows = [] }, index) => {
+      addLeadingZeros(rows, markups[index]?.paddedCells ?? []);
       fillMergedCells(rows, markups[index]?.mergedRanges ?? []);
       const firstRows = rows.slice(0, MAX_HEADER_ROW).map((row) => row.map(toCell));
       return { name, rows, header: findHeader(kind, firstRows), errorCell: markups[index]?.errorCell };
@@ -65,7 +78,7 @@ export async function readXlsx(kind: ImportKind, content: Buffer): Promise<Table
   const { rows, header, errorCell: cell } = chooseSheet(kind, await readSheets(kind, content));
   // Read as blank, the cell would clear a stored value.
   if (cell) {
-    throw new ProblemError('IMPORT_FORMULA_ERROR', `Cell ${cell} holds a formula error. Correct or clear it.`, {
+    throw new ProblemError('IMPORT_FORMULA_ERROR', `The formula in cell ${cell} has an error or no saved result.`, {
       parameters: { cell },
     });
   }
