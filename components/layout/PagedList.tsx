@@ -70,6 +70,9 @@ export function PagedList<Item extends Identified, QueuedItem extends Identified
     })),
   ];
 
+  // Without the placeholder, the queued rows would look like the whole list.
+  const isQueuedOnly = queuedItems.length > 0 && !query.data;
+
   function renderEntry({ item: { sectionTitle, render }, index }: { item: Entry; index: number }): ReactElement {
     const isFirst = index === 0 || entries[index - 1]?.sectionTitle !== sectionTitle;
     const isLast = index === entries.length - 1 || entries[index + 1]?.sectionTitle !== sectionTitle;
@@ -100,7 +103,7 @@ export function PagedList<Item extends Identified, QueuedItem extends Identified
         ) : null
       }
       ListEmptyComponent={<View>{query.data ? emptyState : <QueryPlaceholder query={query} />}</View>}
-      ListFooterComponent={<ListFooter query={query} />}
+      ListFooterComponent={isQueuedOnly ? <QueryPlaceholder query={query} /> : <ListFooter query={query} />}
       onEndReached={query.loadMore}
       refreshControl={usePullToRefresh(query.refetch)}
       // The default keeps the scroll position on the old first row, which hides a new one above it.

@@ -18,6 +18,7 @@ import { MAX_HEADER_FONT_SCALE } from '@/theme/dimensions';
 import { OutboxCard } from './OutboxCard';
 import { isActionRequired, retryRequested, selectListedItems, selectOwnItems } from './outboxSlice';
 import { photoKind } from './photoKind';
+import { getSyncHint } from './syncHint';
 import type { DisplayedItem } from './types';
 import { useOutboxKinds } from './useOutboxKinds';
 
@@ -66,7 +67,7 @@ export function OutboxScreen(): ReactNode {
         variant="cards"
         query={{ data: [...items.filter(isActionRequired), ...items.filter((item) => !isActionRequired(item))] }}
         header={!isOnline && <OfflineBanner message={t('outbox.offlineMessage')} />}
-        getSectionTitle={(item) => t(isActionRequired(item) ? 'outbox.needsAction' : 'outbox.automatic')}
+        getSectionTitle={(item) => getSyncHint(item, t)}
         renderItem={renderItem}
         emptyState={
           <EmptyState

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import CheckDoubleLine from 'react-native-remix-icon/src/icons/CheckDoubleLine';
 import CloseCircleLine from 'react-native-remix-icon/src/icons/CloseCircleLine';
 import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
 import Loader4Line from 'react-native-remix-icon/src/icons/Loader4Line';
@@ -11,6 +12,7 @@ import type { DisplayedItem } from './types';
 export const SYNC_APPEARANCES: Record<DisplayedItem['status'], Appearance> = {
   queued: { icon: UploadCloud2Line, tone: 'warning' },
   sending: { icon: Loader4Line, tone: 'primary' },
+  sent: { icon: CheckDoubleLine, tone: 'success' },
   retrying: { icon: TimerLine, tone: 'warning' },
   failed: { icon: ErrorWarningLine, tone: 'warning' },
   refused: { icon: CloseCircleLine, tone: 'danger' },

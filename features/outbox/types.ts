@@ -31,7 +31,8 @@ export interface OutboxItem<Payload = unknown> {
 }
 
 export interface DisplayedItem<Payload = unknown> extends Omit<OutboxItem<Payload>, 'status'> {
-  status: StoredStatus | 'sending';
+  /** A `sent` item stands in for its record until a list is fetched again. */
+  status: StoredStatus | 'sending' | 'sent';
 }
 
 export interface PhotoAttachment {

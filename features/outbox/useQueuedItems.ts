@@ -21,7 +21,7 @@ export function useQueuedItems<Payload>(
   return useMemo(() => {
     const deliveredItems = deliveries
       .filter(({ sentAt }) => sentAt > fetchedAt)
-      .map(({ item }): DisplayedItem => ({ ...item, status: 'sending' }));
+      .map(({ item }): DisplayedItem => ({ ...item, status: 'sent' }));
     const unfetchedItems = [...deliveredItems, ...items].filter(
       (item) => item.kind === kind.name && !data?.some(({ id }) => id === item.id),
     );

@@ -16,6 +16,7 @@ export const grievances = {
   noneOpenMessage: 'Choose All to see the resolved and closed ones.',
   offlineMessage: 'New grievances are saved and sent later.',
   referencePending: 'Reference after sending',
+  referenceInDetails: 'Open for the reference',
   view: 'Whose grievances',
   views: {
     all: 'Everyone’s',

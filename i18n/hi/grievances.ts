@@ -16,6 +16,7 @@ export const grievances = {
   noneOpenMessage: 'हल हुई और बंद शिकायतें देखने के लिए “सभी” चुनें।',
   offlineMessage: 'नई शिकायतें सहेजकर बाद में भेजी जाएँगी।',
   referencePending: 'संदर्भ संख्या अभी बाकी',
+  referenceInDetails: 'संदर्भ संख्या के लिए खोलें',
   view: 'किसकी शिकायतें',
   views: {
     all: 'सबकी',

@@ -6,8 +6,8 @@ import { Text } from '@/components/display/Text';
 import { Row } from '@/components/layout/Stack';
 import { TitleRow } from '@/components/layout/TitleRow';
 import { useProfile } from '@/features/auth/useProfile';
-import { isActionRequired } from '@/features/outbox/outboxSlice';
 import { SyncChip } from '@/features/outbox/SyncChip';
+import { getSyncHint } from '@/features/outbox/syncHint';
 import type { DisplayedItem } from '@/features/outbox/types';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { GrievanceSummary } from '@/services/api/generated';
@@ -57,7 +57,7 @@ export function QueuedGrievanceRow({ item }: { item: DisplayedItem<GrievanceValu
     <RowFrame isPending onPress={() => router.push(`/grievances/${item.id}`)}>
       <Row justify="space-between" isWrapping>
         <Text variant="bodySmall" color="textTertiary">
-          {t('grievances.referencePending')}
+          {t(item.status === 'sent' ? 'grievances.referenceInDetails' : 'grievances.referencePending')}
         </Text>
         <SyncChip status={item.status} />
       </Row>
@@ -70,7 +70,7 @@ export function QueuedGrievanceRow({ item }: { item: DisplayedItem<GrievanceValu
           {joinDetails(t(`grievances.categories.${item.payload.category}`), t('common.you'))}
         </Text>
         <Text variant="bodySmall" color="textTertiary">
-          {t(isActionRequired(item) ? 'outbox.needsAction' : 'outbox.automatic')}
+          {getSyncHint(item, t)}
         </Text>
       </Row>
     </RowFrame>

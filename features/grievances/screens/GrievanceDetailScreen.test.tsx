@@ -2,23 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 import { createProblem } from '@/testing/fakeServer';
+import { GRIEVANCE } from '@/testing/grievances';
 import { advanceScreenTime, prepareApp } from '@/testing/renderApp';
-
-const GRIEVANCE = {
-  id: 'g1',
-  refNo: 'GRV-2027-00001',
-  category: 'pay',
-  subject: 'Allowance',
-  description: 'Not credited for November',
-  status: 'Submitted',
-  raisedBy: 'rohit',
-  raisedByName: 'Rohit Sahu',
-  createdAt: '2027-01-09T04:30:00Z',
-  dueAt: '2027-01-30T04:30:00Z',
-  photoUrls: [],
-  events: [],
-  allowedActions: ['comment'],
-};
 
 async function openGrievance(fields = {}) {
   const app = await prepareApp();

@@ -2,7 +2,8 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform, ScrollView, View } from 'react-native';
-import { createProblem } from '@/testing/fakeServer';
+import { createProblem, NO_RESPONSE } from '@/testing/fakeServer';
+import { GRIEVANCE } from '@/testing/grievances';
 import { advanceScreenTime, prepareApp } from '@/testing/renderApp';
 
 async function pressButton(name: string) {
@@ -83,6 +84,26 @@ it('clears a refusal when the user edits the form', async () => {
   await advanceScreenTime();
 
   expect(screen.queryByText('You do not have access')).toBeNull();
+});
+
+describe('a delivered grievance in a list that cannot be fetched', () => {
+  beforeEach(async () => {
+    const { server } = await openFilledForm();
+    server.respond('POST /grievances', { body: GRIEVANCE });
+    server.respond('GET /grievances', NO_RESPONSE);
+    await pressButton('Submit grievance');
+    act(() => router.push('/grievances'));
+    await advanceScreenTime();
+    await advanceScreenTime();
+  });
+
+  it('shows as sent', () => {
+    expect(screen.getByText('Sent')).toBeOnTheScreen();
+  });
+
+  it('does not pass for the whole list', () => {
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
+  });
 });
 
 it('lets the user continue when the camera is denied', async () => {

@@ -1,0 +1,15 @@
+export const GRIEVANCE = {
+  id: 'g1',
+  refNo: 'GRV-2027-00001',
+  category: 'pay',
+  subject: 'Allowance',
+  description: 'Not credited for November',
+  status: 'Submitted',
+  raisedBy: 'rohit',
+  raisedByName: 'Rohit Sahu',
+  createdAt: '2027-01-09T04:30:00Z',
+  dueAt: '2027-01-30T04:30:00Z',
+  photoUrls: [],
+  events: [],
+  allowedActions: ['comment'],
+};
