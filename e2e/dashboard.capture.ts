@@ -1,4 +1,30 @@
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
+import { clickButton, expect, findText, test } from './support/fixtures';
+import { captureVariants } from './support/inspectScreen';
 
 defineStateCaptures('statewideOfficial', ['/dashboard', '/dashboard/offices']);
 defineLongContentCaptures('statewideOfficial', ['/dashboard', '/dashboard/offices']);
+
+test('the dashboard of an office without records, without a signal', async ({ openApp }) => {
+  const page = await openApp('admin');
+  await clickButton(page, /Dashboard/);
+  await expect(findText(page, 'Open grievances')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureVariants(page, 'dashboard-empty-offline');
+});
+
+test('the exports, and the list that a tile opens', async ({ openApp }) => {
+  const page = await openApp('official');
+  await clickButton(page, /Dashboard/);
+  await findText(page, 'eTP check register').scrollIntoViewIfNeeded();
+  await captureVariants(page, 'dashboard-exports');
+  await clickButton(page, /^Inspections · /);
+  await captureVariants(page, 'dashboard-inspection-list');
+});
+
+test('the comparison without statewide scope', async ({ openApp }) => {
+  const page = await openApp('official');
+  await page.goto('/dashboard/offices');
+  await expect(findText(page, 'You do not have access')).toBeVisible();
+  await captureVariants(page, 'dashboard-offices-no-access');
+});

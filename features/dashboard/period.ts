@@ -2,23 +2,25 @@ import { addDays } from '@domain/time';
 import type { DateRange } from '@/services/api/generated';
 import type { TextContext } from '../modules/types';
 
-export const PRESETS = ['current', 'today', 'last7Days', 'last30Days'] as const;
+export const PRESETS = ['today', 'last7Days', 'last30Days'] as const;
 
 export type Preset = (typeof PRESETS)[number];
 
-/** It is also the form of the route parameters, which carry the period between the dashboard's screens. */
-export type Period = { period: Preset } | ({ period: 'custom' } & DateRange);
+/** Also used as route parameters, which carry the period between the dashboard's screens. */
+export type Period = { period: Preset | 'default' } | ({ period: 'custom' } & DateRange);
+
+/** The server chooses the range of each figure. */
+export const DEFAULT_PERIOD: Period = { period: 'default' };
 
 const PRESET_DAY_COUNTS = { today: 1, last7Days: 7, last30Days: 30 };
 
 export function parsePeriod({ period, from, to }: { period?: string } & Partial<DateRange>): Period {
   if (from && to) return { period: 'custom', from, to };
-  return { period: PRESETS.find((preset) => preset === period) ?? 'current' };
+  return { period: PRESETS.find((preset) => preset === period) ?? 'default' };
 }
 
-/** Returns undefined for `current`, where the server chooses the range of each figure. */
 export function getPeriodRange(period: Period, today: string): DateRange | undefined {
-  if (period.period === 'current') return undefined;
+  if (period.period === 'default') return undefined;
   if (period.period === 'custom') return { from: period.from, to: period.to };
   return { from: addDays(today, 1 - PRESET_DAY_COUNTS[period.period]), to: today };
 }

@@ -14,7 +14,7 @@ import { FigureTile } from './FigureTile';
 
 export function FigureTiles({ dashboard, office }: { dashboard: Dashboard; office: OfficeFilter }): ReactNode {
   const { t } = useTranslation();
-  const { range, averageResolutionDays } = dashboard;
+  const { range, averageResolutionDays, complianceRate } = dashboard;
   const rangeLabel = useRangeLabel(range);
   return (
     <>
@@ -37,7 +37,10 @@ export function FigureTiles({ dashboard, office }: { dashboard: Dashboard; offic
           value={formatCount(dashboard.completedInspectionCount)}
           unit={t('dashboard.units.done')}
           title={t('dashboard.inspections')}
-          note={joinDetails(rangeLabel, t('dashboard.score', { score: formatPercentage(dashboard.complianceRate) }))}
+          note={joinDetails(
+            rangeLabel,
+            complianceRate !== null && t('dashboard.score', { score: formatPercentage(complianceRate) }),
+          )}
           onPress={() => openList('/inspections', { view: 'all', status: 'Completed', ...range, ...office })}
         />
       </Row>

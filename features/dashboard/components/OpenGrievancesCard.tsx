@@ -14,6 +14,7 @@ import { Text } from '@/components/display/Text';
 import { Touchable } from '@/components/forms/Touchable';
 import { Card, CardSection } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Dashboard } from '@/services/api/generated';
 import { layout, MIN_TOUCH_TARGET, radius, spacing } from '@/theme/dimensions';
 import { useTheme } from '@/theme/ThemeContext';
@@ -32,6 +33,7 @@ const STATUS_APPEARANCES = {
 export function OpenGrievancesCard({ dashboard, office }: { dashboard: Dashboard; office: OfficeFilter }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { openGrievancesByStatus: counts, overdueGrievanceCount } = dashboard;
   return (
     <Card>
@@ -56,7 +58,7 @@ export function OpenGrievancesCard({ dashboard, office }: { dashboard: Dashboard
               key={status}
               aria-label={joinDetails(t(`grievances.statuses.${status}`), formatCount(counts[status]))}
               onPress={() => openList('/grievances', { status, ...office })}
-              style={styles.status}
+              style={[styles.status, isLargeText && styles.halfWidth]}
             >
               <Row gap="xs">
                 <Icon icon={STATUS_APPEARANCES[status].icon} size="inline" color={STATUS_APPEARANCES[status].tone} />
@@ -88,4 +90,5 @@ const styles = StyleSheet.create({
   bar: { height: 8, overflow: 'hidden', borderRadius: radius.round },
   overdue: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: layout.rowPaddingHorizontal },
   status: { flexGrow: 1, minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  halfWidth: { flexBasis: '45%' },
 });

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { ListRow } from '@/components/display/ListRow';
 import { Text } from '@/components/display/Text';
 import { TextButton } from '@/components/forms/TextButton';
-import { Card } from '@/components/layout/Card';
+import { Card, CardSection } from '@/components/layout/Card';
 import { Column, Row } from '@/components/layout/Stack';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { DailyCount } from '@/services/api/generated';
-import { layout, spacing } from '@/theme/dimensions';
-import { formatCount } from '@/utils/text';
+import { spacing } from '@/theme/dimensions';
+import { formatCount, joinDetails } from '@/utils/text';
 import { openList, type OfficeFilter } from '../openList';
 import { DailyBarChart } from './DailyBarChart';
 
@@ -23,48 +23,53 @@ export function ReceivedGrievancesCard({ days, office }: { days: DailyCount[]; o
   const selectedDay = days.find(({ date }) => date === selectedDate) ?? busiestDay;
   const listedDays = isListShown ? days.filter(({ count }) => count > 0).reverse() : [];
 
-  const openReceived = (from?: string, to = from): void => openList('/grievances', { from, to, ...office });
+  const openReceivedList = (from?: string, to = from): void => openList('/grievances', { from, to, ...office });
   const describeCount = (count: number): string => t('dashboard.grievanceCount', { count });
 
+  const heading = (
+    <Text role="heading" aria-level={2} variant="titleSmall">
+      {t('dashboard.grievancesReceived')}
+    </Text>
+  );
+  if (busiestDay.count === 0) {
+    return (
+      <Card>
+        <CardSection>
+          {heading}
+          <Text color="textTertiary">{t('dashboard.noneInDays', { dayCount: days.length })}</Text>
+        </CardSection>
+      </Card>
+    );
+  }
   return (
     <Card>
-      <Column gap="none">
-        <Row gap="none" justify="space-between" isWrapping style={styles.heading}>
-          <Text role="heading" aria-level={2} variant="titleSmall">
-            {t('dashboard.grievancesReceived')}
-          </Text>
+      <Column gap="none" style={styles.chart}>
+        <Row gap="none" justify="space-between" isWrapping>
+          <Column style={styles.heading}>{heading}</Column>
           <TextButton
             label={t('dashboard.totalInDays', { total, dayCount: days.length })}
-            onPress={() => openReceived(days[0]?.date, days.at(-1)?.date)}
+            onPress={() => openReceivedList(days[0]?.date, days.at(-1)?.date)}
           />
         </Row>
-        <Column style={styles.chart}>
-          <DailyBarChart
-            days={days}
-            selectedDate={selectedDay.date}
-            summary={t('dashboard.chartSummary', { total, peak: busiestDay.count, date: formatDate(busiestDay.date) })}
-            onSelect={setSelectedDate}
-          />
-        </Column>
-        {busiestDay.count > 0 && (
-          <Row gap="none" justify="space-between" isWrapping>
-            <TextButton
-              label={`${formatDate(selectedDay.date)}: ${describeCount(selectedDay.count)}`}
-              onPress={() => openReceived(selectedDay.date)}
-            />
-            <TextButton
-              label={t(isListShown ? 'dashboard.hideDays' : 'dashboard.showDays')}
-              onPress={() => setIsListShown(!isListShown)}
-            />
-          </Row>
-        )}
+        <DailyBarChart
+          days={days}
+          selectedDay={selectedDay}
+          selectionLabel={joinDetails(formatDate(selectedDay.date), describeCount(selectedDay.count))}
+          summary={t('dashboard.chartSummary', { total, peak: busiestDay.count, date: formatDate(busiestDay.date) })}
+          onSelect={setSelectedDate}
+          onOpenSelection={() => openReceivedList(selectedDay.date)}
+        />
       </Column>
+      <TextButton
+        label={t(isListShown ? 'dashboard.hideDays' : 'dashboard.showDays')}
+        onPress={() => setIsListShown(!isListShown)}
+      />
       {listedDays.map(({ date, count }) => (
         <ListRow
           key={date}
           title={formatWeekdayDate(date)}
           subtitle={describeCount(count)}
-          onPress={() => openReceived(date)}
+          onPress={() => openReceivedList(date)}
         />
       ))}
     </Card>
@@ -72,6 +77,6 @@ export function ReceivedGrievancesCard({ days, office }: { days: DailyCount[]; o
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingLeft: layout.rowPaddingHorizontal },
-  chart: { paddingHorizontal: spacing.xs },
+  chart: { paddingHorizontal: spacing.xxs, paddingBottom: spacing.xs },
+  heading: { maxWidth: '100%', paddingLeft: spacing.md, paddingVertical: spacing.sm },
 });

@@ -6,6 +6,7 @@ import QrScan2Line from 'react-native-remix-icon/src/icons/QrScan2Line';
 import ShieldCheckLine from 'react-native-remix-icon/src/icons/ShieldCheckLine';
 import { Card, CardSection } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Dashboard } from '@/services/api/generated';
 import { spacing } from '@/theme/dimensions';
 import { formatCount } from '@/utils/text';
@@ -17,6 +18,7 @@ import { TotalRow } from './TotalRow';
 export function VerificationsCard({ dashboard, office }: { dashboard: Dashboard; office: OfficeFilter }): ReactNode {
   const { t } = useTranslation();
   const { verificationRange, validVerificationCount, invalidVerificationCount } = dashboard;
+  const isLargeText = useIsLargeText();
   const filter = { ...verificationRange, ...office };
   return (
     <Card>
@@ -28,7 +30,7 @@ export function VerificationsCard({ dashboard, office }: { dashboard: Dashboard;
           count={validVerificationCount + invalidVerificationCount}
           onPress={() => openList('/verifications', filter)}
         />
-        <Row isWrapping style={styles.verdicts}>
+        <Row isWrapping style={[styles.verdicts, !isLargeText && styles.indented]}>
           <CountChip
             icon={ShieldCheckLine}
             tone="success"
@@ -49,6 +51,7 @@ export function VerificationsCard({ dashboard, office }: { dashboard: Dashboard;
 
 const styles = StyleSheet.create({
   section: { gap: spacing.none, paddingTop: spacing.sm, paddingBottom: spacing.none },
+  verdicts: { rowGap: spacing.none },
   // Aligns the chips with the title, after the icon.
-  verdicts: { marginLeft: 48 },
+  indented: { marginLeft: 48 },
 });

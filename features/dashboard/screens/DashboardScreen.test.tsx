@@ -50,6 +50,15 @@ it('requests the chosen range', async () => {
   expect(server.listRequests('GET /dashboard').at(-1).params).toEqual({ from: '2027-01-04', to: '2027-01-10' });
 });
 
+it('drops the range on a second tap of its chip', async () => {
+  await openDashboard();
+  await pressText('7 days');
+
+  await pressText('7 days');
+
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
 it('asks for a shorter range when an export is too large', async () => {
   const { server } = await openDashboard();
   const parameters = { rowCount: 250000, limit: 200000 };

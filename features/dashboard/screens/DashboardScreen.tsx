@@ -7,20 +7,18 @@ import { OfflineBanner } from '@/components/feedback/Banner';
 import { LastUpdated } from '@/components/feedback/LastUpdated';
 import { QueryView } from '@/components/feedback/QueryView';
 import { IconButton } from '@/components/forms/IconButton';
-import { TextButton } from '@/components/forms/TextButton';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
-import { Column, Row } from '@/components/layout/Stack';
 import { useProfile } from '@/features/auth/useProfile';
 import { useScopeName } from '@/features/auth/useScopeName';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { api, type DateRange } from '@/services/api/generated';
 import { useAppSelector } from '@/store/hooks';
-import { spacing } from '@/theme/dimensions';
 import { joinDetails } from '@/utils/text';
 import { ExportSection } from '../components/ExportSection';
 import { FigureTiles } from '../components/FigureTiles';
+import { FilterBar } from '../components/FilterBar';
 import { OfficeSelector } from '../components/OfficeSelector';
 import { OpenGrievancesCard } from '../components/OpenGrievancesCard';
 import { PeriodFilter } from '../components/PeriodFilter';
@@ -60,16 +58,14 @@ export function DashboardScreen(): ReactNode {
         <OfflineBanner />
         <PeriodFilter period={period} onChange={setPeriod} />
         {hasStatewideScope && (
-          <Row gap="none" style={{ marginVertical: -spacing.sm }}>
-            <Column isFlexible>
-              <OfficeSelector office={office} onChange={setOffice} />
-            </Column>
-            <TextButton
-              icon={BarChartHorizontalLine}
-              label={t('dashboard.compare')}
-              onPress={() => router.push({ pathname: '/dashboard/offices', params: period })}
-            />
-          </Row>
+          <FilterBar
+            menu={<OfficeSelector office={office} onChange={setOffice} />}
+            action={{
+              icon: BarChartHorizontalLine,
+              label: t('dashboard.compare'),
+              onPress: () => router.push({ pathname: '/dashboard/offices', params: period }),
+            }}
+          />
         )}
         <LastUpdated query={query} isStaleOnly />
         <QueryView query={query}>

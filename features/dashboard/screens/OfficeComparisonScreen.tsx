@@ -8,15 +8,13 @@ import { OfflineBanner } from '@/components/feedback/Banner';
 import { LastUpdated } from '@/components/feedback/LastUpdated';
 import { QueryView } from '@/components/feedback/QueryView';
 import { FilterMenu } from '@/components/forms/FilterMenu';
-import { TextButton } from '@/components/forms/TextButton';
 import { Card } from '@/components/layout/Card';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
-import { Row } from '@/components/layout/Stack';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { api, type DateRange, type OfficeComparison, type OfficeFigures } from '@/services/api/generated';
-import { spacing } from '@/theme/dimensions';
+import { FilterBar } from '../components/FilterBar';
 import { OfficeRow } from '../components/OfficeRow';
 import { PeriodFilter } from '../components/PeriodFilter';
 import { MEASURES, sortOffices, type Measure } from '../figures';
@@ -47,26 +45,28 @@ export function OfficeComparisonScreen(): ReactNode {
     router.push({ pathname: '/dashboard', params: { ...period, officeId: id, officeName: name } });
   }
 
+  const sortMenu = (
+    <FilterMenu
+      label={t('dashboard.sortBy')}
+      options={MEASURES.map((value) => ({ value, label: t(`dashboard.measures.${value}.name`) }))}
+      value={sort.measure}
+      // The office that needs attention comes first, which for compliance is the lowest.
+      onChange={(measure) => setSort({ measure, isAscending: measure === 'complianceRate' })}
+    />
+  );
   return (
     <Screen header={<Header title={t('dashboard.compareOffices')} subtitle={t('common.allOffices')} />}>
       <ScrollBody onRefresh={query.refetch}>
         <OfflineBanner />
         <PeriodFilter period={period} onChange={setPeriod} />
-        <Row gap="none" justify="space-between" isWrapping style={{ marginVertical: -spacing.sm }}>
-          <FilterMenu
-            label={t('dashboard.sortBy')}
-            options={MEASURES.map((value) => ({ value, label: t(`dashboard.measures.${value}.name`) }))}
-            value={sort.measure}
-            // The office that needs attention comes first, which for compliance is the lowest.
-            onChange={(measure) => setSort({ measure, isAscending: measure === 'complianceRate' })}
-          />
-
-          <TextButton
-            icon={sort.isAscending ? SortAsc : SortDesc}
-            label={t(sort.isAscending ? 'dashboard.lowestFirst' : 'dashboard.highestFirst')}
-            onPress={() => setSort({ ...sort, isAscending: !sort.isAscending })}
-          />
-        </Row>
+        <FilterBar
+          menu={sortMenu}
+          action={{
+            icon: sort.isAscending ? SortAsc : SortDesc,
+            label: t(sort.isAscending ? 'dashboard.lowestFirst' : 'dashboard.highestFirst'),
+            onPress: () => setSort({ ...sort, isAscending: !sort.isAscending }),
+          }}
+        />
         <QueryView query={query}>
           {(comparison) => (
             <>
