@@ -1,4 +1,62 @@
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
+import { clickButton, expect, findText, pickDate, test } from './support/fixtures';
+import { captureVariants } from './support/inspectScreen';
+import { fillLeaveForm, LEAVE_YEAR, MONDAY, openLeave, prepareLeave } from './support/leave';
 
 defineStateCaptures('official', ['/leave', '/leave/holidays', '/leave/approvals', '/leave/requests/:id']);
-defineLongContentCaptures('official', ['/leave', '/leave/approvals']);
+defineStateCaptures('admin', ['/leave/apply']);
+defineLongContentCaptures('employee', ['/leave', '/leave/holidays', '/leave/apply']);
+defineLongContentCaptures('official', ['/leave/approvals', ['/leave/requests/:id', '/leave-approvals']]);
+
+test('the leave form with errors, across two years and without a signal', async ({ openApp, server }) => {
+  await prepareLeave(server);
+  const page = await openApp('newEmployee');
+  await openLeave(page);
+  await clickButton(page, 'Apply for leave');
+  await clickButton(page, 'Submit request');
+  await captureVariants(page, 'leave-apply-invalid');
+
+  await fillLeaveForm(page, MONDAY, MONDAY);
+  await pickDate(page, 'From', `${LEAVE_YEAR - 1}-12-28`);
+  await pickDate(page, 'To', `${LEAVE_YEAR}-01-18`);
+  await clickButton(page, 'Submit request');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureVariants(page, 'leave-apply-shortage');
+
+  await page.context().setOffline(true);
+  await clickButton(page, 'Submit request');
+  await expect(findText(page, 'Queued')).toBeVisible();
+  await captureVariants(page, 'leave-detail-queued');
+});
+
+test('a pending request, its cancellation and a year without holidays', async ({ openApp }) => {
+  const page = await openApp('employee');
+  await openLeave(page);
+  await clickButton(page, /Pending/);
+  await captureVariants(page, 'leave-detail-pending');
+  await clickButton(page, 'Cancel request');
+  await captureVariants(page, 'leave-cancel');
+
+  await page.goto(`/leave/holidays?year=${LEAVE_YEAR - 4}`);
+  await expect(findText(page, 'No holidays for')).toBeVisible();
+  await captureVariants(page, 'leave-holidays-empty');
+  await page.goto('/leave/approvals');
+  await expect(findText(page, 'You do not have access')).toBeVisible();
+  await captureVariants(page, 'leave-approvals-no-access');
+});
+
+test('approvals that are empty, being revoked and offline', async ({ openApp }) => {
+  const emptyPage = await openApp('otherOfficial');
+  await clickButton(emptyPage, /Approvals/);
+  await captureVariants(emptyPage, 'leave-approvals-empty');
+
+  const page = await openApp('official');
+  await clickButton(page, /Approvals/);
+  await page.getByRole('radio', { name: 'Past decisions' }).click();
+  await clickButton(page, /^Revoke$/);
+  await captureVariants(page, 'leave-revoke');
+  await clickButton(page, 'Go back');
+  await page.getByRole('radio', { name: 'To decide' }).click();
+  await page.context().setOffline(true);
+  await captureVariants(page, 'leave-approvals-offline');
+});

@@ -4,8 +4,8 @@ export const leave = {
   tileHint: 'Balance and requests',
   tileBalance: '{{name}}: {{days}} left',
   statuses: { Pending: 'Pending', Approved: 'Approved', Rejected: 'Rejected', Cancelled: 'Cancelled' },
-  dayCount_one: '{{count}} day',
-  dayCount_other: '{{count}} days',
+  dayCount_one: '{{count}}\u00A0day',
+  dayCount_other: '{{count}}\u00A0days',
   halfDayCount: 'half day',
 
   available: 'Days available',
@@ -49,6 +49,7 @@ export const leave = {
   balanceAfterApproval: 'Balance after approval',
   reason: 'Reason',
   reasonPlaceholder: 'Say why you need the leave',
+  reasonRequired: 'Enter a reason for the leave',
   submit: 'Submit request',
   submitted: 'Leave request sent to {{name}}',
   changeDates: 'Change dates',

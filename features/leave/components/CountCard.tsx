@@ -1,15 +1,15 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
 import InformationLine from 'react-native-remix-icon/src/icons/InformationLine';
 import { IconText } from '@/components/display/IconText';
 import { Text } from '@/components/display/Text';
 import { Card, CardSection } from '@/components/layout/Card';
-import { Row } from '@/components/layout/Stack';
+import { Column, Row } from '@/components/layout/Stack';
 import type { TextContext } from '@/features/modules/types';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { translateError } from '@/i18n/errorMessages';
 import { borderWidth, spacing } from '@/theme/dimensions';
 import { createStyleHook } from '@/theme/ThemeContext';
@@ -50,6 +50,8 @@ export function CountCard({ count }: { count: LeaveCount }): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const TotalsLayout = isLargeText ? Column : Row;
   const { days, leaveDays, charges } = count;
   const isMultiYear = charges.length > 1;
   return (
@@ -67,8 +69,8 @@ export function CountCard({ count }: { count: LeaveCount }): ReactNode {
           </IconText>
         ))}
       </CardSection>
-      <Row gap="none" align="stretch">
-        <CardSection accessible style={styles.total}>
+      <TotalsLayout gap="none" align="stretch">
+        <CardSection accessible style={[styles.total, !isLargeText && styles.daysColumn]}>
           <Text variant="caption" color="textTertiary">
             {t('leave.counted')}
           </Text>
@@ -77,34 +79,32 @@ export function CountCard({ count }: { count: LeaveCount }): ReactNode {
           </Text>
         </CardSection>
         {charges.some(({ balance }) => balance) && (
-          <>
-            <View style={styles.divider} />
-            <CardSection accessible style={[styles.total, styles.wideTotal]}>
-              <Text variant="caption" color="textTertiary">
-                {t('leave.balanceAfterApproval')}
-              </Text>
-              {charges.map(
-                (charge) =>
-                  charge.balance && (
-                    <BalanceChange
-                      key={charge.year}
-                      balance={charge.balance.balance}
-                      days={charge.days}
-                      year={isMultiYear ? charge.year : undefined}
-                      isLarge={!isMultiYear}
-                    />
-                  ),
-              )}
-            </CardSection>
-          </>
+          <CardSection accessible style={[styles.total, isLargeText ? styles.balanceRow : styles.balanceColumn]}>
+            <Text variant="caption" color="textTertiary">
+              {t('leave.balanceAfterApproval')}
+            </Text>
+            {charges.map(
+              (charge) =>
+                charge.balance && (
+                  <BalanceChange
+                    key={charge.year}
+                    balance={charge.balance.balance}
+                    days={charge.days}
+                    year={isMultiYear ? charge.year : undefined}
+                    isLarge={!isMultiYear}
+                  />
+                ),
+            )}
+          </CardSection>
         )}
-      </Row>
+      </TotalsLayout>
     </Card>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  total: { flex: 1, gap: spacing.xxs },
-  wideTotal: { flex: 1.3 },
-  divider: { width: borderWidth.default, backgroundColor: colors.divider },
+  total: { gap: spacing.xxs, borderColor: colors.divider },
+  daysColumn: { flex: 1 },
+  balanceColumn: { flex: 1.3, borderLeftWidth: borderWidth.default },
+  balanceRow: { borderTopWidth: borderWidth.default },
 }));

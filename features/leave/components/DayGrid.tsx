@@ -10,9 +10,9 @@ import { borderWidth, radius, spacing } from '@/theme/dimensions';
 import { createStyleHook, useTheme } from '@/theme/ThemeContext';
 
 const KIND_TONES: Record<LeaveDay['kind'], Tone> = { working: 'primary', holiday: 'warning', sunday: 'neutral' };
-const MIN_CELL_WIDTH = 72;
+const MIN_CELL_WIDTH = 64;
 const MAX_COLUMN_COUNT = 5;
-const COLLAPSED_DATE_COUNT = 20;
+const COLLAPSED_ROW_COUNT = 3;
 
 function DayCell({ day: { date, kind, days } }: { day: LeaveDay }): ReactNode {
   const { t } = useTranslation();
@@ -49,7 +49,7 @@ export function DayGrid({ leaveDays }: { leaveDays: LeaveDay[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const columnCount = Math.min(MAX_COLUMN_COUNT, Math.floor(width / (MIN_CELL_WIDTH * fontScale)));
-  const visibleDays = isExpanded ? leaveDays : leaveDays.slice(0, COLLAPSED_DATE_COUNT);
+  const visibleDays = isExpanded ? leaveDays : leaveDays.slice(0, COLLAPSED_ROW_COUNT * columnCount);
   return (
     <>
       <View role="list" style={styles.grid}>

@@ -5,10 +5,13 @@ import CheckLine from 'react-native-remix-icon/src/icons/CheckLine';
 import CloseLine from 'react-native-remix-icon/src/icons/CloseLine';
 import { showErrorToast, showToast } from '@/components/feedback/toast';
 import { Button, ButtonRow } from '@/components/forms/Button';
+import { TextButton } from '@/components/forms/TextButton';
+import { Row } from '@/components/layout/Stack';
 import { NoteSheet } from '@/features/drafts/NoteSheet';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useRecordAction } from '@/hooks/useRecordAction';
 import { api, type LeaveRequest, type LeaveSummary } from '@/services/api/generated';
+import { spacing } from '@/theme/dimensions';
 import { getFirstName } from '@/utils/text';
 import { STATUS_APPEARANCES } from '../appearances';
 import { describeLeave } from '../descriptions';
@@ -24,6 +27,7 @@ export function findRemarkAction({ allowedActions }: LeaveSummary): keyof typeof
 
 interface DecisionActionsProps {
   request: LeaveSummary;
+  /** For a card in a list. */
   isCompact?: boolean;
   onChange(request: LeaveRequest): void;
 }
@@ -48,27 +52,31 @@ export function DecisionActions({ request, isCompact, onChange }: DecisionAction
 
   if (!remarkAction) return null;
   const name = getFirstName(userName);
+  const remarkButtonProps = {
+    icon: REMARK_ACTIONS[remarkAction].icon,
+    label: t(`approvals.${remarkAction}.label`),
+    onPress: () => !isSending && setOpenSheet(remarkAction),
+  };
   return (
     <>
-      <ButtonRow>
-        <Button
-          variant="outline"
-          tone="danger"
-          isCompact={isCompact}
-          icon={REMARK_ACTIONS[remarkAction].icon}
-          label={t(`approvals.${remarkAction}.label`)}
-          onPress={() => !isSending && setOpenSheet(remarkAction)}
-        />
-        {allowedActions.includes('approve') && (
-          <Button
-            isCompact={isCompact}
-            icon={CheckLine}
-            label={t('approvals.approve.label')}
-            isBusy={isSending && !openSheet}
-            onPress={approveRequest}
-          />
-        )}
-      </ButtonRow>
+      {isCompact && remarkAction === 'revoke' ? (
+        <Row justify="flex-end" style={{ margin: -spacing.sm }}>
+          <TextButton {...remarkButtonProps} color="danger" />
+        </Row>
+      ) : (
+        <ButtonRow>
+          <Button {...remarkButtonProps} variant="outline" tone="danger" isCompact={isCompact} />
+          {allowedActions.includes('approve') && (
+            <Button
+              isCompact={isCompact}
+              icon={CheckLine}
+              label={t('approvals.approve.label')}
+              isBusy={isSending && !openSheet}
+              onPress={approveRequest}
+            />
+          )}
+        </ButtonRow>
+      )}
       {openSheet && (
         <NoteSheet
           formKey={`leave:${openSheet}:${id}`}

@@ -9,6 +9,7 @@ import { isActionRequired } from '@/features/outbox/outboxSlice';
 import { SyncChip } from '@/features/outbox/SyncChip';
 import type { DisplayedItem } from '@/features/outbox/types';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { translateError } from '@/i18n/errorMessages';
 import type { LeaveSummary } from '@/services/api/generated';
 import { layout, spacing } from '@/theme/dimensions';
@@ -48,6 +49,7 @@ function RowContent({ leave, chip, children }: RowContentProps): ReactNode {
 
 export const LeaveRow = memo(function LeaveRow(props: { request: LeaveSummary }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [request, setRequest] = useLatestRequest(props.request);
   return (
     <View>
@@ -57,8 +59,8 @@ export const LeaveRow = memo(function LeaveRow(props: { request: LeaveSummary })
         </RowContent>
       </RowFrame>
       {request.allowedActions.includes('cancel') && (
-        <Row gap="none" justify="space-between" style={styles.actionRow}>
-          <Text variant="bodySmall" color="textSecondary" isFlexible>
+        <Row gap="none" justify="flex-end" isWrapping style={[styles.actionRow, !isLargeText && styles.indented]}>
+          <Text variant="bodySmall" color="textSecondary" style={styles.approver}>
             {t('leave.withApprover', { name: request.approverName })}
           </Text>
           <CancelAction key={request.id} request={request} onChange={setRequest} isInline />
@@ -83,5 +85,7 @@ export function QueuedLeaveRow({ item }: { item: DisplayedItem<LeaveValues> }): 
 }
 
 const styles = StyleSheet.create({
-  actionRow: { marginTop: -spacing.md, paddingLeft: layout.rowPaddingHorizontal + DATE_BADGE_WIDTH + spacing.md },
+  actionRow: { marginTop: -spacing.md, paddingLeft: layout.rowPaddingHorizontal },
+  indented: { marginLeft: DATE_BADGE_WIDTH + spacing.md },
+  approver: { flexGrow: 1, paddingVertical: spacing.xs },
 });

@@ -2,15 +2,25 @@ import { useEffect, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { findLeaveDateError, getAllowedLeaveRange, type DateRange } from '@domain/leave';
+import { findLeaveDateError, getAllowedLeaveRange, getYear, type DateRange } from '@domain/leave';
 import { DateField } from '@/components/forms/DateField';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { Column, Row } from '@/components/layout/Stack';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { Language } from '@/i18n';
 import type { LeaveType } from '@/services/api/generated';
 import type { LeaveValues } from '../outboxKinds';
 
-const MIN_DATE_FIELD_WIDTH = 150;
+const MIN_DATE_FIELD_WIDTHS: Record<Language, number> = { en: 150, hi: 170 };
+const YEAR_WIDTH = 40;
+
+/** Returns the width at which a field shows any of `dates` on one line. Fields that lack it stack. */
+function useDateFieldWidth(dates: string[]): number {
+  const language = useTranslation().i18n.language as Language;
+  const currentYear = getYear(useDateFormatter().getToday());
+  const isYearShown = dates.some((date) => date && getYear(date) !== currentYear);
+  return (MIN_DATE_FIELD_WIDTHS[language] + (isYearShown ? YEAR_WIDTH : 0)) * useWindowDimensions().fontScale;
+}
 
 interface PeriodFieldsProps {
   form: UseFormReturn<LeaveValues>;
@@ -20,8 +30,8 @@ interface PeriodFieldsProps {
 export function PeriodFields({ form: { control, setValue, trigger }, leaveType }: PeriodFieldsProps): ReactNode {
   const { t } = useTranslation();
   const today = useDateFormatter().getToday();
-  const fieldStyle = { flexGrow: 1, flexBasis: MIN_DATE_FIELD_WIDTH * useWindowDimensions().fontScale };
   const [startDate, endDate, halfDay] = useWatch({ control, name: ['startDate', 'endDate', 'halfDay'] });
+  const fieldStyle = { flexGrow: 1, flexShrink: 1, flexBasis: useDateFieldWidth([startDate, endDate]) };
   const allowedRange = getAllowedLeaveRange(today);
   const isFullDayType = leaveType?.allowHalfDay === false;
   const isHalfDayAllowed = !isFullDayType && startDate === endDate;

@@ -88,6 +88,7 @@ function LeaveForm({ header, leaveTypes }: { header: ReactNode; leaveTypes: Leav
           name="reason"
           label={t('leave.reason')}
           placeholder={t('leave.reasonPlaceholder')}
+          requiredMessage={t('leave.reasonRequired')}
           limit={LEAVE_REASON_LENGTH}
           hasCounter
           multiline
