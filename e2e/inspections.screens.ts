@@ -1,5 +1,11 @@
 import { addPhoto, clickButton, expect, fillField, findText, test } from './support/fixtures';
-import { answerChecklist, openInspectionList, scheduleQuarryInspection, waitUntilCached } from './support/inspections';
+import {
+  answerChecklist,
+  completeInspection,
+  openInspectionList,
+  scheduleQuarryInspection,
+  waitUntilCached,
+} from './support/inspections';
 import { inspectScreen } from './support/inspectScreen';
 
 test('inspection screens', async ({ openApp }) => {
@@ -23,8 +29,10 @@ test('inspection screens', async ({ openApp }) => {
   await answerChecklist(page);
   await fillField(page, 'Remarks (optional)', 'Water sprinkler is out of order.');
   await addPhoto(page);
-  await findText(page, 'Findings cannot be changed').scrollIntoViewIfNeeded();
+  await findText(page, 'Your location').scrollIntoViewIfNeeded();
   await inspectScreen(page, 'inspection-findings-remarks');
+  await clickButton(page, 'Complete inspection');
+  await inspectScreen(page, 'inspection-completion');
 });
 
 test('inspection screens without a signal', async ({ openApp }) => {
@@ -43,7 +51,7 @@ test('inspection screens without a signal', async ({ openApp }) => {
   await scheduleQuarryInspection(page, 'Lamheta Granite Quarry');
   await clickButton(page, 'Record findings');
   await answerChecklist(page);
-  await clickButton(page, 'Complete inspection');
+  await completeInspection(page);
   await expect(findText(page, 'No remarks')).toBeAttached();
   await inspectScreen(page, 'inspection-queued');
   await clickButton(page, 'Back');

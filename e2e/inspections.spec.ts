@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { addPhoto, clickButton, expect, fillField, findText, pickDate, test } from './support/fixtures';
-import { answerChecklist, openInspectionList, scheduleQuarryInspection, waitUntilCached } from './support/inspections';
+import {
+  answerChecklist,
+  completeInspection,
+  openInspectionList,
+  scheduleQuarryInspection,
+  waitUntilCached,
+} from './support/inspections';
 
 const SITE_NAME = 'Lamheta Granite Quarry';
 const LOCATION_OPTIONS = {
@@ -18,7 +24,7 @@ test('acceptance 12: a checklist of 3 pass, 1 fail and 2 NA shows a score of 75'
   await answerChecklist(page);
 
   await expect(page.getByRole('img', { name: 'Score 75' })).toBeVisible();
-  await clickButton(page, 'Complete inspection');
+  await completeInspection(page);
   await expect(page.getByRole('button', { name: 'Share as PDF' })).toBeVisible();
   await expect(page.getByRole('img', { name: 'Score 75' })).toBeVisible();
   const sendRequest = await server.signIn('official');
@@ -35,7 +41,7 @@ test('an inspection created and completed offline arrives once, with its photo',
   await answerChecklist(page);
   await addPhoto(page);
   await expect(findText(page, 'within 12 m')).toBeVisible();
-  await clickButton(page, 'Complete inspection');
+  await completeInspection(page);
   await expect(findText(page, '1 photo waiting to upload')).toBeVisible();
 
   await page.context().setOffline(false);
@@ -71,7 +77,7 @@ test('an inspection assigned after sign-in is completed offline, despite a cance
   await clickButton(page, SITE_NAME);
   await clickButton(page, 'Record findings');
   await answerChecklist(page);
-  await clickButton(page, 'Complete inspection');
+  await completeInspection(page);
   await expect(findText(page, 'Queued')).toBeVisible();
 
   await page.context().setOffline(false);
@@ -86,7 +92,7 @@ test('a follow-up date schedules an inspection that shows the earlier score', as
   await clickButton(page, 'Record findings');
   await answerChecklist(page);
   await pickDate(page, 'Follow-up \\(optional\\)', '2099-01-05');
-  await clickButton(page, 'Complete inspection');
+  await completeInspection(page);
 
   await clickButton(page, 'Open follow-up');
 
@@ -115,9 +121,9 @@ test('a cancelled inspection leaves the schedule', async ({ openApp }) => {
   const page = await openApp('official');
   await openInspectionList(page);
   await clickButton(page, 'Bhedaghat');
-  await clickButton(page, 'Cancel visit');
-
   await clickButton(page, 'Cancel inspection');
+
+  await clickButton(page, 'Yes, cancel it');
 
   await expect(findText(page, 'Cancelled by')).toBeVisible();
   await clickButton(page, 'Back');

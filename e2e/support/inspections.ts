@@ -22,6 +22,11 @@ export async function answerChecklist(page: Page, answers = QUARRY_ANSWERS) {
   }
 }
 
+export async function completeInspection(page: Page) {
+  await clickButton(page, 'Complete inspection');
+  await clickButton(page, 'Yes, complete it');
+}
+
 /** Resolves once the offline cache on disk contains each text. */
 export async function waitUntilCached(page: Page, ...texts: string[]) {
   await page.waitForFunction(

@@ -28,7 +28,7 @@ export function listInspectionDetails(
       completedAt && `${formatDate(dates.toDate(completedAt))}, ${dates.formatTime(completedAt)}`,
     ],
     [t('inspections.siteLocation'), isSiteApart && formatCoordinates({ lat, lng })],
-    [t('inspections.recordedAt'), position && [formatCoordinates(position), accuracy].filter(Boolean).join(' ')],
+    [t('inspections.findingsPosition'), position && [formatCoordinates(position), accuracy].filter(Boolean).join(' ')],
     [t('inspections.followUp'), followUpDate && formatDate(followUpDate)],
   ];
   return details.flatMap(([label, value]) => (value ? [{ label, value }] : []));

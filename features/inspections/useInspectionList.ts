@@ -15,7 +15,8 @@ export interface QueuedRow {
   id: string;
   siteName: string;
   status: DisplayedItem['status'];
-  scheduledDate?: string;
+  /** The scheduled date, or the date of the queued findings. */
+  date: string;
   /** Undefined without queued findings. */
   complianceScore?: number | null;
 }
@@ -40,17 +41,20 @@ export function useInspectionList(filter: ListInspectionsApiArg): {
   query: CachedQuery<InspectionSummary[]>;
   queuedRows: QueuedRow[];
 } {
+  const { toDate } = useDateFormatter();
   const query = useFetchedInspections(filter);
-  const findingsRows = useQueuedItems(findingsKind, query).map(({ status, payload }) => ({
+  const findingsRows = useQueuedItems(findingsKind, query).map(({ status, payload, createdAt }) => ({
     id: payload.inspectionId,
     siteName: payload.siteName,
     status,
+    date: toDate(createdAt),
     complianceScore: computeComplianceScore(payload.checklist),
   }));
   const inspectionRows = useQueuedItems(inspectionKind, query).map(({ id, status, payload }) => ({
-    ...payload,
     id,
+    siteName: payload.siteName,
     status,
+    date: payload.scheduledDate,
   }));
   const lacksQueuedFindings = ({ id }: { id: string }): boolean => !findingsRows.some((row) => row.id === id);
   return {

@@ -1,26 +1,26 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import AddLine from 'react-native-remix-icon/src/icons/AddLine';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import DeleteBinLine from 'react-native-remix-icon/src/icons/DeleteBinLine';
 import { MAX_CHECKLIST_ITEM_COUNT } from '@domain/inspections';
 import { Text } from '@/components/display/Text';
 import { IconButton } from '@/components/forms/IconButton';
-import { TextButton } from '@/components/forms/TextButton';
 import { Card } from '@/components/layout/Card';
 import { Column, Row } from '@/components/layout/Stack';
 import { spacing } from '@/theme/dimensions';
 import type { ChecklistEntry, FindingsValues } from '../outboxKinds';
 import { getItemText } from '../presentation';
-import { AddItemSheet } from './AddItemSheet';
+import { AddItemAction } from './AddItemAction';
 import { ResultControl } from './ResultControl';
 import { ScoreCard } from './ScoreCard';
+
+const MIN_LABEL_WIDTH = 130;
 
 /** The checklist with its live score. The form shows the field's error beside the submit button. */
 export function ChecklistField({ control }: { control: Control<FindingsValues> }): ReactNode {
   const { t, i18n } = useTranslation();
-  const [isAdding, setIsAdding] = useState(false);
+  const flexBasis = MIN_LABEL_WIDTH * useWindowDimensions().fontScale;
 
   function findError(entries: ChecklistEntry[]): string | undefined {
     const count = entries.filter(({ result }) => !result).length;
@@ -36,7 +36,7 @@ export function ChecklistField({ control }: { control: Control<FindingsValues> }
     const text = getItemText(entry, i18n.language);
     return (
       <Row key={index} isWrapping style={styles.row}>
-        <Row gap="none" style={styles.label}>
+        <Row gap="none" style={[styles.label, { flexBasis }]}>
           <Text weight="medium" isFlexible>
             {text}
           </Text>
@@ -65,16 +65,12 @@ export function ChecklistField({ control }: { control: Control<FindingsValues> }
       <Card>
         {checklist.map(renderEntry)}
         {checklist.length < MAX_CHECKLIST_ITEM_COUNT && (
-          <TextButton icon={AddLine} label={t('inspections.addItem')} onPress={() => setIsAdding(true)} />
+          <AddItemAction
+            checklist={checklist}
+            onAdd={(item) => onChange([...checklist, { item, result: '', isAdded: true }])}
+          />
         )}
       </Card>
-      {isAdding && (
-        <AddItemSheet
-          checklist={checklist}
-          onAdd={(item) => onChange([...checklist, { item, result: '', isAdded: true }])}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
     </Column>
   );
 }
@@ -82,5 +78,5 @@ export function ChecklistField({ control }: { control: Control<FindingsValues> }
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   // The label takes nearly all free width. Where its basis does not fit, the control wraps to a line of its own.
-  label: { flexGrow: 100, flexBasis: 130 },
+  label: { flexGrow: 100, flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { INSPECTION_REMARKS_LENGTH } from '@domain/inspections';
 import { addDays } from '@domain/time';
-import { Banner, ErrorBanner } from '@/components/feedback/Banner';
+import { ErrorBanner } from '@/components/feedback/Banner';
 import { Button } from '@/components/forms/Button';
 import { DateField } from '@/components/forms/DateField';
 import { Field, FieldError } from '@/components/forms/Field';
@@ -13,7 +13,6 @@ import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
 import { DraftNotice } from '@/features/drafts/DraftNotice';
 import { LocationStatus } from '@/features/location/LocationStatus';
-import { useLocationFix } from '@/features/location/useLocationFix';
 import { useQueuedForm } from '@/features/outbox/useQueuedForm';
 import { PhotoField } from '@/features/photos/PhotoField';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -21,7 +20,9 @@ import type { ChecklistTemplate, Inspection } from '@/services/api/generated';
 import { joinDetails } from '@/utils/text';
 import { findingsKind, type FindingsValues } from '../outboxKinds';
 import { useDayOffHint } from '../useDayOffHint';
+import { useFindingsLocation } from '../useFindingsLocation';
 import { ChecklistField } from './ChecklistField';
+import { CompletionSheet } from './CompletionSheet';
 
 interface FindingsFormProps {
   inspection: Inspection;
@@ -46,7 +47,7 @@ export function FindingsForm(props: FindingsFormProps): ReactNode {
   const { formatDate, getToday } = useDateFormatter();
   // Refused findings keep the position of the visit, wherever they are corrected.
   const isCorrection = useLocalSearchParams<{ edit?: string }>().edit !== undefined;
-  const location = useLocationFix({ isAutomatic: !isCorrection });
+  const [isConfirming, setIsConfirming] = useState(false);
   const [defaultValues] = useState(() => createDefaultValues(props));
   const queuedForm = useQueuedForm({
     kind: findingsKind,
@@ -54,12 +55,13 @@ export function FindingsForm(props: FindingsFormProps): ReactNode {
     defaultValues,
     onAccepted: () => router.dismissTo(`/inspections/${id}`),
   });
-  const { control, setValue, formState } = queuedForm.form;
+  const { control, getValues, setValue, handleSubmit, formState } = queuedForm.form;
+  const location = useFindingsLocation(queuedForm.form, !isCorrection);
   const dayOffHint = useDayOffHint(useWatch({ control, name: 'followUpDate' }));
 
-  function submitFindings(): Promise<void> {
+  function submitFindings(): void {
     if (location.fix) setValue('position', location.fix);
-    return queuedForm.submitForm();
+    void queuedForm.submitForm();
   }
 
   const { checklist, remarks, followUpDate } = formState.errors;
@@ -71,7 +73,11 @@ export function FindingsForm(props: FindingsFormProps): ReactNode {
     <>
       <ErrorBanner error={queuedForm.submitError} />
       <FieldError message={(checklist ?? remarks ?? followUpDate)?.message} />
-      <Button label={t('inspections.complete')} isBusy={queuedForm.isSubmitting} onPress={submitFindings} />
+      <Button
+        label={t('inspections.complete')}
+        isBusy={queuedForm.isSubmitting}
+        onPress={handleSubmit(() => setIsConfirming(true))}
+      />
     </>
   );
   return (
@@ -104,8 +110,14 @@ export function FindingsForm(props: FindingsFormProps): ReactNode {
             <LocationStatus request={location} />
           </Field>
         )}
-        <Banner message={t('inspections.finalNotice')} />
       </ScrollBody>
+      {isConfirming && (
+        <CompletionSheet
+          values={{ ...getValues(), position: location.fix ?? getValues('position') }}
+          onConfirm={submitFindings}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </Screen>
   );
 }

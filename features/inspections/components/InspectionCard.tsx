@@ -22,9 +22,10 @@ interface InspectionCardProps {
 }
 
 export function InspectionCard({ inspection, queuedItem }: InspectionCardProps): ReactNode {
-  const { siteName, siteType, lat, lng, followUpId, followUpOf } = inspection;
+  const { siteName, siteType, lat, lng, findingsPosition, followUpId, followUpOf } = inspection;
   const { t } = useTranslation();
   const dates = useDateFormatter();
+  const position = lat !== null && lng !== null ? { lat, lng } : findingsPosition;
   return (
     <Card>
       <CardSection>
@@ -41,9 +42,9 @@ export function InspectionCard({ inspection, queuedItem }: InspectionCardProps):
           <DetailRow key={detail.label} {...detail} />
         ))}
       </CardSection>
-      {(lat !== null || followUpId) && (
+      {(position || followUpId) && (
         <Row gap="none" justify="space-evenly" isWrapping>
-          {lat !== null && lng !== null && <OpenInMapsButton position={{ lat, lng }} label={siteName} />}
+          {position && <OpenInMapsButton position={position} label={siteName} />}
           {followUpId && (
             <TextButton
               icon={RepeatLine}

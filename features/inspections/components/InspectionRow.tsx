@@ -8,6 +8,7 @@ import { useProfile } from '@/features/auth/useProfile';
 import { SyncChip } from '@/features/outbox/SyncChip';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { InspectionSummary } from '@/services/api/generated';
+import { spacing } from '@/theme/dimensions';
 import { joinDetails } from '@/utils/text';
 import type { QueuedRow } from '../useInspectionList';
 import { InspectionStatusChip } from './InspectionStatusChip';
@@ -18,7 +19,7 @@ interface RowLayoutProps {
   siteName: string;
   details: string;
   chip: ReactNode;
-  date: string | undefined;
+  date: string;
   /** Undefined hides the ring. */
   score: number | null | undefined;
   isPending?: boolean;
@@ -31,13 +32,11 @@ function RowLayout({ id, siteName, details, chip, date, score, isPending }: RowL
     <RowFrame isPending={isPending} onPress={() => router.push(`/inspections/${id}`)}>
       <Row gap="md">
         <Column gap="xxs" isFlexible>
-          <Row isWrapping>
+          <Row isWrapping style={{ rowGap: spacing.xxs }}>
             {chip}
-            {date ? (
-              <Text variant="bodySmall" weight="medium" color="textSecondary">
-                {date === getToday() ? t('common.today') : formatWeekdayDate(date)}
-              </Text>
-            ) : null}
+            <Text variant="bodySmall" weight="medium" color="textSecondary">
+              {date === getToday() ? t('common.today') : formatWeekdayDate(date)}
+            </Text>
           </Row>
           <Text variant="titleSmall" numberOfLines={2}>
             {siteName}
@@ -82,7 +81,7 @@ export function QueuedInspectionRow({ row }: { row: QueuedRow }): ReactNode {
       siteName={row.siteName}
       details={t(row.complianceScore === undefined ? 'inspections.queuedInspection' : 'inspections.queuedFindings')}
       chip={<SyncChip status={row.status} />}
-      date={row.scheduledDate}
+      date={row.date}
       score={row.complianceScore}
     />
   );

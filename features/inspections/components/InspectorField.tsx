@@ -41,7 +41,7 @@ export function InspectorField({ control }: { control: Control<InspectionValues>
       title={formatName({ id, fullName })}
       subtitle={joinDetails(employeeCode, officeName)}
       leading={<Avatar name={fullName} />}
-      trailing={id === field.value.id ? <Icon icon={CheckLine} color="primary" /> : undefined}
+      trailing={id === field.value.id && <Icon icon={CheckLine} color="primary" />}
       onPress={() => {
         field.onChange({ id, fullName });
         closeSheet();

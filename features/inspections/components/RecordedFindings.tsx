@@ -4,8 +4,9 @@ import { StatusChip } from '@/components/display/StatusChip';
 import { Text } from '@/components/display/Text';
 import { Card, CardSection } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
-import { Row } from '@/components/layout/Stack';
+import { Column, Row } from '@/components/layout/Stack';
 import { RecordPhotos } from '@/features/photos/RecordPhotos';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Inspection } from '@/services/api/generated';
 import { RESULT_APPEARANCES } from '../appearances';
 import { getItemText } from '../presentation';
@@ -14,6 +15,7 @@ import { ScoreCard } from './ScoreCard';
 export function RecordedFindings({ inspection }: { inspection: Inspection }): ReactNode {
   const { id, checklist, remarks, photoUrls } = inspection;
   const { t, i18n } = useTranslation();
+  const ItemLayout = useIsLargeText() ? Column : Row;
   return (
     <>
       <ScoreCard checklist={checklist} />
@@ -21,10 +23,10 @@ export function RecordedFindings({ inspection }: { inspection: Inspection }): Re
         <Card>
           {checklist.map((entry, index) => (
             <CardSection key={index}>
-              <Row gap="md">
-                <Text isFlexible>{getItemText(entry, i18n.language)}</Text>
+              <ItemLayout gap="sm" align="flex-start" justify="space-between">
+                <Text>{getItemText(entry, i18n.language)}</Text>
                 <StatusChip label={t(`inspections.results.${entry.result}`)} {...RESULT_APPEARANCES[entry.result]} />
-              </Row>
+              </ItemLayout>
             </CardSection>
           ))}
         </Card>

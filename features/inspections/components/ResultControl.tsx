@@ -63,7 +63,7 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
     minWidth: MIN_TOUCH_TARGET + spacing.xs,
     minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
   },
   divided: { borderLeftWidth: borderWidth.default, borderColor: colors.divider },
 }));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { CHECKLIST_RESULTS, computeComplianceScore, countResults } from '@domain/inspections';
 import { StatusChip } from '@/components/display/StatusChip';
 import { Text } from '@/components/display/Text';
@@ -9,9 +10,25 @@ import { RESULT_APPEARANCES } from '../appearances';
 import { describeScore } from '../presentation';
 import { ScoreRing } from './ScoreRing';
 
+/** The window width in dp, divided by the font scale, from which the three counts fit beside the ring. */
+const MIN_INLINE_COUNTS_WIDTH = 380;
+
 export function ScoreCard({ checklist }: { checklist: { result: string }[] }): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasInlineCounts = width / fontScale >= MIN_INLINE_COUNTS_WIDTH;
   const counts = countResults(checklist);
+  const countChips = (
+    <Row gap="xs" isWrapping>
+      {CHECKLIST_RESULTS.map((result) => (
+        <StatusChip
+          key={result}
+          label={`${counts[result]} ${t(`inspections.results.${result}`)}`}
+          {...RESULT_APPEARANCES[result]}
+        />
+      ))}
+    </Row>
+  );
   return (
     <Card>
       <CardSection>
@@ -24,17 +41,10 @@ export function ScoreCard({ checklist }: { checklist: { result: string }[] }): R
                 {describeScore(t, checklist)}
               </Text>
             </Column>
-            <Row gap="xs" isWrapping>
-              {CHECKLIST_RESULTS.map((result) => (
-                <StatusChip
-                  key={result}
-                  label={`${counts[result]} ${t(`inspections.results.${result}`)}`}
-                  {...RESULT_APPEARANCES[result]}
-                />
-              ))}
-            </Row>
+            {hasInlineCounts && countChips}
           </Column>
         </Row>
+        {!hasInlineCounts && countChips}
       </CardSection>
     </Card>
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ShareLine from 'react-native-remix-icon/src/icons/ShareLine';
@@ -25,7 +26,10 @@ export function ShareReportButton({ inspection }: { inspection: Inspection }): R
   );
 
   async function sharePdf(): Promise<void> {
-    if (hasQueuedPhotos) return showToast({ ...SYNC_APPEARANCES.queued, message: t('inspections.photosPending') });
+    if (hasQueuedPhotos) {
+      const message = t('inspections.photosPending');
+      return showToast({ ...SYNC_APPEARANCES.queued, message, onPress: () => router.navigate('/outbox') });
+    }
     setIsBusy(true);
     const error = await dispatch(shareReport(inspection, { t, dates, language, organisationName }));
     setIsBusy(false);

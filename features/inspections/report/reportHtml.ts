@@ -86,7 +86,10 @@ export function buildReportHtml(inspection: Inspection, photoDataUrls: string[],
             <p>${joinDetails(...earlierScores)}</p>`
         }
         ${photoDataUrls.length > 0 && renderPhotos(photoDataUrls, context)}
-        <footer class="note">${t('inspections.reportId', { id: inspection.id })}</footer>
+        <footer>
+          <p class="note">${t('inspections.reportId', { id: inspection.id })}</p>
+          <p class="signature">${inspection.inspectorName}<br />${t('inspections.inspector')}</p>
+        </footer>
       </body>
     </html>`.source;
 }

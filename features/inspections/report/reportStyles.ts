@@ -15,7 +15,7 @@ export const REPORT_STYLES: Markup = {
     p { margin: 0; }
     table { width: 100%; border-collapse: collapse; }
     tr, section, footer { page-break-inside: avoid; }
-    th, td { padding: 3pt 4pt; border-bottom: 0.5pt solid ${colors.divider}; text-align: left; vertical-align: top; }
+    th, td { padding: 3pt 4pt 3pt 0; border-bottom: 0.5pt solid ${colors.divider}; text-align: left; vertical-align: top; }
     th { width: 30%; font-weight: normal; color: ${colors.textTertiary}; }
     .summary { display: flex; align-items: center; justify-content: space-between; margin: 10pt 0; }
     .score { flex: none; margin-left: 12pt; padding: 4pt 14pt; border: 1.5pt solid ${colors.primary};
@@ -28,5 +28,7 @@ export const REPORT_STYLES: Markup = {
     .na, .note { color: ${colors.textTertiary}; }
     .remarks { white-space: pre-wrap; }
     img { max-width: 32%; max-height: 200pt; margin-right: 1%; vertical-align: top; }
-    footer { margin-top: 14pt; font-size: 8.5pt; }`,
+    footer { display: flex; align-items: flex-end; justify-content: space-between; padding-top: 30pt; font-size: 8.5pt; }
+    .signature { flex: none; width: 160pt; padding-top: 3pt; border-top: 0.5pt solid ${colors.textTertiary};
+      text-align: center; }`,
 };

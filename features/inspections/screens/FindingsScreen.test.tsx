@@ -1,14 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { createProblem } from '@/testing/fakeServer';
 import { buildInspection } from '@/testing/inspections';
 import { advanceScreenTime, prepareApp } from '@/testing/renderApp';
 
 const FINDINGS_LINE = 'POST /inspections/inspection-1/findings';
+const SITE_FIX = { lat: 23.13, lng: 79.8, accuracyMetres: 5 };
 const TEMPLATE = { id: 'quarry', siteType: 'quarry', items: [{ item: 'Fenced', hindiItem: 'बाड़ लगी है' }] };
 
 async function pressControl(role: 'button' | 'radio', name: string) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceScreenTime();
+}
+
+async function completeInspection() {
+  await pressControl('button', 'Complete inspection');
+  await pressControl('button', 'Yes, complete it');
 }
 
 async function prepareInspector(fields = {}) {
@@ -29,12 +36,61 @@ it('sends nothing while an item has no answer', async () => {
   expect(app.server.listRequests(FINDINGS_LINE)).toEqual([]);
 });
 
+it('sends nothing until the completion is confirmed', async () => {
+  const app = await prepareInspector();
+  await app.openForm();
+  await pressControl('radio', 'Pass');
+
+  await pressControl('button', 'Complete inspection');
+
+  expect(screen.getByText('Complete this inspection?')).toBeOnTheScreen();
+  expect(app.server.listRequests(FINDINGS_LINE)).toEqual([]);
+});
+
+it('keeps the text of a new item when its sheet is closed', async () => {
+  const app = await prepareInspector();
+  await app.openForm();
+  await pressControl('button', 'Add an item');
+  fireEvent.changeText(screen.getByLabelText('What did you check?'), 'Pit is fenced');
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  await pressControl('button', 'Add an item');
+
+  expect(screen.getByLabelText('What did you check?')).toHaveDisplayValue('Pit is fenced');
+});
+
+it.each([
+  ['elsewhere', { status: 'found', fix: { lat: 23.28, lng: 79.69, accuracyMetres: 8 } }],
+  ['without a fix', { status: 'noFix' }],
+])('sends the position of the last answer when the form was opened %s', async (_, firstResult) => {
+  const app = await prepareInspector();
+  app.device.location.getFix.mockResolvedValue(firstResult);
+  await app.openForm();
+  app.device.location.getFix.mockResolvedValue({ status: 'found', fix: SITE_FIX });
+  await pressControl('radio', 'Pass');
+
+  await completeInspection();
+
+  expect(app.server.listRequests(FINDINGS_LINE)[0].body).toMatchObject({ lat: 23.13, lng: 79.8 });
+});
+
+it('sends the first position when the second fix times out', async () => {
+  const app = await prepareInspector();
+  await app.openForm();
+  app.device.location.getFix.mockResolvedValue({ status: 'noFix' });
+  await pressControl('radio', 'Pass');
+
+  await completeInspection();
+
+  expect(app.server.listRequests(FINDINGS_LINE)[0].body).toMatchObject({ lat: 23.28, lng: 79.69 });
+});
+
 it('sends both texts of each item and the position', async () => {
   const app = await prepareInspector();
   await app.openForm();
   await pressControl('radio', 'Fail');
 
-  await pressControl('button', 'Complete inspection');
+  await completeInspection();
 
   expect(app.server.listRequests(FINDINGS_LINE)[0].body).toMatchObject({
     checklist: [{ item: 'Fenced', hindiItem: 'बाड़ लगी है', result: 'fail' }],
@@ -50,7 +106,7 @@ it('completes without a position when location is denied', async () => {
   await app.openForm();
   await pressControl('radio', 'Pass');
 
-  await pressControl('button', 'Complete inspection');
+  await completeInspection();
 
   expect(app.server.listRequests(FINDINGS_LINE)[0].body).not.toHaveProperty('lat');
 });
@@ -61,7 +117,7 @@ it('keeps the answers when the server refuses', async () => {
   await app.openForm();
   await pressControl('radio', 'Pass');
 
-  await pressControl('button', 'Complete inspection');
+  await completeInspection();
 
   expect(screen.getByText('You do not have access')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Pass' })).toBeChecked();

@@ -1,17 +1,19 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '@/components/feedback/Banner';
 import { LastUpdated } from '@/components/feedback/LastUpdated';
 import { QueryView } from '@/components/feedback/QueryView';
+import { Button } from '@/components/forms/Button';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
 import { useProfile } from '@/features/auth/useProfile';
 import { useMarkRead } from '@/features/live-updates/useMarkRead';
 import { SyncBanner } from '@/features/outbox/SyncBanner';
 import { useAppSelector } from '@/store/hooks';
+import { MODULE_APPEARANCE } from '../appearances';
+import { CancelAction } from '../components/CancelAction';
 import { EarlierScores } from '../components/EarlierScores';
-import { InspectionActions } from '../components/InspectionActions';
 import { InspectionCard } from '../components/InspectionCard';
 import { RecordedFindings } from '../components/RecordedFindings';
 import { findingsKind } from '../outboxKinds';
@@ -32,8 +34,14 @@ export function InspectionDetailScreen(): ReactNode {
     if (inspection.status === 'Completed') return !queuedItem && <ShareReportButton inspection={inspection} />;
     // Findings that were begun before a cancellation can still be finished.
     const canContinue = hasDraft && inspection.inspectorId === userId;
-    if (!canContinue && inspection.allowedActions.length === 0) return null;
-    return <InspectionActions inspection={inspection} hasDraft={canContinue} onChange={query.setData} />;
+    if (!canContinue && !inspection.allowedActions.includes('recordFindings')) return null;
+    return (
+      <Button
+        icon={MODULE_APPEARANCE.icon}
+        label={t(canContinue ? 'inspections.continueFindings' : 'inspections.recordFindings')}
+        onPress={() => router.push(`/inspections/${id}/findings`)}
+      />
+    );
   }
 
   return (
@@ -50,6 +58,9 @@ export function InspectionDetailScreen(): ReactNode {
               <InspectionCard inspection={record} queuedItem={queuedItem} />
               {record.status === 'Completed' && <RecordedFindings inspection={record} />}
               <EarlierScores scores={record.earlierScores} />
+              {record.allowedActions.includes('cancel') && (
+                <CancelAction inspection={record} onChange={query.setData} />
+              )}
             </>
           )}
         </QueryView>
