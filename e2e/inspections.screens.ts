@@ -29,7 +29,7 @@ test('inspection screens', async ({ openApp }) => {
   await answerChecklist(page);
   await fillField(page, 'Remarks (optional)', 'Water sprinkler is out of order.');
   await addPhoto(page);
-  await findText(page, 'Your location').scrollIntoViewIfNeeded();
+  await findText(page, 'Your location (optional)').scrollIntoViewIfNeeded();
   await inspectScreen(page, 'inspection-findings-remarks');
   await clickButton(page, 'Complete inspection');
   await inspectScreen(page, 'inspection-completion');

@@ -1,27 +1,23 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useLocationFix, type LocationRequest } from '../location/useLocationFix';
-import type { FindingsValues } from './outboxKinds';
+import { listAnsweredItems, type FindingsValues } from './outboxKinds';
 
 /**
- * Takes a fix when the form opens, and another once every item has an answer: the form may have been opened far from
- * the site, and a first fix without a network often times out. The earlier fix stays in the form as a fallback.
+ * Takes a fix when the form opens and replaces it at the first answer, because the form may have been opened far from
+ * the site. Without a network a fix often times out, so each later answer retries until there is one.
  */
-export function useFindingsLocation(
-  { control, setValue }: UseFormReturn<FindingsValues>,
-  isEnabled: boolean,
-): LocationRequest {
+export function useFindingsLocation(control: Control<FindingsValues>, isEnabled: boolean): LocationRequest {
   const location = useLocationFix({ isAutomatic: isEnabled });
-  const isChecklistAnswered = useWatch({ control, name: 'checklist' }).every(({ result }) => result);
+  const answerCount = listAnsweredItems(useWatch({ control, name: 'checklist' })).length;
 
+  // Any other status would show a system dialog again.
   const renewFix = useEffectEvent(() => {
-    if (location.fix) setValue('position', location.fix);
-    // After any other status, a request would show a system dialog again.
-    if (location.status === 'found' || location.status === 'noFix') void location.requestFix();
+    if (location.status === 'noFix' || (location.status === 'found' && answerCount === 1)) void location.requestFix();
   });
   useEffect(() => {
-    if (isChecklistAnswered) renewFix();
-  }, [isChecklistAnswered]);
+    if (answerCount > 0) renewFix();
+  }, [answerCount]);
 
   return location;
 }

@@ -26,7 +26,7 @@ export function ChartCallout({ label, position, onPress }: ChartCalloutProps): R
           <Text variant="caption" weight="semibold" color="onPrimary">
             {label}
           </Text>
-          <Icon icon={ArrowRightSLine} size="inline" color="onPrimary" />
+          <Icon icon={ArrowRightSLine} size="inline" isInline color="onPrimary" />
         </Row>
       </Touchable>
       <View style={{ flexGrow: 1 - position }} />

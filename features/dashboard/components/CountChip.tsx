@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { StatusChip, type Appearance } from '@/components/display/StatusChip';
 import { Touchable } from '@/components/forms/Touchable';
-import { MIN_TOUCH_TARGET } from '@/theme/dimensions';
+import { MIN_TOUCH_TARGET, spacing } from '@/theme/dimensions';
 
 export function CountChip({ onPress, ...chip }: Appearance & { label: string; onPress(): void }): ReactNode {
   return (
@@ -13,5 +13,5 @@ export function CountChip({ onPress, ...chip }: Appearance & { label: string; on
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', paddingRight: spacing.sm, justifyContent: 'center' },
 });

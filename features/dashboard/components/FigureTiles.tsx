@@ -25,10 +25,7 @@ export function FigureTiles({ dashboard, office }: { dashboard: Dashboard; offic
           value={formatDays(averageResolutionDays)}
           unit={averageResolutionDays === null ? '' : t('dashboard.units.days')}
           title={t('dashboard.averageResolution')}
-          note={joinDetails(
-            rangeLabel,
-            t('dashboard.resolvedCount', { total: formatCount(dashboard.resolvedGrievanceCount) }),
-          )}
+          note={joinDetails(rangeLabel, t('dashboard.resolvedCount', { total: dashboard.resolvedGrievanceCount }))}
           onPress={() => openList('/grievances', { resolvedFrom: range.from, resolvedTo: range.to, ...office })}
         />
         <FigureTile

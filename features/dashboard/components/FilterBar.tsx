@@ -12,7 +12,7 @@ interface FilterBarProps {
 /** A filter menu and an action, which takes a line of its own when both do not fit. */
 export function FilterBar({ menu, action }: FilterBarProps): ReactNode {
   return (
-    <Row justify="space-between" isWrapping style={styles.bar}>
+    <Row gap="none" justify="space-between" isWrapping style={styles.bar}>
       <View style={styles.menu}>{menu}</View>
       <View style={styles.action}>
         <TextButton {...action} />
@@ -22,8 +22,8 @@ export function FilterBar({ menu, action }: FilterBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { rowGap: spacing.none, marginVertical: -spacing.sm },
-  menu: { maxWidth: '100%' },
+  bar: { marginVertical: -spacing.sm },
+  menu: { maxWidth: '100%', paddingRight: spacing.sm },
   // Cancels the button's padding, so that its label aligns with either edge of the cards.
   action: { marginHorizontal: -spacing.md },
 });

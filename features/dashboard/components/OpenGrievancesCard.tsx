@@ -61,7 +61,12 @@ export function OpenGrievancesCard({ dashboard, office }: { dashboard: Dashboard
               style={[styles.status, isLargeText && styles.halfWidth]}
             >
               <Row gap="xs">
-                <Icon icon={STATUS_APPEARANCES[status].icon} size="inline" color={STATUS_APPEARANCES[status].tone} />
+                <Icon
+                  icon={STATUS_APPEARANCES[status].icon}
+                  size="inline"
+                  isInline
+                  color={STATUS_APPEARANCES[status].tone}
+                />
                 <Text variant="titleSmall">{formatCount(counts[status])}</Text>
               </Row>
               <Text variant="caption" color="textTertiary">
@@ -75,7 +80,7 @@ export function OpenGrievancesCard({ dashboard, office }: { dashboard: Dashboard
         <Touchable onPress={() => openList('/grievances', { status: 'Overdue', ...office })}>
           <Row justify="space-between" style={styles.overdue}>
             <IconText icon={AlarmWarningLine} color="danger" weight="semibold">
-              {t('dashboard.overdueCount', { total: formatCount(overdueGrievanceCount) })}
+              {t('dashboard.overdueCount', { total: overdueGrievanceCount })}
             </IconText>
             <Icon icon={ArrowRightSLine} color="textTertiary" />
           </Row>

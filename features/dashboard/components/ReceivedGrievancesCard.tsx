@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { DailyCount } from '@/services/api/generated';
 import { spacing } from '@/theme/dimensions';
-import { formatCount, joinDetails } from '@/utils/text';
+import { joinDetails } from '@/utils/text';
 import { openList, type OfficeFilter } from '../openList';
 import { DailyBarChart } from './DailyBarChart';
 
@@ -18,7 +18,7 @@ export function ReceivedGrievancesCard({ days, office }: { days: DailyCount[]; o
   const { formatDate, formatWeekdayDate } = useDateFormatter();
   const [selectedDate, setSelectedDate] = useState<string>();
   const [isListShown, setIsListShown] = useState(false);
-  const total = formatCount(days.reduce((sum, day) => sum + day.count, 0));
+  const total = days.reduce((sum, day) => sum + day.count, 0);
   const busiestDay = days.reduce((busiest, day) => (day.count >= busiest.count ? day : busiest));
   const selectedDay = days.find(({ date }) => date === selectedDate) ?? busiestDay;
   const listedDays = isListShown ? days.filter(({ count }) => count > 0).reverse() : [];

@@ -6,7 +6,7 @@ import { IconBadge } from '@/components/display/IconBadge';
 import { Text } from '@/components/display/Text';
 import { Touchable } from '@/components/forms/Touchable';
 import { Column, Row } from '@/components/layout/Stack';
-import { MIN_TOUCH_TARGET, spacing } from '@/theme/dimensions';
+import { MIN_TOUCH_TARGET } from '@/theme/dimensions';
 import { formatCount, joinDetails } from '@/utils/text';
 
 const MIN_TITLE_WIDTH = 84;
@@ -44,6 +44,6 @@ export function TotalRow({ icon, title, subtitle, count, onPress }: TotalRowProp
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_TARGET, alignContent: 'center', rowGap: spacing.none },
+  row: { minHeight: MIN_TOUCH_TARGET, alignContent: 'center' },
   count: { maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -9,7 +9,6 @@ import { Row } from '@/components/layout/Stack';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Dashboard } from '@/services/api/generated';
 import { spacing } from '@/theme/dimensions';
-import { formatCount } from '@/utils/text';
 import { openList, type OfficeFilter } from '../openList';
 import { useRangeLabel } from '../useRangeLabel';
 import { CountChip } from './CountChip';
@@ -30,17 +29,17 @@ export function VerificationsCard({ dashboard, office }: { dashboard: Dashboard;
           count={validVerificationCount + invalidVerificationCount}
           onPress={() => openList('/verifications', filter)}
         />
-        <Row isWrapping style={[styles.verdicts, !isLargeText && styles.indented]}>
+        <Row gap="none" isWrapping style={!isLargeText && styles.indented}>
           <CountChip
             icon={ShieldCheckLine}
             tone="success"
-            label={t('dashboard.validCount', { total: formatCount(validVerificationCount) })}
+            label={t('dashboard.validCount', { total: validVerificationCount })}
             onPress={() => openList('/verifications', { verdict: 'Verified', ...filter })}
           />
           <CountChip
             icon={FlagLine}
             tone="danger"
-            label={t('dashboard.invalidCount', { total: formatCount(invalidVerificationCount) })}
+            label={t('dashboard.invalidCount', { total: invalidVerificationCount })}
             onPress={() => openList('/verifications', { verdict: 'Invalid', ...filter })}
           />
         </Row>
@@ -51,7 +50,6 @@ export function VerificationsCard({ dashboard, office }: { dashboard: Dashboard;
 
 const styles = StyleSheet.create({
   section: { gap: spacing.none, paddingTop: spacing.sm, paddingBottom: spacing.none },
-  verdicts: { rowGap: spacing.none },
   // Aligns the chips with the title, after the icon.
   indented: { marginLeft: 48 },
 });

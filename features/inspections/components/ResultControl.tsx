@@ -36,7 +36,7 @@ export function ResultControl({ label, value, hasError, onChange }: ResultContro
             onPress={() => onChange(result)}
             style={[styles.option, index > 0 && styles.divided, isSelected && { backgroundColor: colors[tone] }]}
           >
-            <Icon icon={icon} size="inline" color={color} />
+            <Icon icon={icon} size="inline" isInline color={color} />
             <Text variant="caption" weight={isSelected ? 'bold' : 'medium'} color={color} align="center">
               {t(`inspections.results.${result}`)}
             </Text>

@@ -31,9 +31,11 @@ export function ShareReportButton({ inspection }: { inspection: Inspection }): R
       return showToast({ ...SYNC_APPEARANCES.queued, message, onPress: () => router.navigate('/outbox') });
     }
     setIsBusy(true);
-    const error = await dispatch(shareReport(inspection, { t, dates, language, organisationName }));
+    const context = { t, dates, language, organisationName };
+    const error = await dispatch(shareReport(inspection, context, () => setIsBusy(false)));
+    if (!error) return;
     setIsBusy(false);
-    if (error) showErrorToast(error);
+    showErrorToast(error);
   }
 
   return <Button icon={ShareLine} label={t('inspections.sharePdf')} isBusy={isBusy} onPress={sharePdf} />;

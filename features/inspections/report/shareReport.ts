@@ -15,10 +15,14 @@ async function fetchPhotoDataUrl(http: HttpClient, url: string): Promise<string>
   return `data:image/jpeg;base64,${btoa(binaryText)}`;
 }
 
-/** Opens the share sheet with the PDF. If a photo cannot be fetched it fails, because the report would be incomplete. */
+/**
+ * Opens the share sheet with the PDF. If a photo cannot be fetched it fails, because the report would be incomplete.
+ * Like `shareLocalFile`, it may never resolve on iOS after `onSheetOpen`.
+ */
 export function shareReport(
   cachedInspection: Inspection,
   context: ReportContext,
+  onSheetOpen?: () => void,
 ): AppThunk<Promise<ApiError | undefined>> {
   return async (dispatch, getState, { http, device }) => {
     // Photos attach after completion, so the cached record may lack some.
@@ -36,7 +40,10 @@ export function shareReport(
     }
     const date = completedAt ? context.dates.toDate(completedAt) : scheduledDate;
     return device.pdf.createPdf(buildReportHtml(inspection, photoDataUrls, context)).then(
-      (uri) => dispatch(shareLocalFile(uri, { fileName: `${siteName} ${date}.pdf`, mimeType: 'application/pdf' })),
+      (uri) => {
+        onSheetOpen?.();
+        return dispatch(shareLocalFile(uri, { fileName: `${siteName} ${date}.pdf`, mimeType: 'application/pdf' }));
+      },
       (): ApiError => ({ code: 'FILE_SHARING_FAILED' }),
     );
   };

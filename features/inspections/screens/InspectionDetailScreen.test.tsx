@@ -36,3 +36,15 @@ it('offers a map of the GPS position when the site has no location', async () =>
 
   expect(screen.getByText('Open in maps')).toBeOnTheScreen();
 });
+
+it('can share again when the share sheet never reports that it closed', async () => {
+  const app = await prepareApp({ permissions: ['inspections.manage'] });
+  app.server.respond('GET /inspections/previous', { body: buildInspection(COMPLETED_FIELDS) });
+  app.device.files.shareLocalFile.mockReturnValue(new Promise(() => undefined));
+  await app.openScreen('/inspections/previous');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Share as PDF' }));
+  await advanceScreenTime();
+
+  expect(screen.getByRole('button', { name: 'Share as PDF' })).not.toBeBusy();
+});

@@ -85,4 +85,4 @@ export function ApprovalImpact({ request }: { request: LeaveApproval }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ absence: { alignSelf: 'stretch', rowGap: 0 } });
+const styles = StyleSheet.create({ absence: { alignSelf: 'stretch' } });

@@ -22,7 +22,7 @@ export function BalanceChange({ balance, days, year, isLarge = false }: BalanceC
       <Text variant={isLarge ? 'bodyLarge' : 'bodyMedium'} color="textTertiary">
         {year ? `${year}: ${balance}` : balance}
       </Text>
-      <Icon icon={ArrowRightLine} size="inline" color="textTertiary" />
+      <Icon icon={ArrowRightLine} size="inline" isInline color="textTertiary" />
       <Text variant={isLarge ? 'headline' : 'label'} color={remainingDays < 0 ? 'danger' : 'textPrimary'}>
         {t('leave.dayCount', { count: remainingDays })}
       </Text>
