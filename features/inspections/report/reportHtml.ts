@@ -26,9 +26,9 @@ function renderChecklist({ checklist }: Inspection, { t, language }: ReportConte
     </table>`;
 }
 
-function renderPhotos(photoDataUrls: string[], { t }: ReportContext): Markup {
-  return html`<section>
-    <h2>${t('inspections.photos')}</h2>
+function renderPhotos({ siteName }: Inspection, photoDataUrls: string[], { t }: ReportContext): Markup {
+  return html`<section class="photos">
+    <h2>${joinDetails(t('inspections.photos'), siteName)}</h2>
     ${photoDataUrls.map((url) => html`<img alt="" src="${url}" />`)}
   </section>`;
 }
@@ -85,11 +85,11 @@ export function buildReportHtml(inspection: Inspection, photoDataUrls: string[],
           html`<h2>${t('inspections.earlierScores')}</h2>
             <p>${joinDetails(...earlierScores)}</p>`
         }
-        ${photoDataUrls.length > 0 && renderPhotos(photoDataUrls, context)}
         <footer>
           <p class="note">${t('inspections.reportId', { id: inspection.id })}</p>
           <p class="signature">${inspection.inspectorName}<br />${t('inspections.inspector')}</p>
         </footer>
+        ${photoDataUrls.length > 0 && renderPhotos(inspection, photoDataUrls, context)}
       </body>
     </html>`.source;
 }

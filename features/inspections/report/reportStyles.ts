@@ -14,7 +14,7 @@ export const REPORT_STYLES: Markup = {
     h2 { margin: 12pt 0 4pt; font-size: 11.5pt; color: ${colors.primary}; page-break-after: avoid; }
     p { margin: 0; }
     table { width: 100%; border-collapse: collapse; }
-    tr, section, footer { page-break-inside: avoid; }
+    tr, img, footer { page-break-inside: avoid; }
     th, td { padding: 3pt 4pt 3pt 0; border-bottom: 0.5pt solid ${colors.divider}; text-align: left; vertical-align: top; }
     th { width: 30%; font-weight: normal; color: ${colors.textTertiary}; }
     .summary { display: flex; align-items: center; justify-content: space-between; margin: 10pt 0; }
@@ -27,8 +27,10 @@ export const REPORT_STYLES: Markup = {
     .fail { color: ${colors.danger}; }
     .na, .note { color: ${colors.textTertiary}; }
     .remarks { white-space: pre-wrap; }
-    img { max-width: 32%; max-height: 200pt; margin-right: 1%; vertical-align: top; }
-    footer { display: flex; align-items: flex-end; justify-content: space-between; padding-top: 30pt; font-size: 8.5pt; }
+    .photos { page-break-before: always; }
+    img { max-width: 48%; max-height: 330pt; margin: 0 1% 8pt 0; vertical-align: top; }
+    footer { display: flex; align-items: flex-end; justify-content: space-between; padding-top: 40pt; font-size: 8.5pt;
+      page-break-before: avoid; }
     .signature { flex: none; width: 160pt; padding-top: 3pt; border-top: 0.5pt solid ${colors.textTertiary};
       text-align: center; }`,
 };
