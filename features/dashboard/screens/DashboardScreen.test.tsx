@@ -66,5 +66,5 @@ it('asks for a shorter range when an export is too large', async () => {
 
   await pressText('eTP check register');
 
-  expect(screen.getByText(/250000 rows.*Choose a shorter date range/)).toBeOnTheScreen();
+  expect(screen.getByText(/2,50,000 rows.*Choose a shorter date range/)).toBeOnTheScreen();
 });
