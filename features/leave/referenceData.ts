@@ -9,12 +9,13 @@ export function listYears({ startDate, endDate }: DateRange): number[] {
   return Array.from({ length: getYear(endDate) - firstYear + 1 }, (_, index) => firstYear + index);
 }
 
-/** Keeps the types, holidays and balances of every year that a request can cover on the phone. */
+/** Pins the types, the latest requests, and the holidays and balances of every year that a request can cover. */
 export function prefetchLeaveData({ permissions }: Profile): AppThunk<void> {
   return (dispatch, getState) => {
     if (!permissions.includes('leave.request')) return;
     const today = getServerDate(getState().clock);
     void dispatch(prefetchReferenceData(api.endpoints.listLeaveTypes, undefined));
+    void dispatch(prefetchReferenceData(api.endpoints.listLeaveRequests, {}));
     for (const year of listYears(getAllowedLeaveRange(today))) {
       void dispatch(prefetchReferenceData(api.endpoints.listHolidays, { year }));
       void dispatch(prefetchReferenceData(api.endpoints.listLeaveBalances, { year }));

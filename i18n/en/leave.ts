@@ -38,7 +38,7 @@ export const leave = {
   halfDay: 'Half day',
   halfDayDateHint: 'Only for a single date',
   halfDayTypeHint: 'Not for this leave type',
-  dayKinds: { sunday: 'Sunday', holiday: 'Holiday' },
+  dayKinds: { half: 'Half', sunday: 'Sunday', holiday: 'Holiday' },
   showAllDates: 'Show all {{dateCount}} dates',
   holidayNote: '{{date}} is {{name}} and is not counted.',
   sundayNote_one: 'Sunday is not counted.',

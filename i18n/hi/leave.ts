@@ -38,7 +38,7 @@ export const leave = {
   halfDay: 'आधा दिन',
   halfDayDateHint: 'केवल एक तारीख के लिए',
   halfDayTypeHint: 'इस प्रकार की छुट्टी में नहीं मिलता',
-  dayKinds: { sunday: 'रविवार', holiday: 'अवकाश' },
+  dayKinds: { half: 'आधा', sunday: 'रविवार', holiday: 'अवकाश' },
   showAllDates: 'सभी {{dateCount}} तारीखें देखें',
   holidayNote: '{{date}} को {{name}} का अवकाश है, यह दिन नहीं गिना गया।',
   sundayNote_one: 'रविवार नहीं गिना गया।',

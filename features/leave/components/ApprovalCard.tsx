@@ -9,7 +9,12 @@ import { DecisionActions } from './DecisionActions';
 import { RemarkBubble } from './RemarkBubble';
 import { RequestSummary } from './RequestSummary';
 
-export const ApprovalCard = memo(function ApprovalCard(props: { request: LeaveApproval }): ReactNode {
+interface ApprovalCardProps {
+  request: LeaveApproval;
+  acceptTap(): boolean;
+}
+
+export const ApprovalCard = memo(function ApprovalCard(props: ApprovalCardProps): ReactNode {
   const [request, setRequest] = useLatestRequest(props.request);
   return (
     <Card role="article">
@@ -20,7 +25,13 @@ export const ApprovalCard = memo(function ApprovalCard(props: { request: LeaveAp
         <ApprovalImpact request={request} />
         <RemarkBubble remark={request.approverRemark} />
         {/* The list recycles its rows, and an open sheet must never pass to another request. */}
-        <DecisionActions key={request.id} request={request} isCompact onChange={setRequest} />
+        <DecisionActions
+          key={request.id}
+          request={request}
+          isCompact
+          acceptTap={props.acceptTap}
+          onChange={setRequest}
+        />
       </CardSection>
     </Card>
   );

@@ -31,7 +31,7 @@ function BalanceTile({ balance, tone }: { balance: LeaveBalance; tone: Tone }): 
       gap="xs"
       style={[styles.tile, { flexBasis, backgroundColor: colors[getContainerColor(tone)] }]}
     >
-      <Text variant="bodySmall" weight="semibold">
+      <Text variant="bodySmall" weight="semibold" style={styles.name}>
         {leaveTypeName}
       </Text>
       <Row gap="xs" align="baseline" isWrapping>
@@ -66,6 +66,8 @@ export function BalanceTiles({ balances }: { balances: LeaveBalance[] }): ReactN
 
 const useStyles = createStyleHook((colors) => ({
   tile: { flexGrow: 1, padding: spacing.md, borderRadius: radius.card },
+  // Keeps the figures of a row in line when only some names wrap.
+  name: { flexGrow: 1 },
   track: { marginBottom: spacing.xs, borderRadius: radius.round, backgroundColor: colors.surface },
   bar: { height: 6, borderRadius: radius.round },
 }));

@@ -21,6 +21,7 @@ function DayCell({ day: { date, kind, days } }: { day: LeaveDay }): ReactNode {
   const { formatPattern } = useDateFormatter();
   const tone = KIND_TONES[kind];
   const isCounted = kind === 'working';
+  const countLabel = days === 1 ? t('leave.dayCount', { count: 1 }) : t('leave.dayKinds.half');
   const backgroundColor = colors[getContainerColor(tone)];
   return (
     <View style={[styles.cell, { backgroundColor, borderColor: isCounted ? backgroundColor : colors[tone] }]}>
@@ -36,7 +37,7 @@ function DayCell({ day: { date, kind, days } }: { day: LeaveDay }): ReactNode {
         {formatPattern(date, 'd')}
       </Text>
       <Text variant="caption" weight="semibold" color={tone}>
-        {isCounted ? t('leave.dayCount', { count: days }) : t(`leave.dayKinds.${kind}`)}
+        {isCounted ? countLabel : t(`leave.dayKinds.${kind}`)}
       </Text>
     </View>
   );

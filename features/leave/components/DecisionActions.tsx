@@ -29,11 +29,13 @@ interface DecisionActionsProps {
   request: LeaveSummary;
   /** For a card in a list. */
   isCompact?: boolean;
+  /** An approval is sent only if this returns true. */
+  acceptTap?(): boolean;
   onChange(request: LeaveRequest): void;
 }
 
 /** The approver's buttons: reject and approve for a Pending request, and revoke for an Approved one. */
-export function DecisionActions({ request, isCompact, onChange }: DecisionActionsProps): ReactNode {
+export function DecisionActions({ request, isCompact, acceptTap, onChange }: DecisionActionsProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const [openSheet, setOpenSheet] = useState<keyof typeof REMARK_ACTIONS>();
@@ -46,6 +48,7 @@ export function DecisionActions({ request, isCompact, onChange }: DecisionAction
   });
 
   async function approveRequest(): Promise<void> {
+    if (acceptTap && !acceptTap()) return;
     const { error } = await sendAction(api.endpoints.approveLeaveRequest, { id });
     if (error) showErrorToast(error);
   }

@@ -12,6 +12,7 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { api, type ApprovalView } from '@/services/api/generated';
 import { APPROVALS_APPEARANCE } from '../appearances';
 import { ApprovalCard } from '../components/ApprovalCard';
+import { useTapThrottle } from '../useTapThrottle';
 
 const VIEWS: ApprovalView[] = ['pending', 'decided'];
 
@@ -19,6 +20,8 @@ export function ApprovalsScreen(): ReactNode {
   const { t } = useTranslation();
   const [view, setView] = useState<ApprovalView>('pending');
   const requests = usePagedQuery(api.endpoints.listLeaveApprovals, { view });
+  // An approved card leaves the list, so the second tap of a double tap can land on the next request's button.
+  const acceptTap = useTapThrottle();
   const pendingCount = useCachedQuery(api.endpoints.getHomeSummary, undefined).data?.approvals?.pendingCount;
 
   const subtitle = pendingCount ? t('approvals.pendingFromStaff', { pendingCount }) : t('approvals.tileHint');
@@ -45,7 +48,7 @@ export function ApprovalsScreen(): ReactNode {
             <LastUpdated query={requests} />
           </>
         }
-        renderItem={(request) => <ApprovalCard request={request} />}
+        renderItem={(request) => <ApprovalCard request={request} acceptTap={acceptTap} />}
         emptyState={
           <EmptyState
             {...APPROVALS_APPEARANCE}
