@@ -26,6 +26,8 @@ export async function startDevServer({ host, port, dataDirectory }: DevServerOpt
   });
   const isFirstRun = !existsSync(config.databasePath);
   const services = openServices({ config });
+  // Temporary data need not survive a power cut, and the demo data takes hundreds of commits.
+  if (!dataDirectory) services.database.connection.pragma('synchronous = OFF');
   if (isFirstRun) await seedDemoData(services);
   const server = await startServer(services, (listener) => withCors(withFaults(listener)));
 

@@ -71,6 +71,8 @@ export async function startTestServer(environment: Record<string, string> = {}, 
     clock: () => timeMs,
     logger: pino({}, { write: (line) => logLines.push(line) }),
   });
+  // A sync only guards against a power cut, and would take about a third of each test's time.
+  services.database.connection.pragma('synchronous = OFF');
   const server = await startServer(services);
   onTestFinished(server.stop);
 
