@@ -36,10 +36,11 @@ function getHomeTiles({ t, profile, summary }: HomeContext): HomeTile[] {
       notificationModule: profile.permissions.includes('etp.review') ? undefined : 'etp',
     },
   ];
+  const reviewHint = t(reviewCount === 0 ? 'etp.review.emptyTitles.Open' : 'etp.review.tileHint');
   const reviewTile: HomeTile = {
     ...REVIEW_APPEARANCE,
     title: t('etp.review.title'),
-    subtitle: reviewCount ? t('etp.review.openCount', { count: reviewCount }) : t('etp.review.tileHint'),
+    subtitle: reviewCount ? t('etp.review.openCount', { count: reviewCount }) : reviewHint,
     href: '/verifications/review',
     notificationModule: 'etp',
   };

@@ -1,25 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import Focus3Line from 'react-native-remix-icon/src/icons/Focus3Line';
 import MapPin2Line from 'react-native-remix-icon/src/icons/MapPin2Line';
 import { IconBadge } from '@/components/display/IconBadge';
 import { ListRow } from '@/components/display/ListRow';
 import { Banner } from '@/components/feedback/Banner';
+import { Spinner } from '@/components/feedback/Spinner';
 import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
 import { TextButton } from '@/components/forms/TextButton';
 import { Card } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
 import { spacing } from '@/theme/dimensions';
-import { useTheme } from '@/theme/ThemeContext';
 import { formatCoordinates } from './links';
 import type { LocationRequest } from './useLocationFix';
 
 /** Shows each state of `useLocationFix` in a form, with the action that it allows. */
 export function LocationStatus({ request: { status, fix, requestFix } }: { request: LocationRequest }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
 
   if (status === 'idle') {
     return (
@@ -56,7 +55,7 @@ export function LocationStatus({ request: { status, fix, requestFix } }: { reque
           leading={<IconBadge icon={MapPin2Line} tone="primary" />}
           title={t('location.locating')}
           subtitle={t('location.locatingHint')}
-          trailing={<ActivityIndicator aria-hidden color={colors.primary} />}
+          trailing={<Spinner />}
         />
       )}
     </Card>

@@ -136,7 +136,7 @@ export const etp = {
   review: {
     title: 'eTP review',
     heading: 'Review',
-    tileHint: 'Nothing to review',
+    tileHint: 'Flagged checks',
     openCount_one: '{{count}} to review',
     openCount_other: '{{count}} to review',
     attention_one: '{{count}} eTP check to review',

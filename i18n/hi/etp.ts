@@ -135,7 +135,7 @@ export const etp = {
   review: {
     title: 'eTP समीक्षा',
     heading: 'समीक्षा',
-    tileHint: 'कोई समीक्षा बाकी नहीं',
+    tileHint: 'फ़्लैग हुई जाँचें',
     openCount_one: '{{count}} की समीक्षा बाकी',
     openCount_other: '{{count}} की समीक्षा बाकी',
     attention_one: '{{count}} eTP जाँच की समीक्षा बाकी',

@@ -6,10 +6,10 @@ import { RowFrame } from '@/components/display/ListRow';
 import { StatusChip } from '@/components/display/StatusChip';
 import { Text } from '@/components/display/Text';
 import { Row } from '@/components/layout/Stack';
+import { TitleRow } from '@/components/layout/TitleRow';
 import { isActionRequired } from '@/features/outbox/outboxSlice';
 import type { DisplayedItem } from '@/features/outbox/types';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Verification } from '@/services/api/generated';
 import type { ColorName } from '@/theme/colors';
 import { joinDetails } from '@/utils/text';
@@ -30,21 +30,23 @@ interface RowContentProps {
 
 function RowContent({ id, registration, verdict, details, time, note, noteColor }: RowContentProps): ReactNode {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   return (
     <RowFrame isPending={verdict === 'Pending'} onPress={() => router.push(`/verifications/${id}`)}>
       <Row justify="space-between" isWrapping>
         <Text variant="titleSmall">{registration}</Text>
         <StatusChip label={t(`etp.verdicts.${verdict}`)} {...VERDICT_APPEARANCES[verdict]} />
       </Row>
-      <Row align="flex-start" justify="space-between" isWrapping={isLargeText}>
-        <Text variant="bodySmall" color="textTertiary" isFlexible={!isLargeText}>
+      <TitleRow
+        accessory={
+          <Text variant="bodySmall" color="textTertiary">
+            {time}
+          </Text>
+        }
+      >
+        <Text variant="bodySmall" color="textTertiary">
           {details}
         </Text>
-        <Text variant="bodySmall" color="textTertiary">
-          {time}
-        </Text>
-      </Row>
+      </TitleRow>
       {note ? (
         <Text variant="bodySmall" weight="medium" color={noteColor}>
           {note}

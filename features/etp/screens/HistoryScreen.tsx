@@ -9,7 +9,6 @@ import { LastUpdated } from '@/components/feedback/LastUpdated';
 import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
 import { SearchField } from '@/components/forms/SearchField';
-import { TextButton } from '@/components/forms/TextButton';
 import { Header } from '@/components/layout/Header';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
@@ -108,12 +107,11 @@ export function HistoryScreen(): ReactNode {
     </>
   );
   const noMatches = (
-    <>
-      <NoMatchesState />
+    <NoMatchesState>
       {search && period.from ? (
-        <TextButton label={t('etp.history.searchAllDates')} onPress={() => setPeriod({})} />
+        <Button variant="outline" isCompact label={t('etp.history.searchAllDates')} onPress={() => setPeriod({})} />
       ) : null}
-    </>
+    </NoMatchesState>
   );
   const verifyButton = (
     <Button icon={MODULE_APPEARANCE.icon} label={t('etp.history.verify')} onPress={() => router.dismissTo('/etp')} />

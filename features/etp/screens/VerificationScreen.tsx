@@ -3,9 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import CheckboxCircleLine from 'react-native-remix-icon/src/icons/CheckboxCircleLine';
 import { normalizeCode } from '@domain/text';
-import { OfflineBanner } from '@/components/feedback/Banner';
-import { LastUpdated } from '@/components/feedback/LastUpdated';
-import { QueryView } from '@/components/feedback/QueryView';
+import { RecordView } from '@/components/feedback/RecordView';
 import { Button } from '@/components/forms/Button';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
@@ -36,15 +34,7 @@ export function VerificationScreen(): ReactNode {
         {queuedItem ? (
           <PendingCheckDetails item={queuedItem} />
         ) : (
-          <QueryView query={query}>
-            {(record) => (
-              <>
-                <OfflineBanner />
-                <LastUpdated query={query} isStaleOnly />
-                <VerificationDetails verification={record} />
-              </>
-            )}
-          </QueryView>
+          <RecordView query={query}>{(record) => <VerificationDetails verification={record} />}</RecordView>
         )}
       </ScrollBody>
       {isReviewOpen && (

@@ -6,8 +6,8 @@ import { IconText } from '@/components/display/IconText';
 import { RowFrame } from '@/components/display/ListRow';
 import { Text } from '@/components/display/Text';
 import { Row } from '@/components/layout/Stack';
+import { TitleRow } from '@/components/layout/TitleRow';
 import { useProfile } from '@/features/auth/useProfile';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Vehicle } from '@/services/api/generated';
 import { joinDetails } from '@/utils/text';
 import { VehicleStatusChip } from '../components/StatusChips';
@@ -36,7 +36,6 @@ interface VehicleRowProps {
 export const VehicleRow = memo(function VehicleRow({ vehicle, onPress }: VehicleRowProps): ReactNode {
   const { t } = useTranslation();
   const { hasStatewideScope } = useProfile();
-  const isLargeText = useIsLargeText();
   const { regNo, status, type, officeName, driverName, openBreakdown, positionAt } = vehicle;
   return (
     <RowFrame onPress={() => onPress(vehicle)}>
@@ -44,12 +43,11 @@ export const VehicleRow = memo(function VehicleRow({ vehicle, onPress }: Vehicle
         <Text variant="titleSmall">{regNo}</Text>
         <VehicleStatusChip status={status} />
       </Row>
-      <Row justify="space-between" isWrapping={isLargeText}>
-        <Text variant="bodySmall" color="textTertiary" numberOfLines={1} isFlexible={!isLargeText}>
+      <TitleRow align="center" accessory={<PositionAgeLabel positionAt={positionAt} />}>
+        <Text variant="bodySmall" color="textTertiary" numberOfLines={1}>
           {joinDetails(driverName ?? t('fleet.noDriver'), type)}
         </Text>
-        <PositionAgeLabel positionAt={positionAt} />
-      </Row>
+      </TitleRow>
       {hasStatewideScope && (
         <Text variant="bodySmall" color="textTertiary">
           {officeName}

@@ -3,9 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { toCoordinates } from '@domain/geography';
-import { OfflineBanner } from '@/components/feedback/Banner';
-import { LastUpdated } from '@/components/feedback/LastUpdated';
-import { QueryView } from '@/components/feedback/QueryView';
+import { RecordView } from '@/components/feedback/RecordView';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
 import { useProfile } from '@/features/auth/useProfile';
@@ -60,11 +58,9 @@ export function BreakdownDetailScreen(): ReactNode {
             <QueuedBreakdownCard item={queuedItem} />
           </>
         ) : (
-          <QueryView query={query}>
+          <RecordView query={query}>
             {(record) => (
               <>
-                <OfflineBanner />
-                <LastUpdated query={query} isStaleOnly />
                 {isDriver && <DriverNotice breakdown={record} />}
                 <BreakdownCard breakdown={record} />
                 {!isDriver && <DispatchMap breakdown={record} />}
@@ -72,7 +68,7 @@ export function BreakdownDetailScreen(): ReactNode {
                 <SecondaryActions breakdown={record} onChange={query.setData} />
               </>
             )}
-          </QueryView>
+          </RecordView>
         )}
         {(queuedItem || breakdown) && (
           <MessageList
