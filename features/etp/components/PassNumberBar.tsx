@@ -20,6 +20,9 @@ import { borderWidth, MAX_HEADER_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing }
 import { createStyleHook } from '@/theme/ThemeContext';
 import type { VerificationValues } from '../outboxKinds';
 
+// Keeps a pass number of 15 characters whole on a 320 dp screen.
+const MAX_INPUT_FONT_SCALE = 1.2;
+
 interface PassNumberBarProps {
   control: Control<VerificationValues>;
   isScanning: boolean;
@@ -65,7 +68,7 @@ export function PassNumberBar({ control, isScanning, onToggleScanner, onSubmit }
             onChangeText={onChange}
             onBlur={onBlur}
             weight="semibold"
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
             autoCapitalize="characters"
             autoCorrect={false}
             autoComplete="off"

@@ -24,7 +24,7 @@ import { usePositionAge } from '../positionAge';
 import { describeProgress } from '../progress';
 
 const DUTY_STATUSES = ['Available', 'OnDuty'] as const;
-// The plate is large already, and this keeps it on one line.
+// The plate is large already, and at 200% it would fill the card.
 const MAX_PLATE_FONT_SCALE = 1.2;
 
 interface VehicleCardProps {

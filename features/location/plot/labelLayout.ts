@@ -6,12 +6,14 @@ export type Box = Point & Size;
 export interface LabelBox extends Box {
   direction: 'row' | 'row-reverse' | 'column' | 'column-reverse';
   iconCentre: Point;
+  /** The icon is not on the position that the label names. */
+  isDisplaced?: boolean;
 }
 
 const GAP = 3;
 const MARKER_OFFSETS = [30, 44, 58, 72, 86, 100, 114, 128];
 const ANGLE_COUNT = 12;
-/** A position this close to the centre of an icon counts as marked by it. */
+/** A position this close to the centre of an undisplaced icon shares that icon. */
 const ICON_TOLERANCE = 12;
 
 function listRowBoxes(iconCentre: Point, { width, height }: Size): LabelBox[] {
@@ -28,7 +30,7 @@ export function listMarkerBoxes(anchor: Point, size: Size): LabelBox[] {
     Array.from({ length: ANGLE_COUNT }, (_, index) => {
       const angle = (2 * Math.PI * index) / ANGLE_COUNT;
       const iconCentre = { x: anchor.x + offset * Math.cos(angle), y: anchor.y + offset * Math.sin(angle) };
-      return listRowBoxes(iconCentre, size);
+      return listRowBoxes(iconCentre, size).map((box) => ({ ...box, isDisplaced: true }));
     }).flat(),
   );
   return [...listRowBoxes(anchor, size), ...displacedBoxes];
@@ -61,7 +63,7 @@ function isInside({ x, y, width, height }: Box, area: Size): boolean {
 
 function isHiding(box: LabelBox, point: Point): boolean {
   const isUnderIcon = Math.hypot(point.x - box.iconCentre.x, point.y - box.iconCentre.y) <= ICON_TOLERANCE;
-  return !isUnderIcon && isOverlapping(box, { ...point, width: 0, height: 0 });
+  return (box.isDisplaced || !isUnderIcon) && isOverlapping(box, { ...point, width: 0, height: 0 });
 }
 
 interface LayoutConstraints {

@@ -36,6 +36,14 @@ it("keeps a label off another marker's position", () => {
   expect(boxes).toMatchObject([{ x: 78, direction: 'row-reverse' }]);
 });
 
+it("keeps the icon of a displaced label off another marker's position", () => {
+  const visiblePoints = [CENTRE, { x: 190, y: 150 }, { x: 110, y: 150 }];
+
+  const [box] = findBoxes([listMarkerBoxes(CENTRE, LABEL_SIZE)], { visiblePoints });
+
+  expect(box.iconCentre.y).toBeCloseTo(176, 0);
+});
+
 it('puts the name of a landmark under its icon when both sides are taken', () => {
   const reservedBoxes = [
     { x: 0, y: 0, width: 100, height: 300 },
