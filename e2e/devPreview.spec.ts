@@ -19,11 +19,13 @@ test('the development server gives a browser the preview entry and not the phone
     env,
     stdio: 'ignore',
   });
+  const exit = once(expo, 'exit');
   const listScripts = async () => (await (await fetch(`http://localhost:${port}/`)).text()).match(/(?<=src=")[^?"]+/g);
 
   try {
     await expect.poll(() => listScripts().catch(() => null), { timeout: 90_000 }).toEqual(['/dev/preview.bundle']);
   } finally {
     expo.kill();
+    await exit;
   }
 });

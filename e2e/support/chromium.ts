@@ -25,5 +25,10 @@ const PLAYWRIGHT_DISABLED_FEATURES = [
 
 export const launchOptions: LaunchOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-  args: ['--disable-gpu', `--disable-features=${[...UNUSED_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES].join()}`],
+  args: [
+    '--disable-gpu',
+    // A page lives for seconds, so the optimizing compilers cost more CPU time than they save.
+    '--js-flags=--no-maglev --no-turbofan',
+    `--disable-features=${[...UNUSED_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES].join()}`,
+  ],
 };

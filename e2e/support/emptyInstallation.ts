@@ -26,6 +26,7 @@ export const test = base.extend<{ installation: { dataDirectory: string; adminPa
       {
         env: { ...process.env, DATA_DIRECTORY: dataDirectory },
         encoding: 'utf8',
+        stdio: 'pipe',
       },
     );
     await provide({ dataDirectory, adminPassword: output.trim().split('\n').at(-1)! });
