@@ -22,6 +22,14 @@ test('the exports, and the list that a tile opens', async ({ openApp }) => {
   await captureVariants(page, 'dashboard-inspection-list');
 });
 
+test('the chart and its text alternative', async ({ openApp }) => {
+  const page = await openApp('official');
+  await clickButton(page, /Dashboard/);
+  await clickButton(page, 'Show as list');
+  await findText(page, 'Grievances received').evaluate((heading) => heading.scrollIntoView({ block: 'start' }));
+  await captureVariants(page, 'dashboard-chart-list');
+});
+
 test('the comparison without statewide scope', async ({ openApp }) => {
   const page = await openApp('official');
   await page.goto('/dashboard/offices');

@@ -46,8 +46,9 @@ test('a pending request, its cancellation and a year without holidays', async ({
 });
 
 test('approvals that are empty, being revoked and offline', async ({ openApp }) => {
-  const emptyPage = await openApp('otherOfficial');
+  const emptyPage = await openApp('statewideOfficial');
   await clickButton(emptyPage, /Approvals/);
+  await expect(findText(emptyPage, 'Nothing to decide')).toBeVisible();
   await captureVariants(emptyPage, 'leave-approvals-empty');
 
   const page = await openApp('official');

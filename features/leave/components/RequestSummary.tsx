@@ -4,6 +4,7 @@ import { Avatar } from '@/components/display/Avatar';
 import { Text } from '@/components/display/Text';
 import { Column, Row } from '@/components/layout/Stack';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { LeaveSummary } from '@/services/api/generated';
 import { describeLeave } from '../descriptions';
 import { LeaveStatusChip } from './LeaveStatusChip';
@@ -12,10 +13,11 @@ import { LeaveStatusChip } from './LeaveStatusChip';
 export function RequestSummary({ request }: { request: LeaveSummary }): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormatter();
+  const isLargeText = useIsLargeText();
   return (
     <Column>
       <Row gap="md">
-        <Avatar name={request.userName} tone="accent" />
+        {!isLargeText && <Avatar name={request.userName} tone="accent" />}
         <Column gap="none" isFlexible>
           <Row gap="xs" justify="space-between" isWrapping>
             <Text variant="titleSmall">{request.userName}</Text>
