@@ -14,7 +14,7 @@ import { getDisplayedStatus } from './presentation';
 export interface QueuedRow {
   id: string;
   siteName: string;
-  status: DisplayedItem['status'];
+  item: DisplayedItem;
   /** The scheduled date, or the date of the queued findings. */
   date: string;
   /** Undefined without queued findings. */
@@ -43,18 +43,18 @@ export function useInspectionList(filter: ListInspectionsApiArg): {
 } {
   const { toDate } = useDateFormatter();
   const query = useFetchedInspections(filter);
-  const findingsRows = useQueuedItems(findingsKind, query).map(({ status, payload, createdAt }) => ({
-    id: payload.inspectionId,
-    siteName: payload.siteName,
-    status,
-    date: toDate(createdAt),
-    complianceScore: computeComplianceScore(payload.checklist),
+  const findingsRows = useQueuedItems(findingsKind, query).map((item) => ({
+    id: item.payload.inspectionId,
+    siteName: item.payload.siteName,
+    item,
+    date: toDate(item.createdAt),
+    complianceScore: computeComplianceScore(item.payload.checklist),
   }));
-  const inspectionRows = useQueuedItems(inspectionKind, query).map(({ id, status, payload }) => ({
-    id,
-    siteName: payload.siteName,
-    status,
-    date: payload.scheduledDate,
+  const inspectionRows = useQueuedItems(inspectionKind, query).map((item) => ({
+    id: item.id,
+    siteName: item.payload.siteName,
+    item,
+    date: item.payload.scheduledDate,
   }));
   const lacksQueuedFindings = ({ id }: { id: string }): boolean => !findingsRows.some((row) => row.id === id);
   return {

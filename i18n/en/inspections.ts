@@ -25,8 +25,6 @@ export const inspections = {
   },
   emptyMessage: 'Tap New inspection to plan a visit, or to start one at the site.',
   offlineMessage: 'You can still schedule and complete inspections.',
-  queuedInspection: 'New inspection, saved on this phone',
-  queuedFindings: 'Findings saved on this phone',
 
   new: 'New inspection',
   siteName: 'Site name',

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import AlertLine from 'react-native-remix-icon/src/icons/AlertLine';
 import FeedbackLine from 'react-native-remix-icon/src/icons/FeedbackLine';
 import QrScan2Line from 'react-native-remix-icon/src/icons/QrScan2Line';
@@ -10,12 +9,12 @@ import { Icon } from '@/components/display/Icon';
 import { IconBadge } from '@/components/display/IconBadge';
 import { ListRow } from '@/components/display/ListRow';
 import type { Appearance } from '@/components/display/StatusChip';
+import { Spinner } from '@/components/feedback/Spinner';
 import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { XLSX_MIME_TYPE } from '@/features/files/fileThunks';
 import { useFileSharing } from '@/features/files/useFileSharing';
 import type { DateRange, ExportKind } from '@/services/api/generated';
-import { useTheme } from '@/theme/ThemeContext';
 import { useRangeLabel } from '../useRangeLabel';
 
 const APPEARANCES: Record<ExportKind, Appearance> = {
@@ -32,7 +31,6 @@ interface ExportSectionProps {
 
 function ExportRow({ kind, range, officeId }: ExportSectionProps & { kind: ExportKind }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { shareApiFile, isSharing } = useFileSharing();
 
   function shareExport(): void {
@@ -50,9 +48,7 @@ function ExportRow({ kind, range, officeId }: ExportSectionProps & { kind: Expor
       leading={<IconBadge {...APPEARANCES[kind]} />}
       title={t(`dashboard.exports.${kind}.title`)}
       subtitle={isSharing ? t('dashboard.exporting') : t(`dashboard.exports.${kind}.subtitle`)}
-      trailing={
-        isSharing ? <ActivityIndicator aria-hidden color={colors.primary} /> : <Icon icon={ShareLine} color="primary" />
-      }
+      trailing={isSharing ? <Spinner /> : <Icon icon={ShareLine} color="primary" />}
       onPress={shareExport}
     />
   );

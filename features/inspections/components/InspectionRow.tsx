@@ -6,6 +6,7 @@ import { Text } from '@/components/display/Text';
 import { Column, Row } from '@/components/layout/Stack';
 import { useProfile } from '@/features/auth/useProfile';
 import { SyncChip } from '@/features/outbox/SyncChip';
+import { getSyncHint } from '@/features/outbox/syncHint';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { InspectionSummary } from '@/services/api/generated';
 import { spacing } from '@/theme/dimensions';
@@ -79,8 +80,11 @@ export function QueuedInspectionRow({ row }: { row: QueuedRow }): ReactNode {
       isPending
       id={row.id}
       siteName={row.siteName}
-      details={t(row.complianceScore === undefined ? 'inspections.queuedInspection' : 'inspections.queuedFindings')}
-      chip={<SyncChip status={row.status} />}
+      details={joinDetails(
+        t(row.complianceScore === undefined ? 'inspections.new' : 'inspections.findings'),
+        getSyncHint(row.item, t),
+      )}
+      chip={<SyncChip status={row.item.status} />}
       date={row.date}
       score={row.complianceScore}
     />

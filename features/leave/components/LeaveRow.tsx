@@ -7,6 +7,7 @@ import { Text } from '@/components/display/Text';
 import { Column, Row } from '@/components/layout/Stack';
 import { isActionRequired } from '@/features/outbox/outboxSlice';
 import { SyncChip } from '@/features/outbox/SyncChip';
+import { getSyncHint } from '@/features/outbox/syncHint';
 import type { DisplayedItem } from '@/features/outbox/types';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -77,7 +78,7 @@ export function QueuedLeaveRow({ item }: { item: DisplayedItem<LeaveValues> }): 
     <RowFrame isPending onPress={() => router.push(isActionRequired(item) ? '/outbox' : `/leave/requests/${item.id}`)}>
       <RowContent leave={item.payload} chip={<SyncChip status={item.status} />}>
         <Text variant="bodySmall" color={error ? 'danger' : 'textTertiary'}>
-          {error ? translateError(t, error) : t('outbox.automatic')}
+          {error ? translateError(t, error) : getSyncHint(item, t)}
         </Text>
       </RowContent>
     </RowFrame>
