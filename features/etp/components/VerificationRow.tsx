@@ -88,6 +88,7 @@ export const VerificationRow = memo(function VerificationRow({ verification, isO
 export function PendingCheckRow({ item }: { item: DisplayedItem<VerificationValues> }): ReactNode {
   const { t } = useTranslation();
   const { formatTimeOrDate } = useDateFormatter();
+  const isWaiting = item.status !== 'sent' && !isActionRequired(item);
   return (
     <RowContent
       id={item.id}
@@ -95,7 +96,7 @@ export function PendingCheckRow({ item }: { item: DisplayedItem<VerificationValu
       verdict="Pending"
       details={normalizeCode(item.payload.passNo)}
       time={formatTimeOrDate(item.createdAt)}
-      note={t(isActionRequired(item) ? `outbox.status.${item.status}` : 'etp.pendingHint')}
+      note={t(isWaiting ? 'etp.pendingHint' : `outbox.status.${item.status}`)}
       noteColor={item.status === 'refused' ? 'danger' : 'warning'}
     />
   );

@@ -23,7 +23,6 @@ import { BreakdownRow, QueuedBreakdownRow } from '../components/BreakdownRow';
 import { UnsentReportNotice } from '../components/UnsentReport';
 import { breakdownKind } from '../outboxKinds';
 import { useOwnVehicle } from '../useOwnVehicle';
-import { useUnsentReports } from '../useUnsentReports';
 import { EmergencyButton } from './EmergencyButton';
 import { NoVehicleState } from './NoVehicleState';
 import { VehicleCard } from './VehicleCard';
@@ -57,12 +56,11 @@ export function DriverHome({ header, hasVehicleHeading = true }: DriverHomeProps
   const vehicle = useOwnVehicle();
   const reports = useCachedQuery(api.endpoints.listBreakdowns, { view: 'mine', limit: RECENT_REPORT_COUNT });
   const queuedReports = useQueuedItems(breakdownKind, { data: reports.data?.items, fetchedAt: reports.fetchedAt });
-  const unsentReports = useUnsentReports();
   const syncSummary = useSyncSummary();
   useMarkRead(vehicle.data);
 
   const recentReports = reports.data?.items ?? [];
-  const latestUnsentReport = unsentReports.at(-1);
+  const unsentReports = queuedReports.filter(({ status }) => status !== 'sent');
   const pendingReport = queuedReports.find(({ status }) => status !== 'refused');
   const activeReportId = pendingReport?.id ?? vehicle.data?.openBreakdown?.id;
   const isClear = vehicle.data !== undefined && !activeReportId && queuedReports.length === 0;
@@ -72,7 +70,7 @@ export function DriverHome({ header, hasVehicleHeading = true }: DriverHomeProps
   return (
     <Screen header={header} footer={vehicleId && <ReportButton activeReportId={activeReportId} />}>
       <ScrollBody gap="lg" onRefresh={() => Promise.all([profile.refetch(), vehicle.refetch(), reports.refetch()])}>
-        {latestUnsentReport ? <UnsentReportNotice item={latestUnsentReport} /> : <OfflineBanner />}
+        {unsentReports[0] ? <UnsentReportNotice item={unsentReports[0]} /> : <OfflineBanner />}
         <LastUpdated query={vehicle} isStaleOnly />
         {!vehicleId && <NoVehicleState />}
         {vehicleId &&

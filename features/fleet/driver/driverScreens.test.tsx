@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
-import { createProblem, EMPTY_PAGE } from '@/testing/fakeServer';
+import { createProblem, EMPTY_PAGE, NO_RESPONSE } from '@/testing/fakeServer';
 import { advanceScreenTime, prepareApp } from '@/testing/renderApp';
 
 const DRIVER = { roles: ['driver'], permissions: ['vehicle.drive'], vehicleId: 'v1', vehicleRegNo: 'MP 20 HB 4821' };
@@ -23,7 +23,8 @@ async function prepareDriver(status = 'Available', profile = DRIVER) {
   const app = await prepareApp(profile);
   app.server.respond('GET /vehicles/v1', { body: { ...VEHICLE, status } });
   app.server.respond('GET /breakdowns', { body: EMPTY_PAGE });
-  app.server.respond('POST /breakdowns', () => new Promise(() => undefined));
+  // A form that is still waiting for the answer would navigate during the next test.
+  app.server.respond('POST /breakdowns', NO_RESPONSE);
   return app;
 }
 

@@ -14,7 +14,9 @@ import { Column } from '@/components/layout/Stack';
 import { useProfile } from '@/features/auth/useProfile';
 import { DraftNotice } from '@/features/drafts/DraftNotice';
 import { LocationStatus } from '@/features/location/LocationStatus';
+import { selectOwnItems } from '@/features/outbox/outboxSlice';
 import { PhotoField } from '@/features/photos/PhotoField';
+import { useAppSelector } from '@/store/hooks';
 import { ISSUE_ICONS, ISSUE_TYPES, VEHICLE_APPEARANCES } from '../appearances';
 import { BreakdownMap } from '../components/BreakdownMap';
 import { AddAsMessageButton } from '../components/UnsentReport';
@@ -23,8 +25,8 @@ import { AccidentNotice, OpenReportNotice } from '../driver/ReportNotices';
 import { useReportForm } from '../driver/useReportForm';
 import { findOpenReportId } from '../duplicateReports';
 import { formatOdometer, parseOdometer } from '../odometer';
+import { breakdownKind } from '../outboxKinds';
 import { useOwnVehicle } from '../useOwnVehicle';
-import { useUnsentReports } from '../useUnsentReports';
 
 function ReportForm({ vehicleId, regNo }: { vehicleId: string; regNo: string }): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +39,9 @@ function ReportForm({ vehicleId, regNo }: { vehicleId: string; regNo: string }):
   const lastOdometer = vehicle?.lastOdometer ?? 0;
   const lastReading = formatOdometer(t, lastOdometer);
   const blockingReportId = findOpenReportId(submitError);
-  const pendingReport = useUnsentReports().find(({ id, status }) => id !== clientId && status !== 'refused');
+  const pendingReport = useAppSelector(selectOwnItems).find(
+    ({ id, kind, status }) => kind === breakdownKind.name && id !== clientId && status !== 'refused',
+  );
   const activeReport = pendingReport ?? vehicle?.openBreakdown;
 
   const footer = (
