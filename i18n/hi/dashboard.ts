@@ -21,7 +21,7 @@ export const dashboard = {
   inspections: 'निरीक्षण',
   score: '{{score}} स्कोर',
   leaveRequests: 'छुट्टी के आवेदन',
-  forYouToDecide: 'आपका फ़ैसला बाकी',
+  forYouToDecide: 'आपके फ़ैसले के लिए',
   breakdowns: 'वाहन खराबी',
   rightNow: 'इस समय',
   units: { days: 'दिन', done: 'पूरे', pending: 'लंबित', active: 'खुली' },

@@ -10,7 +10,7 @@ export const outbox = {
   status: {
     queued: 'कतार में',
     sending: 'भेज रहे हैं',
-    sent: 'भेज दिया',
+    sent: 'भेजा गया',
     retrying: 'फिर भेजेंगे',
     failed: 'भेजा नहीं गया',
     refused: 'अस्वीकृत',
