@@ -58,3 +58,9 @@ for (const [language, buttonName] of Object.entries({ en: 'Share as PDF', hi: 'P
     await report.pdf({ path: `screenshots/inspection-report.${language}.pdf`, preferCSSPageSize: true });
   });
 }
+
+test('the list of a statewide official', async ({ openApp }) => {
+  const page = await openApp('statewideOfficial');
+  await page.goto('/inspections?view=all&status=Completed', { waitUntil: 'networkidle' });
+  await captureVariants(page, 'inspections-statewide');
+});

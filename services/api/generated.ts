@@ -1982,6 +1982,7 @@ export type InspectionSummary = {
   siteName: string;
   siteType: SiteType;
   officeId: string;
+  officeName: string;
   inspectorId: string;
   inspectorName: string;
   scheduledDate: string;
@@ -2310,6 +2311,7 @@ export type Inspection = {
   siteName: string;
   siteType: SiteType;
   officeId: string;
+  officeName: string;
   inspectorId: string;
   inspectorName: string;
   scheduledDate: string;
@@ -2319,7 +2321,6 @@ export type Inspection = {
   /** The inspection whose findings scheduled this one. */
   followUpOf: string | null;
   allowedActions: InspectionAction[];
-  officeName: string;
   createdBy: string;
   createdByName: string;
   cancelledByName: string | null;

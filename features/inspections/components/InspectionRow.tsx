@@ -53,10 +53,10 @@ function RowLayout({ id, siteName, details, chip, date, score, isPending }: RowL
 }
 
 export const InspectionRow = memo(function InspectionRow({ inspection }: { inspection: InspectionSummary }): ReactNode {
-  const { id, siteName, siteType, inspectorId, inspectorName, followUpOf, completedAt } = inspection;
+  const { id, siteName, siteType, officeName, inspectorId, inspectorName, followUpOf, completedAt } = inspection;
   const { t } = useTranslation();
   const { toDate } = useDateFormatter();
-  const isOwn = inspectorId === useProfile().id;
+  const { id: userId, hasStatewideScope } = useProfile();
   return (
     <RowLayout
       id={id}
@@ -64,7 +64,9 @@ export const InspectionRow = memo(function InspectionRow({ inspection }: { inspe
       details={joinDetails(
         t(`inspections.siteTypes.${siteType}`),
         followUpOf && t('inspections.followUp'),
-        isOwn ? t('common.you') : inspectorName,
+        inspectorId === userId ? t('common.you') : inspectorName,
+        // A row that version 1.0.0 cached has no `officeName`, which `joinDetails` skips.
+        hasStatewideScope && officeName,
       )}
       chip={<InspectionStatusChip inspection={inspection} />}
       date={completedAt ? toDate(completedAt) : inspection.scheduledDate}

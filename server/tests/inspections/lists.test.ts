@@ -31,6 +31,17 @@ describe('scope', () => {
     expect(await listIds(inspector, `/inspections?officeId=${otherOfficeId}`)).toEqual([]);
   });
 
+  it('names the office of each inspection', async () => {
+    const { inspector, otherOfficial, statewideOfficial } = await startInspectionOffice();
+    await scheduleInspection(inspector);
+    await scheduleInspection(otherOfficial);
+
+    expect((await statewideOfficial.get('/inspections')).body.items).toMatchObject([
+      { officeName: 'Katni' },
+      { officeName: 'Jabalpur' },
+    ]);
+  });
+
   it('refuses every route to a user who is not an official', async () => {
     const { server, inspector } = await startInspectionOffice();
     const { id } = await scheduleInspection(inspector);

@@ -30,6 +30,7 @@ interface Completion extends Findings {
 
 export const SUMMARY_COLUMNS = `
   inspections.id, site_name AS siteName, site_type AS siteType, inspections.office_id AS officeId,
+  (SELECT name FROM offices WHERE offices.id = inspections.office_id) AS officeName,
   inspector_id AS inspectorId, (SELECT full_name FROM users WHERE users.id = inspector_id) AS inspectorName,
   scheduled_date AS scheduledDate, status, compliance_score AS complianceScore, completed_at AS completedAt,
   follow_up_of AS followUpOf`;
@@ -37,7 +38,6 @@ export const SUMMARY_COLUMNS = `
 const SELECT_INSPECTION = `
   SELECT ${SUMMARY_COLUMNS}, lat, lng, checklist, remarks, follow_up_date AS followUpDate, created_by AS createdBy,
     findings_lat AS findingsLat, findings_lng AS findingsLng, findings_accuracy_metres AS findingsAccuracyMetres,
-    (SELECT name FROM offices WHERE offices.id = office_id) AS officeName,
     (SELECT full_name FROM users WHERE users.id = created_by) AS createdByName,
     (SELECT full_name FROM users WHERE users.id = cancelled_by) AS cancelledByName,
     (SELECT id FROM inspections AS follow_ups WHERE follow_ups.follow_up_of = inspections.id) AS followUpId

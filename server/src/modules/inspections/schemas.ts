@@ -23,6 +23,7 @@ export const inspectionSummarySchema = z
     siteName: z.string(),
     siteType: siteTypeSchema,
     officeId: z.string(),
+    officeName: z.string(),
     inspectorId: z.string(),
     inspectorName: z.string(),
     scheduledDate: z.string(),
@@ -40,7 +41,6 @@ const siteScoreSchema = z
 
 export const inspectionSchema = inspectionSummarySchema
   .extend({
-    officeName: z.string(),
     createdBy: z.string(),
     createdByName: z.string(),
     cancelledByName: z.string().nullable(),
