@@ -56,7 +56,7 @@ export function FindingsForm(props: FindingsFormProps): ReactNode {
     onAccepted: () => router.dismissTo(`/inspections/${id}`),
   });
   const { control, getValues, setValue, handleSubmit, formState } = queuedForm.form;
-  const location = useFindingsLocation(control, !isCorrection);
+  const location = useFindingsLocation(queuedForm.form, !isCorrection);
   const dayOffHint = useDayOffHint(useWatch({ control, name: 'followUpDate' }));
 
   function submitFindings(): void {

@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 import { createProblem } from '@/testing/fakeServer';
 import { buildInspection } from '@/testing/inspections';
 import { advanceScreenTime, prepareApp } from '@/testing/renderApp';
+import { PERSISTENCE_DELAY_MS } from '@/testing/testRuntime';
 
 const FINDINGS_LINE = 'POST /inspections/inspection-1/findings';
 const SITE_FIX = { lat: 23.13, lng: 79.8, accuracyMetres: 5 };
@@ -68,6 +69,21 @@ it.each([
   await app.openForm();
   app.device.location.getFix.mockResolvedValue({ status: 'found', fix: SITE_FIX });
   await pressControl('radio', 'Pass');
+
+  await completeInspection();
+
+  expect(app.server.listRequests(FINDINGS_LINE)[0].body).toMatchObject({ lat: 23.13, lng: 79.8 });
+});
+
+it("sends the site's position when the draft is finished elsewhere", async () => {
+  const app = await prepareInspector();
+  await app.openForm();
+  app.device.location.getFix.mockResolvedValue({ status: 'found', fix: SITE_FIX });
+  await pressControl('radio', 'Pass');
+  await advanceScreenTime(PERSISTENCE_DELAY_MS);
+  screen.unmount();
+  app.device.location.getFix.mockResolvedValue({ status: 'found', fix: { lat: 23.17, lng: 79.95, accuracyMetres: 8 } });
+  await app.openForm();
 
   await completeInspection();
 
