@@ -1,10 +1,17 @@
 import type { ReadContext } from '../context.ts';
 import { compareOffices, computeDashboard } from '../modules/dashboard/figures.ts';
-import { selectVerificationPage } from '../modules/etp/list-queries.ts';
+import { countVerifications, selectVerificationPage } from '../modules/etp/list-queries.ts';
 import { countExportRows, readExportPage } from '../modules/exports/rows.ts';
 
 /** The reads that are too long for the event loop. A service authorizes and validates the input first. */
-const REPORTS = { computeDashboard, compareOffices, countExportRows, readExportPage, selectVerificationPage };
+const REPORTS = {
+  computeDashboard,
+  compareOffices,
+  countExportRows,
+  readExportPage,
+  countVerifications,
+  selectVerificationPage,
+};
 
 export type ReportName = keyof typeof REPORTS;
 export type ReportInput<Name extends ReportName> = Parameters<(typeof REPORTS)[Name]>[1];

@@ -69,6 +69,14 @@ it('counts by the local date of the capture, today by default', async () => {
   expect((await official.get('/verifications/counts?from=2027-01-09')).body.NotFound).toBe(3);
 });
 
+it("counts all dates within the caller's scope", async () => {
+  const { official } = await startWithHistory();
+
+  const { body } = await official.get('/verifications/counts?from=1900-01-01');
+
+  expect(body).toEqual({ Verified: 1, Flagged: 0, NotFound: 3 });
+});
+
 it('narrows to an office but never widens the scope', async () => {
   const { official, statewideOfficial, otherOfficeId } = await startWithHistory();
 
@@ -85,7 +93,9 @@ it.each(['secondOperator', 'otherOfficial', 'admin'] as const)('hides a verifica
 
 it.each([
   ['/verifications?view=scope', 403],
+  ['/verifications?view=scope&search=ETP', 403],
   ['/verifications/counts?view=scope', 403],
+  ['/verifications/counts?view=scope&from=1900-01-01', 403],
   ['/verifications?from=10-01-2027', 422],
 ])("answers an operator's %s with %i", async (route, status) => {
   expect((await (await startCheckposts()).operator.get(route)).status).toBe(status);

@@ -1,15 +1,20 @@
 import type { OperationContext, RequestContext } from '../../context.ts';
 import { mapPage, type Page } from '../../database/paging.ts';
+import { addDays } from '../../domain/time.ts';
 import { toLocalDate } from '../../time-zone.ts';
 import { hasPermission } from '../auth/permissions.ts';
-import { toVerification } from './access.ts';
+import { requireViewPermission, toVerification } from './access.ts';
 import { countOpenReviews, countVerifications, selectVerificationPage } from './list-queries.ts';
 import type { VerificationRecord } from './queries.ts';
 import type { EtpOverview, Verification, VerificationCounts, VerificationQuery, VerificationRange } from './schemas.ts';
 import { indexNewVerifications } from './search-queries.ts';
 
+/** Three years of 100 checkposts take about 60 ms to sum, so a range of more days is summed in the report process. */
+const MAX_INLINE_DAY_COUNT = 31;
+
 /** Text that thousands of passes share takes about 100 ms to find, which is too long for the event loop. */
 function searchVerifications(context: RequestContext, query: VerificationQuery): Promise<Page<VerificationRecord>> {
+  requireViewPermission(context.user, query.view);
   while (indexNewVerifications(context.database));
   return context.reports.run(context, 'selectVerificationPage', query);
 }
@@ -23,13 +28,21 @@ export async function listVerifications(
 }
 
 /** An absent bound of `range` is today. */
-export function getVerificationCounts(context: RequestContext, range: VerificationRange): VerificationCounts {
+export async function getVerificationCounts(
+  context: RequestContext,
+  range: VerificationRange,
+): Promise<VerificationCounts> {
+  requireViewPermission(context.user, range.view);
   const today = toLocalDate(context.now, context.config.timeZone);
-  return countVerifications(context, { ...range, from: range.from ?? today, to: range.to ?? today });
+  const boundedRange = { ...range, from: range.from ?? today, to: range.to ?? today };
+  return boundedRange.to < addDays(boundedRange.from, MAX_INLINE_DAY_COUNT)
+    ? countVerifications(context, boundedRange)
+    : context.reports.run(context, 'countVerifications', boundedRange);
 }
 
 function countCheckpostVerificationsToday(context: RequestContext): number {
-  const counts = getVerificationCounts(context, { view: 'checkpost' });
+  const today = toLocalDate(context.now, context.config.timeZone);
+  const counts = countVerifications(context, { view: 'checkpost', from: today, to: today });
   return counts.Verified + counts.Flagged + counts.NotFound;
 }
 
