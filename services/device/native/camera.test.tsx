@@ -43,8 +43,13 @@ it('passes on the text of a scanned code', () => {
   expect(onCodeScanned).toHaveBeenCalledWith('ETP-1');
 });
 
+it('takes no photo before the camera is ready', async () => {
+  expect(await renderViewfinder().ref.current.takePhoto()).toBeUndefined();
+});
+
 it('stores a compressed photo', async () => {
   const { ref } = renderViewfinder();
+  fireEvent(screen.UNSAFE_getByType(CameraView), 'cameraReady');
 
   expect(await ref.current.takePhoto()).toBe('photo-1');
   expect(storePhotos).toHaveBeenCalledWith([{ uri: 'file:///cache/pass.jpg', width: 3000, height: 4000 }]);

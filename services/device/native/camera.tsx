@@ -11,9 +11,12 @@ const SCANNER_SETTINGS: BarcodeSettings = {
 
 function Viewfinder({ ref, isTorchOn, onCodeScanned, onError }: ViewfinderProps): ReactNode {
   const cameraView = useRef<CameraView>(null);
+  const isCameraReady = useRef(false);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
+      // Before `onCameraReady`, `takePictureAsync` can stay pending forever on Android.
+      if (!isCameraReady.current) return undefined;
       const picture = await cameraView.current?.takePictureAsync({ shutterSound: false });
       return picture && (await storePhotos([picture]))[0];
     },
@@ -26,6 +29,7 @@ function Viewfinder({ ref, isTorchOn, onCodeScanned, onError }: ViewfinderProps)
       enableTorch={isTorchOn}
       barcodeScannerSettings={SCANNER_SETTINGS}
       onBarcodeScanned={({ data }) => onCodeScanned(data)}
+      onCameraReady={() => (isCameraReady.current = true)}
       onMountError={onError}
       style={StyleSheet.absoluteFill}
     />
