@@ -11,6 +11,8 @@ import { usePositionAge } from '../positionAge';
 import { shortenRegistration } from './shortenRegistration';
 
 const MAP_HEIGHT = 290;
+// The icon already identifies a checkpost, and a shorter name fits more often.
+const CHECKPOST_SUFFIX = /\s+(check ?post|चेक ?पोस्ट)$/i;
 
 interface FleetMapProps {
   vehicles: Vehicle[];
@@ -44,7 +46,12 @@ export function FleetMap({ vehicles, landmarks, onSelect }: FleetMapProps): Reac
 
   function toMapLandmark({ kind, name, ...landmark }: Landmark): MapLandmark {
     const isOrigin = kind === 'office' && !hasStatewideScope;
-    return { ...landmark, isOrigin, icon: LANDMARK_ICONS[kind], name: isOrigin ? t('fleet.office') : name };
+    return {
+      ...landmark,
+      isOrigin,
+      icon: LANDMARK_ICONS[kind],
+      name: isOrigin ? t('fleet.office') : name.replace(CHECKPOST_SUFFIX, ''),
+    };
   }
 
   return (

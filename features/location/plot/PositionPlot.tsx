@@ -27,15 +27,18 @@ function MarkerDot({ point, box, tone }: { point: Point; box: LabelBox | undefin
 }
 
 function PlotContent({ markers, landmarks, size }: MapProps & { size: Size }): ReactNode {
-  const { toPoint, scaleBar } = createProjection(listFramedPositions(markers, landmarks), size);
+  const framedPositions = listFramedPositions(markers, landmarks);
+  const { toPoint, scaleBar } = createProjection(framedPositions, size);
   const markerLabels = markers.map((marker, index) => ({
     marker,
     candidates: index < MAX_MARKER_LABEL_COUNT ? listMarkerBoxes(toPoint(marker), estimateMarkerSize(marker)) : [],
   }));
-  const landmarkLabels = landmarks.map((landmark) => ({
-    landmark,
-    candidates: listLandmarkBoxes(toPoint(landmark), estimateLandmarkSize(landmark)),
-  }));
+  const landmarkLabels = landmarks.map((landmark) => {
+    const candidates = listLandmarkBoxes(toPoint(landmark), estimateLandmarkSize(landmark));
+    const iconBox = candidates.at(-1);
+    // Protecting every landmark would push the markers' labels far from their positions.
+    return { landmark, candidates, protectedBox: framedPositions.includes(landmark) ? iconBox : undefined };
+  });
   const originLabel = landmarkLabels.find(({ landmark }) => landmark.isOrigin);
   const boxes = layOutLabels(
     [

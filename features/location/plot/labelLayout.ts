@@ -73,20 +73,29 @@ interface LayoutConstraints {
   visiblePoints: Point[];
 }
 
+interface LabelRequest {
+  candidates: LabelBox[];
+  /** Other labels cover this box only if they have no other free candidate. */
+  protectedBox?: Box;
+}
+
 /** Gives each label, in order, the first of its candidate boxes that is free. A label with none is left out. */
-export function layOutLabels<Label extends { candidates: LabelBox[] }>(
+export function layOutLabels<Label extends LabelRequest>(
   labels: Label[],
   { area, reservedBoxes, visiblePoints }: LayoutConstraints,
 ): Map<Label, LabelBox> {
   const boxes = new Map<Label, LabelBox>();
   for (const label of labels) {
     const occupiedBoxes = [...reservedBoxes, ...boxes.values()];
-    const freeBox = label.candidates.find(
-      (box) =>
-        isInside(box, area) &&
-        !occupiedBoxes.some((occupiedBox) => isOverlapping(box, occupiedBox)) &&
-        !visiblePoints.some((point) => isHiding(box, point)),
-    );
+    const protectedBoxes = labels.flatMap((other) => (other !== label && other.protectedBox) || []);
+    const findFreeBox = (obstacles: Box[]): LabelBox | undefined =>
+      label.candidates.find(
+        (box) =>
+          isInside(box, area) &&
+          !obstacles.some((obstacle) => isOverlapping(box, obstacle)) &&
+          !visiblePoints.some((point) => isHiding(box, point)),
+      );
+    const freeBox = findFreeBox([...occupiedBoxes, ...protectedBoxes]) ?? findFreeBox(occupiedBoxes);
     if (freeBox) boxes.set(label, freeBox);
   }
   return boxes;

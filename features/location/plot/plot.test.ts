@@ -65,6 +65,23 @@ it('leaves out a landmark that a marker covers', () => {
   expect(findBoxes([listMarkerBoxes(CENTRE, LABEL_SIZE), listLandmarkBoxes(CENTRE, LABEL_SIZE)])).toHaveLength(1);
 });
 
+describe('a protected box beside a marker', () => {
+  const markerLabel = { candidates: listMarkerBoxes(CENTRE, LABEL_SIZE).slice(0, 2) };
+
+  function findMarkerBox(protectedBox) {
+    const labels = [markerLabel, { candidates: [], protectedBox }];
+    return layOutLabels(labels, { area: AREA, reservedBoxes: [], visiblePoints: [] }).get(markerLabel);
+  }
+
+  it("moves the marker's label to the other side", () => {
+    expect(findMarkerBox({ x: 200, y: 140, width: 22, height: 22 })).toMatchObject({ direction: 'row-reverse' });
+  });
+
+  it('is covered by a label with no other candidate', () => {
+    expect(findMarkerBox({ x: 150, y: 140, width: 22, height: 22 })).toMatchObject({ direction: 'row' });
+  });
+});
+
 it('frames the markers with the origin and their nearest landmarks, and no other', () => {
   const marker = { lat: 23.2, lng: 80 };
   const nearest = { lat: 23.1, lng: 80 };
