@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+import { updateAccount } from './support/accounts';
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
 import { enterTruck, findVerdict, scanCode } from './support/etp';
 import { clickButton, expect, fillField, findText, test } from './support/fixtures';
@@ -8,6 +10,58 @@ defineLongContentCaptures('statewideOfficial', [
   '/verifications',
   ['/verifications/:id', '/verifications?reviewStatus=Closed'],
 ]);
+
+async function readPhoto(page: Page) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Read number from a photo');
+  await (await fileChooser).setFiles('dev/server/demo/photos/damp-wall.png');
+}
+
+test('the scanner with the camera denied', async ({ openApp }) => {
+  const page = await openApp('operator', { permissions: [] });
+  await clickButton(page, /Verify eTP/);
+  await clickButton(page, /^Scan$/);
+  await expect(findText(page, 'not allowed to use the camera')).toBeVisible();
+  await captureVariants(page, 'etp-scanner-denied');
+});
+
+test('the scanner after each failed reading', async ({ openApp, server }) => {
+  const page = await openApp('operator');
+  await clickButton(page, /Verify eTP/);
+  await scanCode(page, 'Welcome');
+  await expect(findText(page, 'This code holds no pass number')).toBeVisible();
+  await captureVariants(page, 'etp-scanner-no-number-in-code');
+  await readPhoto(page);
+  await expect(findText(page, 'No pass number was found')).toBeVisible({ timeout: 30_000 });
+  await captureVariants(page, 'etp-scanner-no-number-in-photo');
+  await server.setFaults([{ pattern: '^POST .*/etp/ocr', status: 500 }]);
+  await readPhoto(page);
+  await expect(findText(page, 'The photo could not be read')).toBeVisible();
+  await captureVariants(page, 'etp-scanner-photo-failed');
+  await page.context().setOffline(true);
+  await clickButton(page, 'Read number from a photo');
+  await captureVariants(page, 'etp-scanner-offline');
+});
+
+test('an operator with no checkpost', async ({ openApp, server }) => {
+  await updateAccount(server, 'operator', { checkpostId: null });
+  const page = await openApp('operator');
+  await clickButton(page, /Verify eTP/);
+  await expect(findText(page, 'No checkpost assigned')).toBeVisible();
+  await captureVariants(page, 'etp-no-checkpost');
+  await clickButton(page, 'Back');
+  await clickButton(page, /Verification history/);
+  await captureVariants(page, 'etp-history-no-checkpost');
+});
+
+test('the history with a period from its menu and from the dashboard', async ({ openApp }) => {
+  const page = await openApp('statewideOfficial');
+  await page.goto('/verifications?from=2025-12-28&to=2026-01-26');
+  await expect(findText(page, '28 Dec')).toBeVisible();
+  await captureVariants(page, 'etp-history-custom-period');
+  await page.getByRole('combobox', { name: 'Period' }).selectOption({ label: 'Last 30 days' });
+  await captureVariants(page, 'etp-history-30-days');
+});
 
 test('the verify form before a verdict', async ({ openApp }) => {
   const page = await openApp('operator');

@@ -53,6 +53,15 @@ export function Banner({ message, title, tone = 'primary', icon = InformationLin
   );
 }
 
+/** A row of text buttons under the message of a `Banner`. */
+export function BannerActions({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row justify="flex-end" gap="none" isWrapping style={styles.actions}>
+      {children}
+    </Row>
+  );
+}
+
 export function ErrorBanner({ error }: { error: ApiError | undefined }): ReactNode {
   const { t } = useTranslation();
   const message = error && translateError(t, error);
@@ -74,4 +83,8 @@ export function OfflineBanner({ message }: { message?: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ banner: { padding: spacing.md, borderRadius: radius.control } });
+const styles = StyleSheet.create({
+  banner: { padding: spacing.md, borderRadius: radius.control },
+  // The buttons' touch targets already supply the padding.
+  actions: { margin: -spacing.sm },
+});

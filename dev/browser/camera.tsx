@@ -20,4 +20,9 @@ function Viewfinder({ ref, onCodeScanned }: ViewfinderProps): ReactNode {
   );
 }
 
-export const scannerCamera: ScannerCamera = { requestPermission: async () => true, Viewfinder };
+/** Nothing prompts, so only a camera that the browser's site settings block is denied. */
+async function requestPermission(): Promise<boolean> {
+  return (await navigator.permissions.query({ name: 'camera' })).state !== 'denied';
+}
+
+export const scannerCamera: ScannerCamera = { requestPermission, Viewfinder };

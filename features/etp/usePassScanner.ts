@@ -1,18 +1,22 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import { useRecordAction } from '@/hooks/useRecordAction';
 import { api } from '@/services/api/generated';
 import type { ViewfinderHandle } from '@/services/device/types';
 import { useServices } from '@/services/ServicesContext';
+import { selectIsOnline } from '@/store/connectionSlice';
+import { useAppSelector } from '@/store/hooks';
 import { findPassNumbers } from './scannedText';
 
 interface ScannerState {
   status: 'starting' | 'scanning' | 'reading' | 'confirming' | 'denied' | 'cameraFailed';
   /** Why the last attempt gave no number. */
-  failure?: 'noNumberInCode' | 'noNumberInPhoto' | 'photoFailed';
+  failure?: 'noNumberInCode' | 'noNumberInPhoto' | 'photoFailed' | 'offline';
   candidates?: string[];
 }
 
 interface PassScanner extends ScannerState {
+  /** Requests the permission, and runs on mount. */
+  startCamera(): void;
   handleCode(text: string): void;
   handleCameraError(): void;
   readPhoto(): Promise<void>;
@@ -25,17 +29,19 @@ export function usePassScanner(
   onPassNumber: (passNo: string) => void,
 ): PassScanner {
   const { camera, photos } = useServices().device;
-  const { sendAction, checkConnection } = useRecordAction();
+  const { sendAction } = useRecordAction();
+  const isOnline = useAppSelector(selectIsOnline);
   const [state, setState] = useState<ScannerState>({ status: 'starting' });
   // The camera reports a code on every frame, also before the next render.
   const lastCode = useRef<string>(undefined);
 
-  useEffect(() => {
+  const startCamera = useCallback(() => {
     camera.requestPermission().then(
       (isGranted) => setState({ status: isGranted ? 'scanning' : 'denied' }),
       () => setState({ status: 'cameraFailed' }),
     );
   }, [camera]);
+  useEffect(startCamera, [startCamera]);
 
   function handleCode(text: string): void {
     if (state.status !== 'scanning' || text === lastCode.current) return;
@@ -58,10 +64,11 @@ export function usePassScanner(
 
   return {
     ...state,
+    startCamera,
     handleCode,
     handleCameraError: () => setState({ status: 'cameraFailed' }),
     async readPhoto() {
-      if (!checkConnection()) return;
+      if (!isOnline) return setState({ status: 'scanning', failure: 'offline' });
       setState({ status: 'reading' });
       setState(await recognizePhoto().catch((): ScannerState => ({ status: 'scanning', failure: 'photoFailed' })));
     },

@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { toRegistrationKey } from '@domain/registrations';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
@@ -13,6 +12,9 @@ import type { DisplayedItem } from '../outbox/types';
 import { useQueuedItems } from '../outbox/useQueuedItems';
 import type { Period } from './components/PeriodMenu';
 import { describeTruck, verificationKind, type VerificationValues } from './outboxKinds';
+
+// Without `from`, the API counts today only.
+const MIN_API_DATE = '1900-01-01';
 
 export interface HistoryFilter extends Period {
   view: VerificationView;
@@ -30,7 +32,7 @@ interface VerificationHistory {
 /** Pending checks belong to the operator's view and ignore its period, so that yesterday's are never hidden. */
 export function useVerificationHistory({ verdict, search, ...range }: HistoryFilter): VerificationHistory {
   const isPendingOnly = verdict === 'Pending';
-  const counts = useCachedQuery(api.endpoints.getVerificationCounts, range.from ? range : skipToken);
+  const counts = useCachedQuery(api.endpoints.getVerificationCounts, { ...range, from: range.from ?? MIN_API_DATE });
   const verifications = usePagedQuery(api.endpoints.listVerifications, {
     ...range,
     verdict: isPendingOnly ? undefined : verdict,

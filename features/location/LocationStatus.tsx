@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 import Focus3Line from 'react-native-remix-icon/src/icons/Focus3Line';
 import MapPin2Line from 'react-native-remix-icon/src/icons/MapPin2Line';
 import { IconBadge } from '@/components/display/IconBadge';
 import { ListRow } from '@/components/display/ListRow';
-import { Banner } from '@/components/feedback/Banner';
+import { Banner, BannerActions } from '@/components/feedback/Banner';
 import { Spinner } from '@/components/feedback/Spinner';
 import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
 import { TextButton } from '@/components/forms/TextButton';
 import { Card } from '@/components/layout/Card';
-import { Row } from '@/components/layout/Stack';
-import { spacing } from '@/theme/dimensions';
 import { formatCoordinates } from './links';
 import type { LocationRequest } from './useLocationFix';
 
@@ -28,12 +26,12 @@ export function LocationStatus({ request: { status, fix, requestFix } }: { reque
   if (status !== 'found' && status !== 'locating') {
     return (
       <Banner tone="warning" icon={MapPin2Line} message={t(`location.failures.${status}`)}>
-        <Row justify="flex-end" gap="none" isWrapping style={styles.actions}>
+        <BannerActions>
           {status === 'denied' && (
             <TextButton label={t('common.openSettings')} onPress={() => Linking.openSettings()} />
           )}
           <TextButton label={t('common.retry')} onPress={requestFix} />
-        </Row>
+        </BannerActions>
       </Banner>
     );
   }
@@ -61,6 +59,3 @@ export function LocationStatus({ request: { status, fix, requestFix } }: { reque
     </Card>
   );
 }
-
-// The buttons' touch targets already supply the padding.
-const styles = StyleSheet.create({ actions: { margin: -spacing.sm } });

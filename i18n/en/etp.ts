@@ -106,6 +106,7 @@ export const etp = {
     cameraFailed: 'The camera did not start. Type the pass number above.',
     noNumberInCode: 'This code holds no pass number. Try a photo, or type the number above.',
     noNumberInPhoto: 'No pass number was found in the photo. Move closer, or type it above.',
+    offline: 'Reading a photo needs a connection. Scan the code, or type the number above.',
     photoFailed: 'The photo could not be read. Try again, or type the number above.',
   },
   history: {

@@ -8,7 +8,7 @@ import FlashlightFill from 'react-native-remix-icon/src/icons/FlashlightFill';
 import FlashlightLine from 'react-native-remix-icon/src/icons/FlashlightLine';
 import { ListRow } from '@/components/display/ListRow';
 import { Text } from '@/components/display/Text';
-import { Banner } from '@/components/feedback/Banner';
+import { Banner, BannerActions } from '@/components/feedback/Banner';
 import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
 import { TextButton } from '@/components/forms/TextButton';
@@ -46,9 +46,12 @@ export function PassScanner({ onPassNumber, onClose }: PassScannerProps): ReactN
   if (status === 'denied' || status === 'cameraFailed') {
     return (
       <Banner tone="warning" icon={CameraOffLine} message={t(`etp.scanner.${status}`)}>
-        {status === 'denied' && (
-          <TextButton label={t('common.openSettings')} onPress={() => void Linking.openSettings()} />
-        )}
+        <BannerActions>
+          {status === 'denied' && (
+            <TextButton label={t('common.openSettings')} onPress={() => void Linking.openSettings()} />
+          )}
+          <TextButton label={t('common.retry')} onPress={scanner.startCamera} />
+        </BannerActions>
       </Banner>
     );
   }

@@ -21,6 +21,7 @@ import type { VerdictFilter, VerificationView } from '@/services/api/generated';
 import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme/dimensions';
 import { HISTORY_APPEARANCE, MODULE_APPEARANCE, type DisplayedVerdict } from '../appearances';
+import { NoCheckpostState } from '../components/NoCheckpostState';
 import { PeriodMenu, type Period } from '../components/PeriodMenu';
 import { VerdictTotals } from '../components/VerdictTotals';
 import { PendingCheckRow, VerificationRow } from '../components/VerificationRow';
@@ -73,6 +74,26 @@ export function HistoryScreen(): ReactNode {
     setPeriod({ from: date, to: date });
   }
 
+  function renderEmptyState(): ReactNode {
+    if (!isOfficialView && !checkpostName) return <NoCheckpostState />;
+    if (!search && !verdict) {
+      return (
+        <EmptyState
+          {...HISTORY_APPEARANCE}
+          title={t('etp.history.emptyTitle')}
+          message={t('etp.history.emptyMessage')}
+        />
+      );
+    }
+    return (
+      <NoMatchesState>
+        {search && period.from ? (
+          <Button variant="outline" isCompact label={t('etp.history.searchAllDates')} onPress={() => setPeriod({})} />
+        ) : null}
+      </NoMatchesState>
+    );
+  }
+
   const header = (
     <Header
       title={t('etp.history.title')}
@@ -99,25 +120,18 @@ export function HistoryScreen(): ReactNode {
         onToggle={(toggledVerdict) => setVerdict(toggledVerdict === verdict ? undefined : toggledVerdict)}
       />
       <Row gap="none" justify="space-between" isWrapping style={styles.periodRow}>
-        <Row>
+        <Row style={styles.lastUpdated}>
           <LastUpdated query={verifications} />
         </Row>
         <PeriodMenu period={period} onChange={setPeriod} />
       </Row>
     </>
   );
-  const noMatches = (
-    <NoMatchesState>
-      {search && period.from ? (
-        <Button variant="outline" isCompact label={t('etp.history.searchAllDates')} onPress={() => setPeriod({})} />
-      ) : null}
-    </NoMatchesState>
-  );
   const verifyButton = (
     <Button icon={MODULE_APPEARANCE.icon} label={t('etp.history.verify')} onPress={() => router.dismissTo('/etp')} />
   );
   return (
-    <Screen header={header} footer={!isOfficialView && verifyButton}>
+    <Screen header={header} footer={!isOfficialView && checkpostName !== null && verifyButton}>
       <PagedList
         query={verifications}
         header={listHeader}
@@ -125,17 +139,7 @@ export function HistoryScreen(): ReactNode {
         queuedItems={pendingItems}
         renderQueuedItem={(item) => <PendingCheckRow item={item} />}
         renderItem={(verification) => <VerificationRow verification={verification} isOfficialView={isOfficialView} />}
-        emptyState={
-          search || verdict ? (
-            noMatches
-          ) : (
-            <EmptyState
-              {...HISTORY_APPEARANCE}
-              title={t('etp.history.emptyTitle')}
-              message={t('etp.history.emptyMessage')}
-            />
-          )
-        }
+        emptyState={renderEmptyState()}
       />
       {isPickerOpen && (
         <DatePicker
@@ -150,4 +154,7 @@ export function HistoryScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ periodRow: { marginVertical: -spacing.sm } });
+const styles = StyleSheet.create({
+  periodRow: { marginVertical: -spacing.sm },
+  lastUpdated: { paddingVertical: spacing.sm, paddingRight: spacing.sm },
+});

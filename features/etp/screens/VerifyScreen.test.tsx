@@ -199,3 +199,25 @@ it('tells the operator to type when the camera is denied', async () => {
 
   expect(screen.getByText(/not allowed to use the camera. Type the pass number/)).toBeOnTheScreen();
 });
+
+it('starts the camera on a retry after the permission is granted in the settings', async () => {
+  const app = await prepareOperator();
+  app.device.camera.requestPermission.mockResolvedValueOnce(false);
+  await app.openScreen('/etp');
+  await pressButton('Scan');
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Point the camera at the QR code or barcode.')).toBeOnTheScreen();
+});
+
+it('tells the operator to scan or type when a photo cannot be read offline', async () => {
+  const app = await prepareOperator();
+  await app.openScreen('/etp');
+  await pressButton('Scan');
+  act(() => app.device.network.setOnline(false));
+
+  await pressButton('Read number from a photo');
+
+  expect(screen.getByText(/Reading a photo needs a connection/)).toBeOnTheScreen();
+});

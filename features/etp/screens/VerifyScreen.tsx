@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type ScrollView } from 'react-native';
 import { NOTE_LENGTH } from '@domain/limits';
 import { Banner, ErrorBanner, OfflineBanner } from '@/components/feedback/Banner';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
 import { TextField } from '@/components/forms/TextField';
@@ -16,6 +15,7 @@ import { DraftNotice } from '@/features/drafts/DraftNotice';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { HISTORY_APPEARANCE, MODULE_APPEARANCE } from '../appearances';
 import { LastResult } from '../components/LastResult';
+import { NoCheckpostState } from '../components/NoCheckpostState';
 import { ObservationFields } from '../components/ObservationFields';
 import { PassCard } from '../components/PassCard';
 import { PassNumberBar } from '../components/PassNumberBar';
@@ -142,7 +142,7 @@ export function VerifyScreen(): ReactNode {
   return (
     <Screen header={<Header title={t('etp.title')} />}>
       <ScrollBody>
-        <EmptyState {...MODULE_APPEARANCE} title={t('etp.noCheckpost')} message={t('errors.NO_CHECKPOST')} />
+        <NoCheckpostState />
       </ScrollBody>
     </Screen>
   );
