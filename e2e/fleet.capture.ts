@@ -1,6 +1,7 @@
+import { subHours } from 'date-fns/subHours';
+import { updateAccount } from './support/accounts';
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
-import type { DevServer } from './support/devServer';
-import { addPhoto, clickButton, expect, fillField, findText, test } from './support/fixtures';
+import { addPhoto, clickButton, expect, fillField, findText, signIn, test } from './support/fixtures';
 import { fillReportForm, GPS_OPTIONS, postReport, reportBreakdown } from './support/fleet';
 import { captureVariants } from './support/inspectScreen';
 
@@ -8,14 +9,8 @@ defineStateCaptures('statewideOfficial', ['/fleet', '/breakdowns', '/breakdowns/
 defineStateCaptures('driver', ['/vehicle']);
 defineLongContentCaptures('statewideOfficial', ['/fleet', '/breakdowns', ['/breakdowns/:id', '/breakdowns']]);
 
-async function updateDriver(server: DevServer, changes: object) {
-  const { id } = (await (await server.signIn('driver'))('GET', '/me')).body;
-  const { status } = await (await server.signIn('admin'))('PATCH', `/admin/users/${id}`, changes);
-  expect(status).toBe(200);
-}
-
 test('My vehicle of a driver with more roles', async ({ openApp, server }) => {
-  await updateDriver(server, { roles: ['employee', 'driver'] });
+  await updateAccount(server, 'driver', { roles: ['employee', 'driver'] });
   const page = await openApp('driver', { permissions: [] });
   await captureVariants(page, 'vehicle-tile');
   await clickButton(page, /^My vehicle/);
@@ -26,8 +21,24 @@ test('My vehicle of a driver with more roles', async ({ openApp, server }) => {
   await captureVariants(page, 'vehicle-offline');
 });
 
+test('a driver on duty whose position is overdue', async ({ openApp }) => {
+  const page = await openApp(undefined, { permissions: [] });
+  await page.route('**/vehicles/*', async (route) => {
+    const response = await route.fetch();
+    const replacements: Record<string, string> = { status: 'OnDuty', positionAt: subHours(Date.now(), 3).toJSON() };
+    const body = JSON.stringify(await response.json(), (key, value) => replacements[key] ?? value);
+    await route.fulfill({ response, body });
+  });
+  await signIn(page, 'driver');
+  await findText(page, 'Send my location').scrollIntoViewIfNeeded();
+  await captureVariants(page, 'driver-home-position-overdue');
+  await clickButton(page, 'Send my location');
+  await expect(findText(page, 'not allowed to use your location')).toBeVisible();
+  await captureVariants(page, 'driver-home-position-denied');
+});
+
 test('a driver with no vehicle', async ({ openApp, server }) => {
-  await updateDriver(server, { vehicleId: null });
+  await updateAccount(server, 'driver', { vehicleId: null });
   const page = await openApp('driver');
   await expect(findText(page, 'No vehicle assigned')).toBeVisible();
   await captureVariants(page, 'driver-home-no-vehicle');

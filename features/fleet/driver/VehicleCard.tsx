@@ -15,6 +15,7 @@ import { LocationStatus } from '@/features/location/LocationStatus';
 import { useLocationFix } from '@/features/location/useLocationFix';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useRecordAction } from '@/hooks/useRecordAction';
+import type { ApiError } from '@/services/api/errors';
 import { api, type Vehicle } from '@/services/api/generated';
 import type { LocationFix } from '@/services/device/types';
 import { borderWidth, radius, spacing } from '@/theme/dimensions';
@@ -43,13 +44,12 @@ function DutyControl({ vehicle: { id, status, statusChangedAt, positionAt }, onC
   // The periodic updates never prompt, so they stop silently without the permission or with location switched off.
   const isPositionOverdue = status === 'OnDuty' && (!positionAt || getAge(positionAt).isStale);
 
-  async function sendPosition(): Promise<LocationFix | undefined> {
+  async function sendPosition(onError?: (error: ApiError) => void): Promise<LocationFix | undefined> {
     const fix = await location.requestFix();
-    if (fix)
-      await positionAction.sendAction(api.endpoints.recordVehiclePosition, {
-        id,
-        body: { lat: fix.lat, lng: fix.lng },
-      });
+    if (!fix) return undefined;
+    const body = { lat: fix.lat, lng: fix.lng };
+    const { error } = await positionAction.sendAction(api.endpoints.recordVehiclePosition, { id, body });
+    if (error) onError?.(error);
     return fix;
   }
 
@@ -82,7 +82,9 @@ function DutyControl({ vehicle: { id, status, statusChangedAt, positionAt }, onC
         value={status === 'OnDuty' ? 'OnDuty' : 'Available'}
         onChange={changeStatus}
       />
-      {hasLocationFailed && <LocationStatus request={{ ...location, requestFix: sendPosition }} />}
+      {hasLocationFailed && (
+        <LocationStatus request={{ ...location, requestFix: () => sendPosition(showErrorToast) }} />
+      )}
       {!hasLocationFailed && isPositionOverdue && (
         <Button
           variant="outline"
@@ -90,7 +92,7 @@ function DutyControl({ vehicle: { id, status, statusChangedAt, positionAt }, onC
           icon={MapPinLine}
           label={t('fleet.driver.sendPosition')}
           isBusy={location.status === 'locating' || positionAction.isSending}
-          onPress={() => positionAction.checkConnection() && sendPosition()}
+          onPress={() => positionAction.checkConnection() && sendPosition(showErrorToast)}
         />
       )}
     </Column>

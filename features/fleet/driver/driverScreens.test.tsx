@@ -174,6 +174,16 @@ it('asks for the permission when an on-duty driver sends an overdue position', a
   expect(app.device.location.getFix).toHaveBeenLastCalledWith({ canPrompt: true });
 });
 
+it('tells the driver when the position that they sent was not saved', async () => {
+  const app = await prepareDriver('OnDuty');
+  app.server.respond('POST /vehicles/v1/position', createProblem(500, 'INTERNAL_ERROR'));
+  await app.openScreen();
+
+  await pressButton('Send my location');
+
+  expect(screen.getByText('The server had a problem. Try again in a moment.')).toBeOnTheScreen();
+});
+
 describe('the screen of a report', () => {
   const REPORT = {
     id: 'report-1',
