@@ -1,5 +1,6 @@
+import { updateAccount } from './support/accounts';
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
-import { clickButton, expect, findText, pickDate, test } from './support/fixtures';
+import { clickButton, expect, findText, pickDate, signIn, test } from './support/fixtures';
 import { captureVariants } from './support/inspectScreen';
 import { fillLeaveForm, LEAVE_YEAR, MONDAY, openLeave, prepareLeave } from './support/leave';
 
@@ -60,4 +61,29 @@ test('approvals that are empty, being revoked and offline', async ({ openApp }) 
   await page.getByRole('radio', { name: 'To decide' }).click();
   await page.context().setOffline(true);
   await captureVariants(page, 'leave-approvals-offline');
+});
+
+test('leave with no leave types', async ({ openApp }) => {
+  const page = await openApp();
+  await page.route(/\/leave-(types|balances)/, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { items: [] } }),
+  );
+  await signIn(page, 'newEmployee');
+  await page.goto('/leave');
+  await expect(findText(page, 'There are no leave types yet')).toBeVisible();
+  await captureVariants(page, 'leave-no-types');
+  await page.goto('/leave/apply');
+  await expect(findText(page, 'Leave is not set up')).toBeVisible();
+  await captureVariants(page, 'leave-apply-no-types');
+});
+
+test('the leave form with no approver', async ({ openApp, server }) => {
+  await updateAccount(server, 'newEmployee', { approverId: null });
+  const page = await openApp('newEmployee');
+  await openLeave(page);
+  await clickButton(page, 'Apply for leave');
+  await captureVariants(page, 'leave-apply-no-approver');
+  await fillLeaveForm(page, MONDAY, MONDAY);
+  await clickButton(page, 'Submit request');
+  await captureVariants(page, 'leave-apply-no-approver-refused');
 });

@@ -14,6 +14,7 @@ export const leave = {
   usedCount: '{{days}} used',
   pendingCount: '{{days}} pending',
   noneUsed: 'None used',
+  emptyNoTypesMessage: 'You can apply once the leave types are added.',
   noTypesTitle: 'Leave is not set up',
   noTypesMessage: 'There are no leave types yet. Ask your administrator to add them.',
   myRequests: 'My requests',

@@ -14,6 +14,7 @@ export const leave = {
   usedCount: '{{days}} ली गई',
   pendingCount: '{{days}} लंबित',
   noneUsed: 'अभी नहीं ली',
+  emptyNoTypesMessage: 'छुट्टी के प्रकार जुड़ने के बाद आप आवेदन कर सकेंगे।',
   noTypesTitle: 'छुट्टी की व्यवस्था तैयार नहीं है',
   noTypesMessage: 'छुट्टी के प्रकार अभी नहीं जोड़े गए हैं। प्रशासक से जोड़ने को कहें।',
   myRequests: 'मेरे आवेदन',

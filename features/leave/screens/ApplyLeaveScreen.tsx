@@ -69,7 +69,9 @@ function LeaveForm({ header, leaveTypes }: { header: ReactNode; leaveTypes: Leav
     <Screen header={header} footer={footer}>
       <ScrollBody gap="lg">
         <OfflineBanner message={t('leave.offlineMessage')} />
-        {!approverId && <Banner tone="warning" message={t('errors.NO_APPROVER')} />}
+        {!approverId && queuedForm.submitError?.code !== 'NO_APPROVER' && (
+          <Banner tone="warning" message={t('errors.NO_APPROVER')} />
+        )}
         <DraftNotice draft={queuedForm} />
         <SelectField
           control={control}

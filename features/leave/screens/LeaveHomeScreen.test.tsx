@@ -14,3 +14,12 @@ it('lists the requests offline when the screen was never opened online', async (
 
   expect(screen.getByText('18–20 Jan · 3 days')).toBeOnTheScreen();
 });
+
+it('offers no application while there are no leave types', async () => {
+  const app = await prepareApp({ permissions: ['leave.request'] });
+  app.server.respond('GET /leave-types', { body: { items: [] } });
+
+  await app.openScreen('/leave');
+
+  expect(screen.queryByRole('button', { name: 'Apply for leave' })).toBeNull();
+});

@@ -34,6 +34,8 @@ export function LeaveHomeScreen(): ReactNode {
   const balances = useCachedQuery(api.endpoints.listLeaveBalances, { year });
   const requests = usePagedQuery(api.endpoints.listLeaveRequests, {});
   const queuedItems = useQueuedItems(leaveRequestKind, requests);
+  const leaveTypes = useCachedQuery(api.endpoints.listLeaveTypes, undefined);
+  const canApply = leaveTypes.data?.items.length !== 0;
 
   const listHeader = (
     <Column>
@@ -49,16 +51,25 @@ export function LeaveHomeScreen(): ReactNode {
   return (
     <Screen
       header={<Header title={t('leave.title')} subtitle={joinDetails(fullName, String(year))} />}
-      footer={<Button icon={AddLine} label={t('leave.apply')} onPress={() => router.push('/leave/apply')} />}
+      footer={
+        canApply && <Button icon={AddLine} label={t('leave.apply')} onPress={() => router.push('/leave/apply')} />
+      }
     >
       <PagedList
-        query={{ ...requests, refetch: () => Promise.all([requests.refetch(), balances.refetch()]) }}
+        query={{
+          ...requests,
+          refetch: () => Promise.all([requests.refetch(), balances.refetch(), leaveTypes.refetch()]),
+        }}
         header={listHeader}
         queuedItems={queuedItems}
         renderQueuedItem={(item) => <QueuedLeaveRow item={item} />}
         renderItem={(request) => <LeaveRow request={request} />}
         emptyState={
-          <EmptyState {...LEAVE_APPEARANCE} title={t('leave.emptyTitle')} message={t('leave.emptyMessage')} />
+          <EmptyState
+            {...LEAVE_APPEARANCE}
+            title={t('leave.emptyTitle')}
+            message={t(canApply ? 'leave.emptyMessage' : 'leave.emptyNoTypesMessage')}
+          />
         }
       />
     </Screen>
