@@ -19,6 +19,8 @@ interface RowLayoutProps {
   id: string;
   siteName: string;
   details: string;
+  /** Absent in a row that version 1.0.0 cached. */
+  officeName?: string;
   chip: ReactNode;
   date: string;
   /** Undefined hides the ring. */
@@ -26,7 +28,7 @@ interface RowLayoutProps {
   isPending?: boolean;
 }
 
-function RowLayout({ id, siteName, details, chip, date, score, isPending }: RowLayoutProps): ReactNode {
+function RowLayout({ id, siteName, details, officeName, chip, date, score, isPending }: RowLayoutProps): ReactNode {
   const { t } = useTranslation();
   const { formatWeekdayDate, getToday } = useDateFormatter();
   return (
@@ -45,6 +47,11 @@ function RowLayout({ id, siteName, details, chip, date, score, isPending }: RowL
           <Text variant="bodySmall" color="textTertiary">
             {details}
           </Text>
+          {officeName ? (
+            <Text variant="bodySmall" color="textTertiary">
+              {officeName}
+            </Text>
+          ) : null}
         </Column>
         {score !== undefined && <ScoreRing score={score} size="row" />}
       </Row>
@@ -65,9 +72,8 @@ export const InspectionRow = memo(function InspectionRow({ inspection }: { inspe
         t(`inspections.siteTypes.${siteType}`),
         followUpOf && t('inspections.followUp'),
         inspectorId === userId ? t('common.you') : inspectorName,
-        // A row that version 1.0.0 cached has no `officeName`, which `joinDetails` skips.
-        hasStatewideScope && officeName,
       )}
+      officeName={hasStatewideScope ? officeName : undefined}
       chip={<InspectionStatusChip inspection={inspection} />}
       date={completedAt ? toDate(completedAt) : inspection.scheduledDate}
       score={completedAt ? inspection.complianceScore : undefined}
