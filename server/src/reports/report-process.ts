@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import path from 'node:path';
 import type { ReadContext } from '../context.ts';
+import { ProblemError } from '../http/problems.ts';
 import type { ReportReply, ReportRequest } from './report-main.ts';
 import type { ReportInput, ReportName, ReportResult } from './reports.ts';
 
@@ -54,6 +55,7 @@ export class ReportProcess {
     input: ReportInput<Name>,
   ): Promise<ReportResult<Name>> {
     const reply = await this.start().sendRequest({ context: { config, now, user }, name, input });
+    if ('problem' in reply) throw new ProblemError(...reply.problem);
     if ('error' in reply) throw reply.error;
     return reply.result as ReportResult<Name>;
   }

@@ -3,7 +3,7 @@ import { compareOffices, computeDashboard } from '../modules/dashboard/figures.t
 import { countVerifications, selectVerificationPage } from '../modules/etp/list-queries.ts';
 import { countExportRows, readExportPage } from '../modules/exports/rows.ts';
 
-/** The reads that are too long for the event loop. A service authorizes and validates the input first. */
+/** The reads that are too long for the event loop. */
 const REPORTS = {
   computeDashboard,
   compareOffices,

@@ -25,20 +25,13 @@ export function getVisibleVerification({ database, user }: RequestContext, id: s
   throw new ProblemError('FORBIDDEN', `Verification ${id} is outside the caller's scope.`);
 }
 
-function isCheckpostView(user: Actor, view: VerificationRange['view']): boolean {
-  return view ? view === 'checkpost' : !hasPermission(user, 'etp.review');
-}
-
-export function requireViewPermission(user: Actor, view: VerificationRange['view']): void {
-  const permission = isCheckpostView(user, view) ? 'etp.verify' : 'etp.review';
+/** Returns the SQL condition of a list's scope. It needs the parameters `@userOfficeId` and `@userCheckpostId`. */
+export function getScopeCondition(user: Actor, view: VerificationRange['view']): string {
+  const isCheckpostView = view ? view === 'checkpost' : !hasPermission(user, 'etp.review');
+  const permission = isCheckpostView ? 'etp.verify' : 'etp.review';
   if (!hasPermission(user, permission)) {
     throw new ProblemError('FORBIDDEN', `view=${view} needs the permission ${permission}.`);
   }
-}
-
-/** Returns the SQL condition of a list's scope. It needs the parameters `@userOfficeId` and `@userCheckpostId`. */
-export function getScopeCondition(user: Actor, view: VerificationRange['view']): string {
-  requireViewPermission(user, view);
-  if (isCheckpostView(user, view)) return 'checkpost_id = @userCheckpostId';
+  if (isCheckpostView) return 'checkpost_id = @userCheckpostId';
   return user.hasStatewideScope ? 'TRUE' : 'office_id = @userOfficeId';
 }

@@ -3,7 +3,7 @@ import { mapPage, type Page } from '../../database/paging.ts';
 import { addDays } from '../../domain/time.ts';
 import { toLocalDate } from '../../time-zone.ts';
 import { hasPermission } from '../auth/permissions.ts';
-import { requireViewPermission, toVerification } from './access.ts';
+import { toVerification } from './access.ts';
 import { countOpenReviews, countVerifications, selectVerificationPage } from './list-queries.ts';
 import type { VerificationRecord } from './queries.ts';
 import type { EtpOverview, Verification, VerificationCounts, VerificationQuery, VerificationRange } from './schemas.ts';
@@ -14,7 +14,6 @@ const MAX_INLINE_DAY_COUNT = 31;
 
 /** Text that thousands of passes share takes about 100 ms to find, which is too long for the event loop. */
 function searchVerifications(context: RequestContext, query: VerificationQuery): Promise<Page<VerificationRecord>> {
-  requireViewPermission(context.user, query.view);
   while (indexNewVerifications(context.database));
   return context.reports.run(context, 'selectVerificationPage', query);
 }
@@ -32,7 +31,6 @@ export async function getVerificationCounts(
   context: RequestContext,
   range: VerificationRange,
 ): Promise<VerificationCounts> {
-  requireViewPermission(context.user, range.view);
   const today = toLocalDate(context.now, context.config.timeZone);
   const boundedRange = { ...range, from: range.from ?? today, to: range.to ?? today };
   return boundedRange.to < addDays(boundedRange.from, MAX_INLINE_DAY_COUNT)
