@@ -1,7 +1,4 @@
-import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
-
-const BUILD_DIRECTORY = fileURLToPath(new URL('dist', import.meta.url));
 
 export default defineConfig(({ mode }) => ({
   test: {
@@ -10,8 +7,7 @@ export default defineConfig(({ mode }) => ({
     hookTimeout: 60_000,
     isolate: false,
     maxWorkers: '100%',
-    // Tests run the compiled build. They start over a hundred child processes, which load src/ in twice the time.
-    globalSetup: 'tests/support/build-server.ts',
-    alias: [{ find: /^(?:\.\.\/)+src\/(.+)\.ts$/, replacement: `${BUILD_DIRECTORY}/$1.js` }],
+    // Child processes, such as the import parser, inherit these arguments and run TypeScript source.
+    execArgv: ['--import', 'tsx'],
   },
 }));
