@@ -1,3 +1,4 @@
+import { signInForTheFirstTime } from './support/accounts';
 import { randomUUID } from 'node:crypto';
 import { clickButton, expect, fillField, findText, test } from './support/fixtures';
 
@@ -14,13 +15,7 @@ test('a new user changes the temporary password and reaches Home', async ({ open
   const { temporaryPassword } = (await sendRequest('POST', '/admin/users', user)).body;
   const page = await openApp();
 
-  await fillField(page, 'Employee code', 'dgm-७७७');
-  await fillField(page, 'Password', temporaryPassword);
-  await clickButton(page, 'Sign in');
-  await fillField(page, 'Temporary password', temporaryPassword);
-  await fillField(page, 'New password', 'river sand quarry');
-  await fillField(page, 'Repeat new password', 'river sand quarry');
-  await clickButton(page, 'Save password');
+  await signInForTheFirstTime(page, 'dgm-७७७', temporaryPassword);
 
   await expect(page.getByRole('heading', { name: /Asha/ })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { openPath } from './support/admin';
-import { signInForTheFirstTime, test } from './support/emptyInstallation';
+import { signInForTheFirstTime } from './support/accounts';
+import { test } from './support/emptyInstallation';
 import { clickButton } from './support/fixtures';
 import { captureVariants } from './support/inspectScreen';
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { chooseRecord } from './support/admin';
-import { signInForTheFirstTime, test } from './support/emptyInstallation';
+import { signInForTheFirstTime } from './support/accounts';
+import { test } from './support/emptyInstallation';
 import { clickButton, expect, fillField, findText } from './support/fixtures';
 
 /** Starts and ends on the administration hub. */

@@ -2,8 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
-import { test as base, clickButton, fillField } from './fixtures';
+import { test as base } from './fixtures';
 
 const ADMIN_OPTIONS = [
   '--employee-code',
@@ -37,13 +36,3 @@ export const test = base.extend<{ installation: { dataDirectory: string; adminPa
     await serverProcess.stopServer();
   },
 });
-
-export async function signInForTheFirstTime(page: Page, employeeCode: string, temporaryPassword: string) {
-  await fillField(page, 'Employee code', employeeCode);
-  await fillField(page, 'Password', temporaryPassword);
-  await clickButton(page, 'Sign in');
-  await fillField(page, 'Temporary password', temporaryPassword);
-  await fillField(page, 'New password', 'river sand quarry');
-  await fillField(page, 'Repeat new password', 'river sand quarry');
-  await clickButton(page, 'Save password');
-}

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createOperationContext, type RequestContext, type Services } from '../../../server/src/context.ts';
 import { addDuration, DAY_MS } from '../../../server/src/domain/time.ts';
-import { updatePassword } from '../../../server/src/modules/auth/account-queries.ts';
+import { markSignedIn, updatePassword } from '../../../server/src/modules/auth/account-queries.ts';
 import { hashPassword } from '../../../server/src/modules/auth/passwords.ts';
 import { getPermissions, type Role } from '../../../server/src/modules/auth/permissions.ts';
 import { ensureOffice } from '../../../server/src/modules/offices/service.ts';
@@ -127,7 +127,9 @@ export async function seedStaff(services: Services): Promise<Directorate> {
       officeId: officeIds[office],
       approverId: userIds[approver as StaffName],
     });
-    updatePassword(context.database, { id: getUser(context, id).authSubject, passwordHash, passwordExpiresAt: null });
+    const accountId = getUser(context, id).authSubject;
+    updatePassword(context.database, { id: accountId, passwordHash, passwordExpiresAt: null });
+    markSignedIn(context.database, accountId, addDuration(context.now, -DAY_MS));
   }
 
   function actAs(name: StaffName, ageInDays = 0): RequestContext {

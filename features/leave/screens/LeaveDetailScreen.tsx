@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '@/components/display/DetailRow';
 import { Text } from '@/components/display/Text';
-import { OfflineBanner } from '@/components/feedback/Banner';
-import { LastUpdated } from '@/components/feedback/LastUpdated';
-import { QueryView } from '@/components/feedback/QueryView';
+import { RecordView } from '@/components/feedback/RecordView';
 import { Card, CardSection } from '@/components/layout/Card';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScrollBody } from '@/components/layout/Screen';
@@ -86,16 +84,14 @@ export function LeaveDetailScreen(): ReactNode {
         {queuedItem ? (
           <QueuedRequest item={queuedItem} />
         ) : (
-          <QueryView query={query}>
+          <RecordView query={query}>
             {(record) => (
               <>
-                <OfflineBanner />
-                <LastUpdated query={query} isStaleOnly />
                 <RequestCard request={record} />
                 <LeaveHistory events={record.events} />
               </>
             )}
-          </QueryView>
+          </RecordView>
         )}
       </ScrollBody>
     </Screen>
