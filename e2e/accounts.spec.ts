@@ -1,6 +1,6 @@
-import { signInForTheFirstTime } from './support/accounts';
 import { randomUUID } from 'node:crypto';
-import { clickButton, expect, fillField, findText, test } from './support/fixtures';
+import { signInForTheFirstTime } from './support/accounts';
+import { clickButton, expect, findText, test } from './support/fixtures';
 
 test('a new user changes the temporary password and reaches Home', async ({ openApp, server }) => {
   const sendRequest = await server.signIn('admin');

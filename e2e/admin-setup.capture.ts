@@ -1,5 +1,5 @@
-import { openPath } from './support/admin';
 import { signInForTheFirstTime } from './support/accounts';
+import { openPath } from './support/admin';
 import { test } from './support/emptyInstallation';
 import { clickButton } from './support/fixtures';
 import { captureVariants } from './support/inspectScreen';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { chooseRecord } from './support/admin';
 import { signInForTheFirstTime } from './support/accounts';
+import { chooseRecord } from './support/admin';
 import { test } from './support/emptyInstallation';
 import { clickButton, expect, fillField, findText } from './support/fixtures';
 
