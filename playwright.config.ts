@@ -17,7 +17,7 @@ export default defineConfig({
   projects: [
     // A *.screens.ts file visits screens: `e2e` checks each with axe, and `screenshots` also captures it.
     { name: 'e2e', testMatch: /\.(spec|screens)\.ts$/ },
-    // A *.capture.ts file only captures.
+    // A *.capture.ts file visits further states, which only `screenshots` checks and captures.
     { name: 'screenshots', testMatch: /\.(screens|capture)\.ts$/, timeout: 600_000 },
   ],
 });

@@ -3,7 +3,7 @@ import { clickSheetButton, chooseRecord, openAdminList, openPath, openUser } fro
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
 import { clickButton, expect, fillField, findText, test } from './support/fixtures';
 import { chooseImportFile } from './support/imports';
-import { captureVariants } from './support/inspectScreen';
+import { inspectScreen } from './support/inspectScreen';
 
 defineStateCaptures('admin', [
   '/admin',
@@ -33,7 +33,7 @@ async function saveForm(page: Page) {
 test('no access', async ({ openApp }) => {
   const page = await openApp('employee');
   await openPath(page, '/admin/users');
-  await captureVariants(page, 'admin-no-access');
+  await inspectScreen(page, 'admin-no-access');
 });
 
 test('offline', async ({ openApp }) => {
@@ -41,16 +41,16 @@ test('offline', async ({ openApp }) => {
   await openAdminList(page, 'Offices');
   await expect(findText(page, 'District Mining Office, Katni')).toBeVisible();
   await page.context().setOffline(true);
-  await captureVariants(page, 'admin-offices-offline');
+  await inspectScreen(page, 'admin-offices-offline');
   await clickButton(page, /^Add office$/);
   await fillField(page, 'Name', 'District Mining Office, Satna');
   await fillField(page, 'District', 'Satna');
   await saveForm(page);
-  await captureVariants(page, 'admin-offices-form-offline');
+  await inspectScreen(page, 'admin-offices-form-offline');
   await clickButton(page, 'Close');
   await page.context().setOffline(false);
   await clickButton(page, /^Add office$/);
-  await captureVariants(page, 'admin-offices-form-draft');
+  await inspectScreen(page, 'admin-offices-form-draft');
 });
 
 test('user form and sheets', async ({ openApp }) => {
@@ -58,19 +58,19 @@ test('user form and sheets', async ({ openApp }) => {
   await openUser(page, 'Pooja Tiwari');
   await clickButton(page, /^Leave balances/);
   await clickButton(page, /^Casual/);
-  await captureVariants(page, 'admin-balance-sheet');
+  await inspectScreen(page, 'admin-balance-sheet');
   await clickSheetButton(page, 'Go back');
   await clickButton(page, 'Back');
   await clickButton(page, /^Deactivate/);
-  await captureVariants(page, 'admin-deactivate');
+  await inspectScreen(page, 'admin-deactivate');
   await clickSheetButton(page, 'Deactivate');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await captureVariants(page, 'admin-user-inactive');
+  await inspectScreen(page, 'admin-user-inactive');
   await openPath(page, '/admin/users?status=inactive');
-  await captureVariants(page, 'admin-users-inactive');
+  await inspectScreen(page, 'admin-users-inactive');
   await clickButton(page, 'Add user');
   await saveForm(page);
-  await captureVariants(page, 'admin-user-form-invalid');
+  await inspectScreen(page, 'admin-user-form-invalid');
 });
 
 test('edit forms', async ({ openApp }) => {
@@ -78,21 +78,21 @@ test('edit forms', async ({ openApp }) => {
   await openAdminList(page, 'Offices');
   await clickButton(page, 'Katni');
   await clickButton(page, /^Issue temporary passwords/);
-  await captureVariants(page, 'admin-issue-passwords');
+  await inspectScreen(page, 'admin-issue-passwords');
   await page.goto('/admin/vehicles');
   await clickButton(page, /^MP /);
-  await captureVariants(page, 'admin-vehicles-edit');
+  await inspectScreen(page, 'admin-vehicles-edit');
   await page.goto('/admin/api-keys/new');
   await fillField(page, 'Name', 'District eTP portal');
   await saveForm(page);
-  await captureVariants(page, 'admin-api-key');
+  await inspectScreen(page, 'admin-api-key');
   await clickButton(page, 'Done');
   await page.goto('/admin/api-keys');
   await clickButton(page, 'Revoke');
-  await captureVariants(page, 'admin-api-key-revoke');
+  await inspectScreen(page, 'admin-api-key-revoke');
   await clickSheetButton(page, 'Revoke key');
   await expect(findText(page, 'Revoked')).toBeVisible();
-  await captureVariants(page, 'admin-api-keys-revoked');
+  await inspectScreen(page, 'admin-api-keys-revoked');
 });
 
 test('imported users without a password', async ({ openApp }) => {
@@ -103,10 +103,10 @@ test('imported users without a password', async ({ openApp }) => {
   await clickButton(page, 'Import 1 row');
   await expect(findText(page, 'Import complete')).toBeVisible();
   await clickButton(page, 'Issue temporary passwords');
-  await captureVariants(page, 'admin-users-no-password');
+  await inspectScreen(page, 'admin-users-no-password');
   await clickButton(page, 'All offices');
   await clickSheetButton(page, 'Katni');
-  await captureVariants(page, 'admin-users-no-password-office');
+  await inspectScreen(page, 'admin-users-no-password-office');
 });
 
 test('employees without an approver', async ({ openApp, server }) => {
@@ -115,7 +115,7 @@ test('employees without an approver', async ({ openApp, server }) => {
   await sendRequest('PATCH', `/admin/users/${id}`, { approverId: null });
   const page = await openApp('admin');
   await openPath(page, '/admin/users?status=noApprover');
-  await captureVariants(page, 'admin-users-no-approver');
+  await inspectScreen(page, 'admin-users-no-approver');
 });
 
 test('import with an unknown office', async ({ openApp }) => {
@@ -123,7 +123,7 @@ test('import with an unknown office', async ({ openApp }) => {
   await openPath(page, '/admin/imports?kind=vehicles');
   await chooseImportFile(page, 'Choose file', ['Reg no,Type,Office', 'MP 19 CA 1,Jeep,Satna']);
   await expect(findText(page, 'Row 2 · Office')).toBeVisible();
-  await captureVariants(page, 'import-unknown-record');
+  await inspectScreen(page, 'import-unknown-record');
 });
 
 test('transfer', async ({ openApp }) => {
@@ -132,5 +132,5 @@ test('transfer', async ({ openApp }) => {
   await clickButton(page, 'Edit user');
   await chooseRecord(page, 'Office', 'Katni');
   await saveForm(page);
-  await captureVariants(page, 'admin-transfer');
+  await inspectScreen(page, 'admin-transfer');
 });

@@ -1,7 +1,7 @@
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
 import { clickButton, expect, fillField, findText, test } from './support/fixtures';
 import { openGrievanceForm, submitGrievance } from './support/grievances';
-import { captureVariants } from './support/inspectScreen';
+import { inspectScreen } from './support/inspectScreen';
 
 defineStateCaptures('official', ['/', '/updates']);
 defineLongContentCaptures('official', ['/', '/updates', '/profile']);
@@ -10,14 +10,14 @@ test('Change password', async ({ openApp }) => {
   const page = await openApp('employee');
   await page.getByRole('tab', { name: 'Profile' }).click();
   await clickButton(page, 'Change password');
-  await captureVariants(page, 'change-password');
+  await inspectScreen(page, 'change-password');
 
   await fillField(page, 'Current password', 'wrong password');
   await fillField(page, 'New password', 'granite quarry');
   await fillField(page, 'Repeat new password', 'granite quarry');
   await clickButton(page, 'Save password');
   await expect(findText(page, 'This password is wrong')).toBeVisible();
-  await captureVariants(page, 'change-password-refused');
+  await inspectScreen(page, 'change-password-refused');
 });
 
 test('tabs of a new employee without a signal', async ({ openApp }) => {
@@ -25,7 +25,7 @@ test('tabs of a new employee without a signal', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Updates' }).click();
   await expect(findText(page, 'No updates yet')).toBeVisible();
   await page.context().setOffline(true);
-  await captureVariants(page, 'updates-empty-offline');
+  await inspectScreen(page, 'updates-empty-offline');
 
   await page.getByRole('tab', { name: 'Home' }).click();
   await openGrievanceForm(page);
@@ -35,12 +35,12 @@ test('tabs of a new employee without a signal', async ({ openApp }) => {
   await clickButton(page, 'Back');
   await page.getByRole('tab', { name: 'Profile' }).click();
   await findText(page, /^Version/).scrollIntoViewIfNeeded();
-  await captureVariants(page, 'profile-offline');
+  await inspectScreen(page, 'profile-offline');
   await clickButton(page, 'Sign out');
-  await captureVariants(page, 'sign-out');
+  await inspectScreen(page, 'sign-out');
   await clickButton(page, 'Go back');
   await clickButton(page, '1 item waiting to send');
-  await captureVariants(page, 'outbox-offline');
+  await inspectScreen(page, 'outbox-offline');
 });
 
 test('recovery from a render error', async ({ openApp, server }) => {
@@ -52,7 +52,7 @@ test('recovery from a render error', async ({ openApp, server }) => {
   );
   await page.getByRole('tab', { name: 'Updates' }).click();
   await expect(findText(page, 'Something went wrong')).toBeVisible();
-  await captureVariants(page, 'recovery-render');
+  await inspectScreen(page, 'recovery-render');
 });
 
 test('recovery from unreadable storage', async ({ openApp }) => {

@@ -1,6 +1,6 @@
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
 import { clickButton, expect, findText, test } from './support/fixtures';
-import { captureVariants } from './support/inspectScreen';
+import { inspectScreen } from './support/inspectScreen';
 
 defineStateCaptures('statewideOfficial', ['/dashboard', '/dashboard/offices']);
 defineLongContentCaptures('statewideOfficial', ['/dashboard', '/dashboard/offices']);
@@ -10,16 +10,16 @@ test('the dashboard of an office without records, without a signal', async ({ op
   await clickButton(page, /Dashboard/);
   await expect(findText(page, 'Open grievances')).toBeVisible();
   await page.context().setOffline(true);
-  await captureVariants(page, 'dashboard-empty-offline');
+  await inspectScreen(page, 'dashboard-empty-offline');
 });
 
 test('the exports, and the list that a tile opens', async ({ openApp }) => {
   const page = await openApp('official');
   await clickButton(page, /Dashboard/);
   await findText(page, 'eTP check register').scrollIntoViewIfNeeded();
-  await captureVariants(page, 'dashboard-exports');
+  await inspectScreen(page, 'dashboard-exports');
   await clickButton(page, /^Inspections · /);
-  await captureVariants(page, 'dashboard-inspection-list');
+  await inspectScreen(page, 'dashboard-inspection-list');
 });
 
 test('the chart and its text alternative', async ({ openApp }) => {
@@ -27,12 +27,12 @@ test('the chart and its text alternative', async ({ openApp }) => {
   await clickButton(page, /Dashboard/);
   await clickButton(page, 'Show as list');
   await findText(page, 'Grievances received').evaluate((heading) => heading.scrollIntoView({ block: 'start' }));
-  await captureVariants(page, 'dashboard-chart-list');
+  await inspectScreen(page, 'dashboard-chart-list');
 });
 
 test('the comparison without statewide scope', async ({ openApp }) => {
   const page = await openApp('official');
   await page.goto('/dashboard/offices');
   await expect(findText(page, 'You do not have access')).toBeVisible();
-  await captureVariants(page, 'dashboard-offices-no-access');
+  await inspectScreen(page, 'dashboard-offices-no-access');
 });

@@ -3,7 +3,7 @@ import { updateAccount } from './support/accounts';
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
 import { addPhoto, clickButton, expect, fillField, findText, signIn, test } from './support/fixtures';
 import { fillReportForm, GPS_OPTIONS, postReport, reportBreakdown } from './support/fleet';
-import { captureVariants } from './support/inspectScreen';
+import { inspectScreen } from './support/inspectScreen';
 
 defineStateCaptures('statewideOfficial', ['/fleet', '/breakdowns', '/breakdowns/:id']);
 defineStateCaptures('driver', ['/vehicle']);
@@ -12,13 +12,13 @@ defineLongContentCaptures('statewideOfficial', ['/fleet', '/breakdowns', ['/brea
 test('My vehicle of a driver with more roles', async ({ openApp, server }) => {
   await updateAccount(server, 'driver', { roles: ['employee', 'driver'] });
   const page = await openApp('driver', { permissions: [] });
-  await captureVariants(page, 'vehicle-tile');
+  await inspectScreen(page, 'vehicle-tile');
   await clickButton(page, /^My vehicle/);
   await page.getByRole('radio', { name: 'On duty' }).click();
   await expect(findText(page, 'not allowed to use your location')).toBeVisible();
-  await captureVariants(page, 'vehicle-location-denied');
+  await inspectScreen(page, 'vehicle-location-denied');
   await page.context().setOffline(true);
-  await captureVariants(page, 'vehicle-offline');
+  await inspectScreen(page, 'vehicle-offline');
 });
 
 test('a driver on duty whose position is overdue', async ({ openApp }) => {
@@ -31,34 +31,34 @@ test('a driver on duty whose position is overdue', async ({ openApp }) => {
   });
   await signIn(page, 'driver');
   await findText(page, 'Send my location').scrollIntoViewIfNeeded();
-  await captureVariants(page, 'driver-home-position-overdue');
+  await inspectScreen(page, 'driver-home-position-overdue');
   await clickButton(page, 'Send my location');
   await expect(findText(page, 'not allowed to use your location')).toBeVisible();
-  await captureVariants(page, 'driver-home-position-denied');
+  await inspectScreen(page, 'driver-home-position-denied');
 });
 
 test('a driver with no vehicle', async ({ openApp, server }) => {
   await updateAccount(server, 'driver', { vehicleId: null });
   const page = await openApp('driver');
   await expect(findText(page, 'No vehicle assigned')).toBeVisible();
-  await captureVariants(page, 'driver-home-no-vehicle');
+  await inspectScreen(page, 'driver-home-no-vehicle');
   await page.goto('/fleet');
   await expect(findText(page, 'You do not have access')).toBeVisible();
-  await captureVariants(page, 'fleet-no-access');
+  await inspectScreen(page, 'fleet-no-access');
 });
 
 test('the breakdown form, from its errors to its end', async ({ openApp }) => {
   const page = await openApp('driver', GPS_OPTIONS);
   await clickButton(page, /^Report breakdown/);
   await clickButton(page, 'Send report');
-  await captureVariants(page, 'breakdown-new-invalid');
+  await inspectScreen(page, 'breakdown-new-invalid');
   await fillReportForm(page);
   await page.getByRole('combobox', { name: 'What is wrong?' }).selectOption('accident');
   await page.context().setOffline(true);
   await findText(page, 'You are offline').scrollIntoViewIfNeeded();
-  await captureVariants(page, 'breakdown-new-accident-offline');
+  await inspectScreen(page, 'breakdown-new-accident-offline');
   await addPhoto(page);
-  await captureVariants(page, 'breakdown-new-end');
+  await inspectScreen(page, 'breakdown-new-end');
 });
 
 test('an unsent report that the server refuses', async ({ openApp, server }) => {
@@ -68,11 +68,11 @@ test('an unsent report that the server refuses', async ({ openApp, server }) => 
   await reportBreakdown(page);
   await expect(findText(page, 'Nobody has been told yet')).toBeVisible();
   await clickButton(page, 'Back');
-  await captureVariants(page, 'driver-home-unsent');
+  await inspectScreen(page, 'driver-home-unsent');
   await postReport(server);
   await page.context().setOffline(false);
   await expect(findText(page, 'Add to the open report')).toBeVisible();
-  await captureVariants(page, 'driver-home-refused');
+  await inspectScreen(page, 'driver-home-refused');
 });
 
 test("a report on the driver's phone, from dispatch to repair", async ({ openApp, server }) => {
@@ -81,18 +81,18 @@ test("a report on the driver's phone, from dispatch to repair", async ({ openApp
   const page = await openApp('driver');
   await clickButton(page, 'View the open report');
   await clickButton(page, 'Withdraw report');
-  await captureVariants(page, 'breakdown-withdraw');
+  await inspectScreen(page, 'breakdown-withdraw');
   await clickButton(page, 'Go back');
   const helper = { helperName: 'Manoj Kushwaha', helperPhone: '00000 40112', etaNote: 'In 40 minutes, from Sihora' };
   await sendRequest('POST', `/breakdowns/${id}/dispatch`, helper);
   await expect(findText(page, helper.helperName)).toBeVisible();
-  await captureVariants(page, 'breakdown-dispatched-driver');
+  await inspectScreen(page, 'breakdown-dispatched-driver');
   await sendRequest('POST', `/breakdowns/${id}/resolve`, { vehicleStatus: 'UnderRepair' });
   await expect(findText(page, helper.etaNote)).toBeHidden();
-  await captureVariants(page, 'breakdown-resolved-driver');
+  await inspectScreen(page, 'breakdown-resolved-driver');
   await clickButton(page, 'Back');
   await expect(findText(page, 'Under repair')).toBeVisible();
-  await captureVariants(page, 'driver-home-under-repair');
+  await inspectScreen(page, 'driver-home-under-repair');
 });
 
 test('the fleet of an official, below the fold and offline', async ({ openApp }) => {
@@ -102,20 +102,20 @@ test('the fleet of an official, below the fold and offline', async ({ openApp })
   await fillField(page, 'Message the driver', 'Stay with the vehicle until Manoj has checked the hose.');
   await page.context().setOffline(true);
   await clickButton(page, /^Send$/);
-  await captureVariants(page, 'breakdown-messages');
+  await inspectScreen(page, 'breakdown-messages');
   await clickButton(page, 'Back');
-  await captureVariants(page, 'fleet-offline');
+  await inspectScreen(page, 'fleet-offline');
 });
 
 test('the fleet of a state, and of an office with no vehicle', async ({ openApp }) => {
   const statewidePage = await openApp('statewideOfficial');
   await clickButton(statewidePage, /Fleet/);
   await expect(findText(statewidePage, 'MP 20 CA 7315')).toBeVisible();
-  await captureVariants(statewidePage, 'fleet-statewide');
+  await inspectScreen(statewidePage, 'fleet-statewide');
   const page = await openApp('admin');
   await clickButton(page, /Fleet/);
   await expect(findText(page, 'No vehicles yet')).toBeVisible();
-  await captureVariants(page, 'fleet-empty');
+  await inspectScreen(page, 'fleet-empty');
   await clickButton(page, 'Breakdown reports');
-  await captureVariants(page, 'breakdowns-empty');
+  await inspectScreen(page, 'breakdowns-empty');
 });

@@ -1,7 +1,7 @@
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
 import { clickButton, expect, fillField, findText, test } from './support/fixtures';
 import { fillGrievanceForm, openGrievanceForm } from './support/grievances';
-import { captureVariants } from './support/inspectScreen';
+import { inspectScreen } from './support/inspectScreen';
 
 defineStateCaptures('official', ['/grievances', '/grievances/:id']);
 defineLongContentCaptures('official', ['/grievances', ['/grievances/:id', '/grievances']]);
@@ -12,9 +12,9 @@ test('grievance drafts and photos', async ({ openApp }) => {
   await fillGrievanceForm(page, 'Water seepage in the store room');
   await clickButton(page, 'Close');
   await clickButton(page, 'New grievance');
-  await captureVariants(page, 'grievance-draft');
+  await inspectScreen(page, 'grievance-draft');
   await clickButton(page, 'Add photo');
-  await captureVariants(page, 'photo-source');
+  await inspectScreen(page, 'photo-source');
 });
 
 test('closing a grievance', async ({ openApp }) => {
@@ -23,7 +23,7 @@ test('closing a grievance', async ({ openApp }) => {
   await clickButton(page, 'Printer in the lease section');
   await expect(findText(page, 'Is the problem solved?')).toBeVisible();
   await clickButton(page, 'Yes, close it');
-  await captureVariants(page, 'grievance-close');
+  await inspectScreen(page, 'grievance-close');
 });
 
 test('a refused comment and a long draft', async ({ openApp, server }) => {
@@ -35,7 +35,7 @@ test('a refused comment and a long draft', async ({ openApp, server }) => {
   await clickButton(page, /^Send$/);
   await expect(findText(page, 'See unsent items')).toBeVisible();
   await fillField(page, 'Add a comment', 'The fitting is cracked too, so the store will issue a new one this week.');
-  await captureVariants(page, 'grievance-comment-refused');
+  await inspectScreen(page, 'grievance-comment-refused');
 });
 
 test('a photo that cannot be loaded', async ({ openApp, server }) => {
@@ -46,5 +46,5 @@ test('a photo that cannot be loaded', async ({ openApp, server }) => {
   await server.setFaults([{ pattern: '^GET ', drop: 'request' }]);
   await clickButton(page, 'Photo 1 of 2');
   await expect(findText(page, 'Could not load this photo')).toBeVisible();
-  await captureVariants(page, 'photo-viewer-error');
+  await inspectScreen(page, 'photo-viewer-error');
 });

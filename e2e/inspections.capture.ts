@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
 import { clickButton, expect, fillField, findText, test } from './support/fixtures';
 import { openInspectionList } from './support/inspections';
-import { captureVariants } from './support/inspectScreen';
+import { inspectScreen } from './support/inspectScreen';
 
 const COMPLETED_LIST = '/inspections?status=Completed';
 
@@ -17,12 +17,12 @@ test('inspection lists without rows, and a form with errors', async ({ openApp }
   const page = await openApp('statewideOfficial');
   await openInspectionList(page);
   await expect(findText(page, 'Nothing is scheduled')).toBeVisible();
-  await captureVariants(page, 'inspection-list-empty');
+  await inspectScreen(page, 'inspection-list-empty');
   await page.getByLabel('Search site name').fill('Zinc');
-  await captureVariants(page, 'inspection-list-no-matches');
+  await inspectScreen(page, 'inspection-list-no-matches');
   await clickButton(page, 'New inspection');
   await clickButton(page, 'Schedule inspection');
-  await captureVariants(page, 'inspection-new-invalid');
+  await inspectScreen(page, 'inspection-new-invalid');
 });
 
 test('the sheets of a scheduled inspection', async ({ openApp }) => {
@@ -32,16 +32,16 @@ test('the sheets of a scheduled inspection', async ({ openApp }) => {
   await clickButton(page, 'Record findings');
   await clickButton(page, 'Add an item');
   await fillField(page, 'What did you check?', 'Pit is fenced');
-  await captureVariants(page, 'inspection-add-item');
+  await inspectScreen(page, 'inspection-add-item');
   await clickButton(page, 'Add to checklist');
   await clickButton(page, 'Back');
   await clickButton(page, 'Cancel inspection');
-  await captureVariants(page, 'inspection-cancel');
+  await inspectScreen(page, 'inspection-cancel');
   await clickButton(page, 'Yes, cancel it');
   await expect(findText(page, 'Cancelled by')).toBeVisible();
-  await captureVariants(page, 'inspection-cancelled');
+  await inspectScreen(page, 'inspection-cancelled');
   await clickButton(page, 'Continue findings');
-  await captureVariants(page, 'inspection-findings-restored');
+  await inspectScreen(page, 'inspection-findings-restored');
 });
 
 for (const [language, buttonName] of Object.entries({ en: 'Share as PDF', hi: 'PDF साझा करें' })) {
@@ -62,5 +62,5 @@ for (const [language, buttonName] of Object.entries({ en: 'Share as PDF', hi: 'P
 test('the list of a statewide official', async ({ openApp }) => {
   const page = await openApp('statewideOfficial');
   await page.goto('/inspections?view=all&status=Completed', { waitUntil: 'networkidle' });
-  await captureVariants(page, 'inspections-statewide');
+  await inspectScreen(page, 'inspections-statewide');
 });

@@ -1,7 +1,7 @@
 import { updateAccount } from './support/accounts';
 import { defineLongContentCaptures, defineStateCaptures } from './support/captures';
 import { clickButton, expect, findText, pickDate, signIn, test } from './support/fixtures';
-import { captureVariants } from './support/inspectScreen';
+import { inspectScreen } from './support/inspectScreen';
 import { fillLeaveForm, LEAVE_YEAR, MONDAY, openLeave, prepareLeave } from './support/leave';
 
 defineStateCaptures('official', ['/leave', '/leave/holidays', '/leave/approvals', '/leave/requests/:id']);
@@ -15,52 +15,52 @@ test('the leave form with errors, across two years and without a signal', async 
   await openLeave(page);
   await clickButton(page, 'Apply for leave');
   await clickButton(page, 'Submit request');
-  await captureVariants(page, 'leave-apply-invalid');
+  await inspectScreen(page, 'leave-apply-invalid');
 
   await fillLeaveForm(page, MONDAY, MONDAY);
   await pickDate(page, 'From', `${LEAVE_YEAR - 1}-12-28`);
   await pickDate(page, 'To', `${LEAVE_YEAR}-01-18`);
   await clickButton(page, 'Submit request');
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureVariants(page, 'leave-apply-shortage');
+  await inspectScreen(page, 'leave-apply-shortage');
 
   await page.context().setOffline(true);
   await clickButton(page, 'Submit request');
   await expect(findText(page, 'Queued')).toBeVisible();
-  await captureVariants(page, 'leave-detail-queued');
+  await inspectScreen(page, 'leave-detail-queued');
 });
 
 test('a pending request, its cancellation and a year without holidays', async ({ openApp }) => {
   const page = await openApp('employee');
   await openLeave(page);
   await clickButton(page, /Pending/);
-  await captureVariants(page, 'leave-detail-pending');
+  await inspectScreen(page, 'leave-detail-pending');
   await clickButton(page, 'Cancel request');
-  await captureVariants(page, 'leave-cancel');
+  await inspectScreen(page, 'leave-cancel');
 
   await page.goto(`/leave/holidays?year=${LEAVE_YEAR - 4}`);
   await expect(findText(page, 'No holidays for')).toBeVisible();
-  await captureVariants(page, 'leave-holidays-empty');
+  await inspectScreen(page, 'leave-holidays-empty');
   await page.goto('/leave/approvals');
   await expect(findText(page, 'You do not have access')).toBeVisible();
-  await captureVariants(page, 'leave-approvals-no-access');
+  await inspectScreen(page, 'leave-approvals-no-access');
 });
 
 test('approvals that are empty, being revoked and offline', async ({ openApp }) => {
   const emptyPage = await openApp('statewideOfficial');
   await clickButton(emptyPage, /Approvals/);
   await expect(findText(emptyPage, 'Nothing to decide')).toBeVisible();
-  await captureVariants(emptyPage, 'leave-approvals-empty');
+  await inspectScreen(emptyPage, 'leave-approvals-empty');
 
   const page = await openApp('official');
   await clickButton(page, /Approvals/);
   await page.getByRole('radio', { name: 'Past decisions' }).click();
   await clickButton(page, /^Revoke$/);
-  await captureVariants(page, 'leave-revoke');
+  await inspectScreen(page, 'leave-revoke');
   await clickButton(page, 'Go back');
   await page.getByRole('radio', { name: 'To decide' }).click();
   await page.context().setOffline(true);
-  await captureVariants(page, 'leave-approvals-offline');
+  await inspectScreen(page, 'leave-approvals-offline');
 });
 
 test('leave with no leave types', async ({ openApp }) => {
@@ -71,10 +71,10 @@ test('leave with no leave types', async ({ openApp }) => {
   await signIn(page, 'newEmployee');
   await page.goto('/leave');
   await expect(findText(page, 'There are no leave types yet')).toBeVisible();
-  await captureVariants(page, 'leave-no-types');
+  await inspectScreen(page, 'leave-no-types');
   await page.goto('/leave/apply');
   await expect(findText(page, 'Leave is not set up')).toBeVisible();
-  await captureVariants(page, 'leave-apply-no-types');
+  await inspectScreen(page, 'leave-apply-no-types');
 });
 
 test('the leave form with no approver', async ({ openApp, server }) => {
@@ -82,8 +82,8 @@ test('the leave form with no approver', async ({ openApp, server }) => {
   const page = await openApp('newEmployee');
   await openLeave(page);
   await clickButton(page, 'Apply for leave');
-  await captureVariants(page, 'leave-apply-no-approver');
+  await inspectScreen(page, 'leave-apply-no-approver');
   await fillLeaveForm(page, MONDAY, MONDAY);
   await clickButton(page, 'Submit request');
-  await captureVariants(page, 'leave-apply-no-approver-refused');
+  await inspectScreen(page, 'leave-apply-no-approver-refused');
 });

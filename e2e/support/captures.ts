@@ -3,7 +3,7 @@ import type { Fault } from '../../dev/server/faults';
 import type { TestLoginName } from '../../dev/server/testLogins';
 import type { DevServer } from './devServer';
 import { signIn, test } from './fixtures';
-import { captureVariants } from './inspectScreen';
+import { inspectScreen } from './inspectScreen';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
@@ -27,7 +27,7 @@ export function defineStateCaptures(loginName: TestLoginName, paths: string[]) {
         await server.setFaults([{ pattern: '^GET ', ...fault }]);
         await page.goto(path.replace(':id', UNKNOWN_ID));
         await page.getByRole('heading', { level: 1 }).first().waitFor();
-        await captureVariants(page, `${getCaptureName(path)}-${state}`);
+        await inspectScreen(page, `${getCaptureName(path)}-${state}`);
       }
     });
   }
@@ -65,7 +65,7 @@ export function defineLongContentCaptures(loginName: TestLoginName, paths: (stri
       await signIn(page, loginName);
       await page.goto(path.replace(':id', id), { waitUntil: 'networkidle' });
       await page.getByRole('heading', { level: 1 }).first().waitFor();
-      await captureVariants(page, `${getCaptureName(path)}-long-content`);
+      await inspectScreen(page, `${getCaptureName(path)}-long-content`);
       await page.unrouteAll({ behavior: 'ignoreErrors' });
     });
   }

@@ -25,7 +25,7 @@ async function captureScreen(page: Page, fileName: string) {
 }
 
 /** Writes a screenshot of the current screen in each theme, language, width and text size. */
-export async function captureVariants(page: Page, name: string) {
+async function captureVariants(page: Page, name: string) {
   for (const { theme, language, width, height, fontScale = 1 } of VARIANTS) {
     await page.setViewportSize({ width, height });
     await page.evaluate(`setPreviewFontScale(${fontScale})`);

@@ -36,7 +36,7 @@ export const states = {
   offlineTitle: 'You are offline',
   offlineMessage: 'Showing what is saved on this phone.',
   notCachedTitle: 'No connection',
-  notCachedMessage: 'This is not saved on your phone yet. It will load when the signal returns.',
+  notCachedMessage: 'This is not on your phone yet. It will load when the signal returns.',
   errorTitle: 'Could not load this',
   noAccessMessage: 'Ask your administrator if you need it for your work.',
   notFoundTitle: 'Page not found',

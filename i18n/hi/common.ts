@@ -36,7 +36,7 @@ export const states = {
   offlineTitle: 'आप ऑफ़लाइन हैं',
   offlineMessage: 'इस फ़ोन में सहेजी गई जानकारी दिख रही है।',
   notCachedTitle: 'कनेक्शन नहीं है',
-  notCachedMessage: 'यह अभी आपके फ़ोन में सहेजा हुआ नहीं है। सिग्नल आने पर लोड हो जाएगा।',
+  notCachedMessage: 'यह अभी इस फ़ोन में नहीं आया है। सिग्नल आने पर लोड हो जाएगा।',
   errorTitle: 'यह लोड नहीं हो सका',
   noAccessMessage: 'काम के लिए ज़रूरत हो तो अपने प्रशासक से कहें।',
   notFoundTitle: 'पेज नहीं मिला',

@@ -36,6 +36,8 @@ export function LeaveHomeScreen(): ReactNode {
   const queuedItems = useQueuedItems(leaveRequestKind, requests);
   const leaveTypes = useCachedQuery(api.endpoints.listLeaveTypes, undefined);
   const canApply = leaveTypes.data?.items.length !== 0;
+  // With nothing to show, the list's own placeholder is the only one, and its retry loads everything.
+  const hasContent = Boolean(balances.data ?? requests.data) || queuedItems.length > 0;
 
   const listHeader = (
     <Column>
@@ -60,7 +62,7 @@ export function LeaveHomeScreen(): ReactNode {
           ...requests,
           refetch: () => Promise.all([requests.refetch(), balances.refetch(), leaveTypes.refetch()]),
         }}
-        header={listHeader}
+        header={hasContent && listHeader}
         queuedItems={queuedItems}
         renderQueuedItem={(item) => <QueuedLeaveRow item={item} />}
         renderItem={(request) => <LeaveRow request={request} />}
