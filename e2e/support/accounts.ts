@@ -1,5 +1,14 @@
 import type { Page } from '@playwright/test';
-import { clickButton, fillField } from './fixtures';
+import type { TestLoginName } from '../../dev/server/testLogins';
+import type { DevServer } from './devServer';
+import { clickButton, expect, fillField } from './fixtures';
+
+/** Applies `changes` to the account of `loginName` as the administrator. */
+export async function updateAccount(server: DevServer, loginName: TestLoginName, changes: object) {
+  const { id } = (await (await server.signIn(loginName))('GET', '/me')).body;
+  const { status } = await (await server.signIn('admin'))('PATCH', `/admin/users/${id}`, changes);
+  expect(status).toBe(200);
+}
 
 export async function signInForTheFirstTime(page: Page, employeeCode: string, temporaryPassword: string) {
   await fillField(page, 'Employee code', employeeCode);

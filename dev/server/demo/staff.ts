@@ -87,6 +87,9 @@ const STAFF = {
 
 export type StaffName = keyof typeof STAFF;
 
+// Issuing an office's temporary passwords needs someone who has never signed in.
+const NEVER_SIGNED_IN: string[] = ['newEmployee', 'deepak'] satisfies StaffName[];
+
 export interface Directorate {
   officeIds: Record<OfficeName, string>;
   userIds: Record<StaffName, string>;
@@ -129,7 +132,7 @@ export async function seedStaff(services: Services): Promise<Directorate> {
     });
     const accountId = getUser(context, id).authSubject;
     updatePassword(context.database, { id: accountId, passwordHash, passwordExpiresAt: null });
-    markSignedIn(context.database, accountId, addDuration(context.now, -DAY_MS));
+    if (!NEVER_SIGNED_IN.includes(name)) markSignedIn(context.database, accountId, addDuration(context.now, -DAY_MS));
   }
 
   function actAs(name: StaffName, ageInDays = 0): RequestContext {
