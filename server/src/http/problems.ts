@@ -106,6 +106,13 @@ export class ProblemError extends Error {
   }
 }
 
+/** The form in which a child process sends a `ProblemError`, since the channel drops an error's own fields. */
+export type SerializedProblem = ConstructorParameters<typeof ProblemError>;
+
+export function serializeProblem({ code, message, extensions }: ProblemError): SerializedProblem {
+  return [code, message, extensions];
+}
+
 export function createFieldProblem(field: string, code: FieldError['code'], detail: string): ProblemError {
   return new ProblemError('VALIDATION_FAILED', detail, { errors: [{ field, code }] });
 }

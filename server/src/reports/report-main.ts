@@ -1,7 +1,7 @@
 // The entry point of the report process.
 import type { ReadContext } from '../context.ts';
 import { Database } from '../database/database.ts';
-import { ProblemError } from '../http/problems.ts';
+import { ProblemError, serializeProblem, type SerializedProblem } from '../http/problems.ts';
 import { computeReport, type ReportInput, type ReportName } from './reports.ts';
 
 export interface ReportRequest {
@@ -10,8 +10,7 @@ export interface ReportRequest {
   input: ReportInput<ReportName>;
 }
 
-export type ReportReply =
-  { result: unknown } | { problem: ConstructorParameters<typeof ProblemError> } | { error: Error };
+export type ReportReply = { result: unknown } | { problem: SerializedProblem } | { error: Error };
 
 let database: Database | undefined;
 
@@ -20,7 +19,7 @@ function createReply({ context, name, input }: ReportRequest): ReportReply {
     database ??= new Database(context.config.databasePath, { readonly: true });
     return { result: computeReport({ ...context, database }, name, input) };
   } catch (cause) {
-    if (cause instanceof ProblemError) return { problem: [cause.code, cause.message, cause.extensions] };
+    if (cause instanceof ProblemError) return { problem: serializeProblem(cause) };
     // The errors of better-sqlite3 are not native, so the channel would drop their message.
     return { error: new Error(`Report ${name} failed: ${(cause as Error).stack}`) };
   }

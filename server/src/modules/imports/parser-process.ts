@@ -22,8 +22,7 @@ export function parseInChildProcess(request: ParseRequest): Promise<ParsedFile> 
   return new Promise<ParsedFile>((resolve, reject) => {
     child.on('message', (reply: ParserReply) => {
       if ('file' in reply) return resolve(reply.file);
-      const { code, detail, parameters } = reply.problem;
-      reject(new ProblemError(code, detail, { parameters }));
+      reject(new ProblemError(...reply.problem));
     });
     child.on('error', reject);
     child.on('exit', (exitCode, signal) => {

@@ -1,14 +1,14 @@
-import { ProblemError, type Problem } from '../../../http/problems.ts';
+import { ProblemError, serializeProblem, type SerializedProblem } from '../../../http/problems.ts';
 import { parseFile, type ParsedFile, type ParseRequest } from './parse-file.ts';
 
-export type ParserReply = { file: ParsedFile } | { problem: Pick<Problem, 'code' | 'detail' | 'parameters'> };
+export type ParserReply = { file: ParsedFile } | { problem: SerializedProblem };
 
 async function createReply(request: ParseRequest): Promise<ParserReply> {
   try {
     return { file: await parseFile(request) };
   } catch (error) {
     if (!(error instanceof ProblemError)) throw error;
-    return { problem: { code: error.code, detail: error.message, parameters: error.extensions.parameters } };
+    return { problem: serializeProblem(error) };
   }
 }
 
