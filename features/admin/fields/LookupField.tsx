@@ -3,11 +3,9 @@ import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import SearchLine from 'react-native-remix-icon/src/icons/SearchLine';
 import { Icon } from '@/components/display/Icon';
-import { Text } from '@/components/display/Text';
-import { Field, InputFrame } from '@/components/forms/Field';
+import { Field, InputFrame, InputText } from '@/components/forms/Field';
 import { Touchable } from '@/components/forms/Touchable';
 import { useChoiceController, type ChoiceFieldProps } from '@/components/forms/useChoiceController';
-import { spacing } from '@/theme/dimensions';
 import type { Lookup, LookupOption } from './lookups';
 import { LookupSheet } from './LookupSheet';
 
@@ -38,10 +36,8 @@ export function LookupField<Values extends FieldValues>(props: LookupFieldProps<
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <Touchable aria-label={`${label}: ${text}`} onPress={() => setIsSheetOpen(true)}>
-        <InputFrame isFocused={isSheetOpen} hasError={fieldState.invalid} style={{ paddingVertical: spacing.sm }}>
-          <Text variant="bodyLarge" color={field.value ? 'textPrimary' : 'placeholder'} isFlexible>
-            {text}
-          </Text>
+        <InputFrame isFocused={isSheetOpen} hasError={fieldState.invalid}>
+          <InputText isPlaceholder={!field.value}>{text}</InputText>
           <Icon icon={SearchLine} color="primary" />
         </InputFrame>
       </Touchable>
